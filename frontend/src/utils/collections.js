@@ -1,0 +1,31 @@
+/** An ascending comparator for numbers, and for strings in code unit order (dates, instants, ids). */
+export function compareValues(left, right) {
+  if (left === right) {
+    return 0;
+  }
+  return left < right ? -1 : 1;
+}
+
+/** Returns a Map from each key to its items, both in the order of `items`. */
+export function groupBy(items, getKey) {
+  const groups = new Map();
+  for (const item of items) {
+    const key = getKey(item);
+    const group = groups.get(key);
+    if (group) {
+      group.push(item);
+    } else {
+      groups.set(key, [item]);
+    }
+  }
+  return groups;
+}
+
+/** Sums integers. Money and points use `sumDecimals`. */
+export function sumBy(items, getValue) {
+  let sum = 0;
+  for (const item of items) {
+    sum += getValue(item);
+  }
+  return sum;
+}

@@ -1,0 +1,95 @@
+/**
+ * Exact arithmetic for money and points. Arguments are decimal strings or integers. Results are decimal
+ * strings without an exponent or trailing zeros.
+ */
+import Big from 'big.js';
+
+const NONZERO_DIGIT = /[1-9]/;
+
+export function normalizeDecimal(value) {
+  return new Big(value).toFixed();
+}
+
+export function addDecimals(left, right) {
+  return new Big(left).plus(right).toFixed();
+}
+
+export function subtractDecimals(left, right) {
+  return new Big(left).minus(right).toFixed();
+}
+
+export function multiplyDecimals(left, right) {
+  return new Big(left).times(right).toFixed();
+}
+
+/** The quotient has at most 20 decimal places. Throws when `divisor` is 0. */
+export function divideDecimals(dividend, divisor) {
+  return new Big(dividend).div(divisor).toFixed();
+}
+
+/** Rounds half away from zero. */
+export function roundDecimal(value, decimalPlaces) {
+  return new Big(value).round(decimalPlaces, Big.roundHalfUp).toFixed();
+}
+
+/** Rounds away from zero. */
+export function roundDecimalUp(value, decimalPlaces) {
+  return new Big(value).round(decimalPlaces, Big.roundUp).toFixed();
+}
+
+/** Rounds toward zero. */
+export function roundDecimalDown(value, decimalPlaces) {
+  return new Big(value).round(decimalPlaces, Big.roundDown).toFixed();
+}
+
+/** Returns -1, 0 or 1 when `left` is less than, equal to or greater than `right`. */
+export function compareDecimals(left, right) {
+  return new Big(left).cmp(right);
+}
+
+export function getMinDecimal(left, right) {
+  return normalizeDecimal(compareDecimals(left, right) <= 0 ? left : right);
+}
+
+export function getMaxDecimal(left, right) {
+  return normalizeDecimal(compareDecimals(left, right) >= 0 ? left : right);
+}
+
+/** Does not parse `value`, so it is cheap enough for loops over all records. */
+export function isZeroDecimal(value) {
+  return !NONZERO_DIGIT.test(value);
+}
+
+export function isPositiveDecimal(value) {
+  return new Big(value).gt(0);
+}
+
+export function isNegativeDecimal(value) {
+  return new Big(value).lt(0);
+}
+
+export function sumDecimals(values) {
+  let sum = new Big(0);
+  for (const value of values) {
+    sum = sum.plus(value);
+  }
+  return sum.toFixed();
+}
+
+/**
+ * Returns the sum of `item.qty * item[field]`. Quantities are first added as integers for each distinct
+ * value, so the number of big.js operations follows the number of prices, not the number of items.
+ */
+export function sumByQuantity(items, field) {
+  const qtyByValue = new Map();
+  for (const item of items) {
+    const value = item[field];
+    qtyByValue.set(value, (qtyByValue.get(value) ?? 0) + item.qty);
+  }
+
+  let sum = new Big(0);
+  for (const [value, qty] of qtyByValue) {
+    sum = sum.plus(new Big(value).times(qty));
+  }
+  return sum.toFixed();
+}
