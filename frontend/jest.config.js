@@ -1,0 +1,32 @@
+const UNIT_TEST_DIRECTORIES = '(constants|domain|store|sync|utils)';
+
+const sharedConfig = {
+  testEnvironment: '<rootDir>/test/setup/TimeZoneEnvironment.js',
+};
+
+/** Screens, components and native services run once per phone platform. */
+function buildPlatformProject(platform) {
+  return {
+    ...sharedConfig,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testEnvironmentOptions: { customExportConditions: ['require', 'react-native'] },
+    testMatch: ['<rootDir>/**/*.test.js'],
+    testPathIgnorePatterns: ['/node_modules/', `<rootDir>/src/${UNIT_TEST_DIRECTORIES}/`],
+    setupFilesAfterEnv: ['<rootDir>/test/setup/nativeModules.js', '<rootDir>/test/setup/failOnConsole.js'],
+  };
+}
+
+module.exports = {
+  testTimeout: 120_000,
+  workerIdleMemoryLimit: '2GB',
+  projects: [
+    {
+      ...sharedConfig,
+      displayName: 'unit',
+      testMatch: [`<rootDir>/src/${UNIT_TEST_DIRECTORIES}/**/*.test.js`],
+    },
+    buildPlatformProject('ios'),
+    buildPlatformProject('android'),
+  ],
+};
