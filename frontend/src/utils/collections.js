@@ -29,3 +29,14 @@ export function sumBy(items, getValue) {
   }
   return sum;
 }
+
+/** Returns the item that `compare` would sort last, or undefined when `items` is empty. */
+export function findMax(items, compare) {
+  let max;
+  for (const item of items) {
+    if (max === undefined || compare(item, max) > 0) {
+      max = item;
+    }
+  }
+  return max;
+}

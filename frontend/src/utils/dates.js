@@ -14,9 +14,16 @@ const MONTH_FORMAT = 'YYYY-MM';
 const TIME_FORMAT = 'HH:mm';
 const MINUTE_MS = 60 * 1000;
 const DAY_MS = 24 * 60 * MINUTE_MS;
+const JANUARY_SAMPLE_MS = Date.parse('2027-01-15');
+const JULY_SAMPLE_MS = Date.parse('2027-07-15');
 
 // Importing a locale also makes it moment's default.
 moment.locale('en');
+
+/** Returns a value that changes with the device's time zone, for caches of results that hold local dates. */
+export function getTimeZoneKey() {
+  return `${new Date(JANUARY_SAMPLE_MS).getTimezoneOffset()}/${new Date(JULY_SAMPLE_MS).getTimezoneOffset()}`;
+}
 
 export function toEpochDay(date) {
   return Date.parse(date) / DAY_MS;
@@ -64,6 +71,11 @@ export function addDays(date, dayCount) {
 
 export function addMonths(month, monthCount) {
   return moment(month, MONTH_FORMAT).add(monthCount, 'months').format(MONTH_FORMAT);
+}
+
+/** Returns `monthCount` consecutive months, oldest first. */
+export function listMonthsEndingAt(lastMonth, monthCount) {
+  return Array.from({ length: monthCount }, (_, index) => addMonths(lastMonth, index + 1 - monthCount));
 }
 
 /** Clamps to the end of a shorter month: 2027-01-31 plus 1 month is 2027-02-28. */

@@ -4,6 +4,8 @@
  */
 import Big from 'big.js';
 
+import { MAX_FRACTION_DIGITS } from '../constants/limits';
+
 const NONZERO_DIGIT = /[1-9]/;
 
 export function normalizeDecimal(value) {
@@ -77,19 +79,17 @@ export function sumDecimals(values) {
 }
 
 /**
- * Returns the sum of `item.qty * item[field]`. Quantities are first added as integers for each distinct
- * value, so the number of big.js operations follows the number of prices, not the number of items.
+ * Converts a decimal string to a BigInt count of ten-thousandths. Loops over all records add and compare
+ * these, which is as exact as big.js and several times faster. Records have at most four decimal places;
+ * further digits are dropped.
  */
-export function sumByQuantity(items, field) {
-  const qtyByValue = new Map();
-  for (const item of items) {
-    const value = item[field];
-    qtyByValue.set(value, (qtyByValue.get(value) ?? 0) + item.qty);
-  }
+export function toFixedPoint(value) {
+  const [integerDigits, fractionDigits = ''] = value.split('.');
+  return BigInt(
+    integerDigits + fractionDigits.padEnd(MAX_FRACTION_DIGITS, '0').slice(0, MAX_FRACTION_DIGITS),
+  );
+}
 
-  let sum = new Big(0);
-  for (const [value, qty] of qtyByValue) {
-    sum = sum.plus(new Big(value).times(qty));
-  }
-  return sum.toFixed();
+export function fromFixedPoint(fixedPoint) {
+  return normalizeDecimal(`${fixedPoint}e-${MAX_FRACTION_DIGITS}`);
 }

@@ -1,0 +1,83 @@
+import { compareValues } from '../utils/collections';
+import { fromFixedPoint, isZeroDecimal, toFixedPoint } from '../utils/decimal';
+import { createMemoCache } from '../utils/memoCache';
+import { compareChronologically } from './ordering';
+import { listRecords, listRecordsBy } from './records';
+
+/**
+ * @typedef {object} Balance At least one of the two amounts is '0'.
+ * @property {string} owedAmount
+ * @property {string} creditAmount What the contact has overpaid.
+ * @property {{sale: object, owedAmount: string}[]} unpaidSales What payments have not covered, oldest first.
+ */
+
+const SETTLED_BALANCE = Object.freeze({ owedAmount: '0', creditAmount: '0', unpaidSales: [] });
+
+/** Payments apply to the oldest sale first. */
+function computeBalance(sales, payments) {
+  const creditSales = sales.filter((sale) => !isZeroDecimal(sale.unpaidAmount));
+  if (creditSales.length === 0 && payments.length === 0) {
+    return SETTLED_BALANCE;
+  }
+
+  let unappliedAmount = payments.reduce((sum, payment) => sum + toFixedPoint(payment.amount), 0n);
+  let owedAmount = 0n;
+  const unpaidSales = [];
+  for (const sale of creditSales.sort(compareChronologically)) {
+    const uncoveredAmount = toFixedPoint(sale.unpaidAmount) - unappliedAmount;
+    if (uncoveredAmount > 0n) {
+      unpaidSales.push({ sale, owedAmount: fromFixedPoint(uncoveredAmount) });
+      owedAmount += uncoveredAmount;
+      unappliedAmount = 0n;
+    } else {
+      unappliedAmount = -uncoveredAmount;
+    }
+  }
+  return {
+    owedAmount: fromFixedPoint(owedAmount),
+    creditAmount: fromFixedPoint(unappliedAmount),
+    unpaidSales,
+  };
+}
+
+const memoizeBalance = createMemoCache();
+
+/** @returns {Balance} */
+export function getBalance(records, contactId) {
+  const sales = listRecordsBy(records, 'sale', 'contactId', contactId);
+  const payments = listRecordsBy(records, 'payment', 'contactId', contactId);
+  return memoizeBalance(sales, [payments], () => computeBalance(sales, payments));
+}
+
+/** Returns what is still owed for `sale` after its contact's payments. */
+export function getSaleOwedAmount(records, sale) {
+  const { unpaidSales } = getBalance(records, sale.contactId);
+  return unpaidSales.find((entry) => entry.sale.id === sale.id)?.owedAmount ?? '0';
+}
+
+/**
+ * Returns the "Owed to you" list, largest debt first, and its total. A deleted contact's debt is written off,
+ * and one contact's credit does not reduce the total.
+ *
+ * @returns {{totalAmount: string, debtors: {contact: object, owedAmount: string, oldestSaleDate: string}[]}}
+ */
+export function getReceivables(records) {
+  const debts = [];
+  for (const contact of listRecords(records, 'contact')) {
+    const { owedAmount, unpaidSales } = getBalance(records, contact.id);
+    if (unpaidSales.length > 0) {
+      const debtor = { contact, owedAmount, oldestSaleDate: unpaidSales[0].sale.date };
+      debts.push({ debtor, amount: toFixedPoint(owedAmount) });
+    }
+  }
+  debts.sort(
+    (left, right) =>
+      compareValues(right.amount, left.amount) ||
+      compareValues(left.debtor.contact.id, right.debtor.contact.id),
+  );
+
+  return {
+    totalAmount: fromFixedPoint(debts.reduce((sum, debt) => sum + debt.amount, 0n)),
+    debtors: debts.map((debt) => debt.debtor),
+  };
+}

@@ -1,0 +1,56 @@
+import { weakMapMemoize } from 'reselect';
+
+import { sumBy } from '../utils/collections';
+import { multiplyDecimals, sumDecimals } from '../utils/decimal';
+import { createSearchMatcher, normalizeSearchText } from '../utils/searchText';
+import { sortByName } from './ordering';
+import { listRecords } from './records';
+import { getProductStock } from './stock';
+
+const PREDICATES_BY_FILTER = {
+  all: (stock) => !stock.product.archivedAt,
+  expiring: (stock) => stock.expiringLotCount > 0 || stock.expiredCount > 0,
+  archived: (stock) => Boolean(stock.product.archivedAt),
+};
+
+const listSearchEntries = weakMapMemoize((products) =>
+  sortByName(products).map((product) => ({
+    product,
+    text: normalizeSearchText(`${product.name} ${product.sku ?? ''}`),
+  })),
+);
+
+const getCostValue = weakMapMemoize((stock) => multiplyDecimals(stock.product.cost, stock.onHandCount));
+
+/** Returns the products whose name or SKU matches `query`, in alphabetical order. */
+export function searchProducts(records, { query = '', shouldIncludeArchived = false } = {}) {
+  const isMatch = createSearchMatcher(query);
+  return listSearchEntries(listRecords(records, 'product'))
+    .filter(({ product, text }) => (shouldIncludeArchived || !product.archivedAt) && isMatch(text))
+    .map(({ product }) => product);
+}
+
+/**
+ * @param {{query?: string, filter?: 'all' | 'expiring' | 'archived'}} [options] 'all' leaves out archived
+ *   products. 'expiring' also lists products with expired units that have not been written off.
+ * @returns {import('./stock').ProductStock[]} In alphabetical order.
+ */
+export function listInventory(records, today, { query = '', filter = 'all' } = {}) {
+  return searchProducts(records, { query, shouldIncludeArchived: true })
+    .map((product) => getProductStock(records, product, today))
+    .filter(PREDICATES_BY_FILTER[filter]);
+}
+
+/**
+ * Totals the sellable stock, including what is left of archived products.
+ *
+ * @returns {{unitCount: number, costValue: string, expiringLotCount: number}}
+ */
+export function getInventoryTotals(records, today) {
+  const stocks = listRecords(records, 'product').map((product) => getProductStock(records, product, today));
+  return {
+    unitCount: sumBy(stocks, (stock) => stock.onHandCount),
+    costValue: sumDecimals(stocks.map((stock) => getCostValue(stock))),
+    expiringLotCount: sumBy(stocks, (stock) => stock.expiringLotCount),
+  };
+}

@@ -1,0 +1,127 @@
+import { compareValues, groupBy, sumBy } from '../utils/collections';
+import { toEpochDay } from '../utils/dates';
+import { createMemoCache } from '../utils/memoCache';
+import { getAgenda } from './calendar';
+import { listRecentSupplies } from './contactSupply';
+import { listDuePeriods, listFollowUpPlans, NEVER } from './followUpPlan';
+import { getBusiness } from './records';
+import { getSupplyStatus } from './restock';
+
+const COLLAPSED_CARD_COUNT = 5;
+
+/** Never-contacted people come first, newest first; then the longest wait. */
+function compareInactivity(left, right) {
+  return (
+    compareValues(left.lastActivityDay, right.lastActivityDay) ||
+    compareValues(right.contact.createdAt, left.contact.createdAt)
+  );
+}
+
+/** The reasons in priority order, each with the order of its cards. */
+const COMPARATORS_BY_REASON = {
+  appointmentToday: (left, right) => compareValues(left.appointment.startsAt, right.appointment.startsAt),
+  restockOverdue: (left, right) => right.supply.restockDay - left.supply.restockDay,
+  restockDue: (left, right) => left.supply.restockDay - right.supply.restockDay,
+  prospectFollowUp: compareInactivity,
+  partnerCheckIn: compareInactivity,
+  coldClient: compareInactivity,
+};
+
+export const MY_DAY_REASONS = Object.keys(COMPARATORS_BY_REASON);
+
+/**
+ * @typedef {object} MyDayCard A card keeps its identity when another contact's records change.
+ * @property {'card'} type
+ * @property {string} key The contact's id.
+ * @property {object} contact
+ * @property {string} reason One of MY_DAY_REASONS.
+ * @property {object | null} appointment For appointmentToday: the earliest one of the day.
+ * @property {import('./restock').SupplyStatus | null} supply For restockOverdue and restockDue.
+ * @property {number | null} daysSinceActivity For the other reasons: days since the last contact (for
+ *   coldClient, contact or sale), or null when there has been none.
+ * @property {import('./restock').SupplyStatus[]} alsoRunningOut Other recent products that are due or overdue.
+ */
+
+/** @typedef {{type: 'showAll', key: string, reason: string, cardCount: number}} ShowAllRow */
+
+/** Returns a copy of `periods`, which all have `reason`, in the order of their cards. */
+export function rankPeriods(periods, reason) {
+  const compare = COMPARATORS_BY_REASON[reason];
+  return [...periods].sort(
+    (left, right) => compare(left, right) || compareValues(left.contact.id, right.contact.id),
+  );
+}
+
+function listSections(plans, today) {
+  const periodsByReason = groupBy(listDuePeriods(plans, toEpochDay(today)), (period) => period.reason);
+  return MY_DAY_REASONS.map((reason) => ({
+    reason,
+    periods: rankPeriods(periodsByReason.get(reason) ?? [], reason),
+  }));
+}
+
+function buildCard(records, { contact, reason, appointment = null, supply, lastActivityDay = NEVER }, today) {
+  const { restockLeadDays } = getBusiness(records);
+  const isAlsoRunningOut = ({ product, daysLeft }) =>
+    product !== supply?.product && daysLeft <= restockLeadDays;
+  return {
+    type: 'card',
+    key: contact.id,
+    contact,
+    reason,
+    appointment,
+    supply: supply ? getSupplyStatus(supply, today) : null,
+    daysSinceActivity: lastActivityDay === NEVER ? null : toEpochDay(today) - lastActivityDay,
+    alsoRunningOut: listRecentSupplies(records, contact.id, today).filter(isAlsoRunningOut),
+  };
+}
+
+const memoizeCard = createMemoCache();
+
+/** A period is replaced whenever a record that its card reads changes, so `today` is the only dependency. */
+function listCards(records, periods, today) {
+  return periods.map((period) => memoizeCard(period, [today], () => buildCard(records, period, today)));
+}
+
+function listSectionRows(records, { reason, periods }, today, isExpanded) {
+  if (isExpanded || periods.length <= COLLAPSED_CARD_COUNT) {
+    return listCards(records, periods, today);
+  }
+  const showAllRow = { type: 'showAll', key: reason, reason, cardCount: periods.length };
+  return [...listCards(records, periods.slice(0, COLLAPSED_CARD_COUNT), today), showAllRow];
+}
+
+/** @returns {MyDayCard[]} Every card of `today`, most urgent first. */
+export function listMyDayCards(records, today) {
+  return listSections(listFollowUpPlans(records), today).flatMap(({ periods }) =>
+    listCards(records, periods, today),
+  );
+}
+
+/**
+ * Returns the content of the My Day list.
+ *
+ * - `rows`: five cards for each reason and then a "Show all" row, or every card for `expandedReasons`.
+ * - `cardCount`: the number of people to contact, including those behind "Show all".
+ * - `doneCount`: the number of people contacted today.
+ * - `agendaItems`: the summary row's open reminders due today or earlier, and today's appointments that
+ *   have no contact.
+ *
+ * @returns {{rows: (MyDayCard | ShowAllRow)[], cardCount: number, doneCount: number,
+ *   agendaItems: import('./calendar').AgendaItem[]}}
+ */
+export function getMyDay(records, today, expandedReasons = []) {
+  const epochDay = toEpochDay(today);
+  const plans = listFollowUpPlans(records);
+  const sections = listSections(plans, today);
+  const openItems = getAgenda(records, today, today).items.filter((item) => item.isOpen);
+
+  return {
+    rows: sections.flatMap((section) =>
+      listSectionRows(records, section, today, expandedReasons.includes(section.reason)),
+    ),
+    cardCount: sumBy(sections, (section) => section.periods.length),
+    doneCount: plans.filter((plan) => plan.lastContactDay === epochDay).length,
+    agendaItems: openItems.filter((item) => item.entity === 'reminder' || item.contact === null),
+  };
+}

@@ -1,0 +1,145 @@
+/**
+ * Remaining units are derived by replaying a product's records. Storing them would lose a deduction whenever
+ * two offline devices each overwrote the same quantity.
+ */
+import { compareValues, sumBy } from '../utils/collections';
+import { compareChronologically } from './ordering';
+
+const NO_EXPIRY_DATE = '9999-12-31';
+
+/** @typedef {{lot: object, remainingCount: number, hasDeductions: boolean}} LotBalance */
+
+/**
+ * @typedef {object} StockMovement
+ * @property {'stockLot' | 'sale' | 'consumption' | 'stockAdjustment'} entity
+ * @property {object} record
+ * @property {string} date
+ * @property {number} unitChange The signed change in the product's remaining units minus its oversold units.
+ */
+
+/** A lot is sellable from the day it is received through its expiry day. */
+export function isSellableOn(lot, date) {
+  return lot.receivedOn <= date && date <= (lot.expiresOn ?? NO_EXPIRY_DATE);
+}
+
+/** Sums the `qty` of the sale lines of one product. */
+export function countProductUnits(lines, productId) {
+  return sumBy(lines, (line) => (line.productId === productId ? line.qty : 0));
+}
+
+function compareLotsByExpiry(left, right) {
+  return (
+    compareValues(left.expiresOn ?? NO_EXPIRY_DATE, right.expiresOn ?? NO_EXPIRY_DATE) ||
+    compareValues(left.receivedOn, right.receivedOn) ||
+    compareValues(left.createdAt, right.createdAt) ||
+    compareValues(left.id, right.id)
+  );
+}
+
+/** Lots are received at the start of their day, earliest expiry first. */
+function compareEvents(left, right) {
+  if (left.date !== right.date) {
+    return left.date < right.date ? -1 : 1;
+  }
+  const isLeftLot = left.entity === 'stockLot';
+  const isRightLot = right.entity === 'stockLot';
+  if (isLeftLot !== isRightLot) {
+    return isLeftLot ? -1 : 1;
+  }
+  return isLeftLot
+    ? compareLotsByExpiry(left.record, right.record)
+    : compareChronologically(left.record, right.record);
+}
+
+/** Returns the number of units deducted, which is less than `qty` when the lot runs out. */
+function deductFromLot(balance, qty) {
+  const deductedCount = Math.min(qty, balance.remainingCount);
+  if (deductedCount > 0) {
+    balance.remainingCount -= deductedCount;
+    balance.hasDeductions = true;
+  }
+  return deductedCount;
+}
+
+function deductFromSellableLots(ledger, qty, date) {
+  let deductedCount = 0;
+  for (const balance of ledger.balances) {
+    if (deductedCount < qty && isSellableOn(balance.lot, date)) {
+      deductedCount += deductFromLot(balance, qty - deductedCount);
+    }
+  }
+  return deductedCount;
+}
+
+function findBalance(ledger, lotId) {
+  return ledger.balances.find((balance) => balance.lot.id === lotId);
+}
+
+function applyLot(ledger, lot) {
+  ledger.shortfallCount -= deductFromLot(findBalance(ledger, lot.id), ledger.shortfallCount);
+  return lot.quantity;
+}
+
+function applySale(ledger, sale) {
+  const qty = countProductUnits(sale.lines, ledger.productId);
+  ledger.shortfallCount += qty - deductFromSellableLots(ledger, qty, sale.date);
+  return -qty;
+}
+
+function applyConsumption(ledger, { qty, date }) {
+  // Unary minus would give -0, which number formatters print with its sign.
+  return 0 - deductFromSellableLots(ledger, qty, date);
+}
+
+/** A count already reflects every earlier sale, so it also clears their shortfall. */
+function applyCount(ledger, balance, qty) {
+  const unitChange = qty - balance.remainingCount + ledger.shortfallCount;
+  balance.hasDeductions ||= qty < balance.remainingCount;
+  balance.remainingCount = qty;
+  ledger.shortfallCount = 0;
+  return unitChange;
+}
+
+function applyAdjustment(ledger, { lotId, reason, qty }) {
+  const balance = findBalance(ledger, lotId);
+  return reason === 'count' ? applyCount(ledger, balance, qty) : 0 - deductFromLot(balance, qty);
+}
+
+/** Each handler updates the ledger and returns the event's `unitChange`. */
+const HANDLERS_BY_ENTITY = {
+  stockLot: applyLot,
+  sale: applySale,
+  consumption: applyConsumption,
+  stockAdjustment: applyAdjustment,
+};
+
+function listEvents({ lots, sales, consumptions, adjustments }) {
+  const deductingSales = sales.filter((sale) => sale.deductsStock);
+  return [
+    ...lots.map((record) => ({ entity: 'stockLot', record, date: record.receivedOn })),
+    ...deductingSales.map((record) => ({ entity: 'sale', record, date: record.date })),
+    ...consumptions.map((record) => ({ entity: 'consumption', record, date: record.date })),
+    ...adjustments.map((record) => ({ entity: 'stockAdjustment', record, date: record.date })),
+  ].sort(compareEvents);
+}
+
+/**
+ * Replays the records of one product. The result does not depend on the order of the lists. Every adjustment
+ * must belong to one of `lots`.
+ *
+ * @returns {{balances: LotBalance[], oversoldCount: number, movements: StockMovement[]}} `balances` has the
+ *   earliest expiry first, and `movements` the oldest first.
+ */
+export function replayStock({ productId, lots, sales, consumptions, adjustments }) {
+  const balances = [...lots]
+    .sort(compareLotsByExpiry)
+    .map((lot) => ({ lot, remainingCount: lot.quantity, hasDeductions: false }));
+  const ledger = { productId, balances, shortfallCount: 0 };
+
+  const movements = [];
+  for (const { entity, record, date } of listEvents({ lots, sales, consumptions, adjustments })) {
+    const unitChange = HANDLERS_BY_ENTITY[entity](ledger, record);
+    movements.push({ entity, record, date, unitChange });
+  }
+  return { balances, oversoldCount: ledger.shortfallCount, movements };
+}
