@@ -1,0 +1,122 @@
+package datasync
+
+import (
+	"encoding/json"
+	"net/http"
+	"slices"
+
+	"github.com/klauspost/compress/gzhttp"
+
+	"holadia/backend/internal/api"
+	"holadia/backend/internal/apperror"
+	"holadia/backend/internal/datasync/schema"
+	"holadia/backend/internal/datasync/storage"
+	"holadia/backend/internal/httpjson"
+	"holadia/backend/internal/identity"
+)
+
+const (
+	maxPushChangeCount = 500
+	maxPushBytes       = 4 << 20
+)
+
+// Handler implements the sync operations of api.ServerInterface.
+type Handler struct {
+	service *Service
+}
+
+type pushResponse struct {
+	Results    []api.ChangeResult `json:"results"`
+	ServerTime string             `json:"serverTime"`
+}
+
+type pullResponse struct {
+	storage.Page
+	ServerTime string `json:"serverTime"`
+}
+
+// NewHandler returns a Handler that calls service.
+func NewHandler(service *Service) *Handler {
+	return &Handler{service: service}
+}
+
+// PushChanges handles POST /sync/push.
+func (h *Handler) PushChanges(w http.ResponseWriter, r *http.Request, params api.PushChangesParams) {
+	caller, err := getCaller(r, params.BusinessID)
+	if err != nil {
+		httpjson.WriteError(w, r, err)
+		return
+	}
+	encodedChanges, err := readEncodedChanges(w, r)
+	if err != nil {
+		httpjson.WriteError(w, r, err)
+		return
+	}
+	results, err := h.service.ApplyChanges(r.Context(), caller, encodedChanges)
+	if err != nil {
+		httpjson.WriteError(w, r, err)
+		return
+	}
+	status := http.StatusOK
+	if slices.ContainsFunc(results, func(result api.ChangeResult) bool { return result.Error != nil }) {
+		status = http.StatusUnprocessableEntity
+	}
+	httpjson.Write(w, r, status, pushResponse{Results: results, ServerTime: h.formatServerTime()})
+}
+
+// PullChanges handles GET /sync/pull.
+func (h *Handler) PullChanges(w http.ResponseWriter, r *http.Request, params api.PullChangesParams) {
+	caller, err := getCaller(r, params.BusinessID)
+	if err != nil {
+		httpjson.WriteError(w, r, err)
+		return
+	}
+	var cursor string
+	if params.Since != nil {
+		cursor = *params.Since
+	}
+	page, err := h.service.ListChangesSince(r.Context(), caller, cursor)
+	if err != nil {
+		httpjson.WriteError(w, r, err)
+		return
+	}
+	writePage := func(w http.ResponseWriter, r *http.Request) {
+		httpjson.Write(w, r, http.StatusOK, pullResponse{Page: page, ServerTime: h.formatServerTime()})
+	}
+	gzhttp.GzipHandler(http.HandlerFunc(writePage)).ServeHTTP(w, r)
+}
+
+func (h *Handler) formatServerTime() string {
+	return schema.FormatDateTime(h.service.getTime())
+}
+
+// getCaller refuses a device that holds the data of another business: a token outlives a membership,
+// so its user may have changed business on a different device.
+func getCaller(r *http.Request, expectedBusinessID *api.ExpectedBusinessID) (identity.Caller, error) {
+	caller := identity.FromContext(r.Context())
+	if expectedBusinessID != nil && *expectedBusinessID != caller.BusinessID {
+		return identity.Caller{}, identity.ErrNotAMember
+	}
+	return caller, nil
+}
+
+// readEncodedChanges leaves each change encoded, so that a malformed one is rejected alone.
+func readEncodedChanges(w http.ResponseWriter, r *http.Request) ([]json.RawMessage, error) {
+	body, err := httpjson.ReadBody(w, r, maxPushBytes)
+	if err != nil {
+		return nil, err
+	}
+	var request struct {
+		Changes []json.RawMessage `json:"changes"`
+	}
+	if err := json.Unmarshal(body, &request); err != nil {
+		return nil, httpjson.ConvertBodyError(err)
+	}
+	if request.Changes == nil {
+		return nil, apperror.NewInvalidField("changes", "changes is required")
+	}
+	if changeCount := len(request.Changes); changeCount > maxPushChangeCount {
+		return nil, apperror.New(apperror.CodePayloadTooLarge, "changes must have at most %d items, got %d", maxPushChangeCount, changeCount)
+	}
+	return request.Changes, nil
+}

@@ -1,0 +1,43 @@
+// Package storage reads and writes synced records in PostgreSQL.
+//
+// Its statements are built once from the declarations in package schema. Request data reaches them
+// only as parameters, and $1 is always the business id.
+package storage
+
+import (
+	"github.com/jackc/pgx/v5/pgxpool"
+
+	"holadia/backend/internal/datasync/schema"
+)
+
+// Store runs the transactions of pushes and pulls.
+type Store struct {
+	pool               *pgxpool.Pool
+	statementsByEntity map[*schema.Entity]entityStatements
+	insertSaleLines    string
+	selectChanges      string
+}
+
+type entityStatements struct {
+	selectIDs     string
+	selectRecords string
+	upsertRecords string
+}
+
+// NewStore returns a Store that uses pool.
+func NewStore(pool *pgxpool.Pool) *Store {
+	statementsByEntity := make(map[*schema.Entity]entityStatements, len(schema.Entities))
+	for _, entity := range schema.Entities {
+		statementsByEntity[entity] = entityStatements{
+			selectIDs:     buildSelectIDs(entity),
+			selectRecords: buildSelectRecords(entity),
+			upsertRecords: buildUpsertRecords(entity),
+		}
+	}
+	return &Store{
+		pool:               pool,
+		statementsByEntity: statementsByEntity,
+		insertSaleLines:    buildInsertSaleLines(),
+		selectChanges:      buildSelectChanges(),
+	}
+}
