@@ -1,0 +1,17 @@
+export default {
+  required: 'Fill this in.',
+  selectionRequired: 'Choose one.',
+  tooLong: 'Use {{limit}} characters or fewer.',
+  invalidNumber: 'Enter a number.',
+  wholeNumberRequired: 'Enter a whole number.',
+  tooSmall: 'Enter {{limit}} or more.',
+  tooLarge: 'Enter {{limit}} or less.',
+  positiveRequired: 'Enter more than 0.',
+  tooManyDigits: 'That number is too large.',
+  tooManyDecimals: 'Use {{limit}} decimals or fewer.',
+  invalidDate: 'Choose a valid date.',
+  futureDate: 'Choose today or an earlier day.',
+  pastDate: 'Choose today or a later day.',
+  invalidPhone: 'Enter the full number. For another country, start with + and its code.',
+  invalidEmail: 'Enter an email like rosa@example.com.',
+};

@@ -1,0 +1,17 @@
+export default {
+  required: 'Completa este campo.',
+  selectionRequired: 'Elige una opción.',
+  tooLong: 'Usa {{limit}} caracteres o menos.',
+  invalidNumber: 'Escribe un número.',
+  wholeNumberRequired: 'Escribe un número entero.',
+  tooSmall: 'Escribe {{limit}} o más.',
+  tooLarge: 'Escribe {{limit}} o menos.',
+  positiveRequired: 'Escribe más de 0.',
+  tooManyDigits: 'Ese número es demasiado grande.',
+  tooManyDecimals: 'Usa {{limit}} decimales o menos.',
+  invalidDate: 'Elige una fecha válida.',
+  futureDate: 'Elige hoy o un día anterior.',
+  pastDate: 'Elige hoy o un día posterior.',
+  invalidPhone: 'Escribe el número completo. Si es de otro país, empieza con + y su código.',
+  invalidEmail: 'Escribe un correo como rosa@example.com.',
+};

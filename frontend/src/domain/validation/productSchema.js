@@ -1,0 +1,14 @@
+import { z } from 'zod';
+import { MAX_DAY_COUNT } from '../../constants/limits';
+import { buildDecimalField, buildIntegerField, makeOptional, nameField } from './fields';
+
+export function buildProductSchema({ localeTag }) {
+  return z.object({
+    name: nameField,
+    sku: makeOptional(nameField),
+    price: buildDecimalField(localeTag),
+    cost: buildDecimalField(localeTag),
+    points: buildDecimalField(localeTag),
+    daysPerUnit: buildIntegerField(localeTag, { min: 0, max: MAX_DAY_COUNT }),
+  });
+}

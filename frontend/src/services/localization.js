@@ -1,0 +1,14 @@
+import { getCalendars, getLocales } from 'expo-localization';
+
+const getPrimaryLocale = () => getLocales()[0];
+
+export const localization = {
+  /** The device's language with its Region setting, which decides number and date formats. */
+  getLocaleTag() {
+    const { languageCode, languageTag, regionCode } = getPrimaryLocale();
+    return languageCode && regionCode ? `${languageCode}-${regionCode}` : languageTag;
+  },
+  getTimeZone: () => getCalendars()[0].timeZone,
+  getRegionCode: () => getPrimaryLocale().regionCode,
+  getCurrencyCode: () => getPrimaryLocale().currencyCode,
+};
