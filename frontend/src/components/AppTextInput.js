@@ -1,0 +1,38 @@
+import { StyleSheet, TextInput } from 'react-native';
+
+import { sizes, typography } from '../constants/theme';
+import { useTheme } from '../hooks/useTheme';
+
+/**
+ * A themed TextInput without a frame; its container shows the focus. Other props and `ref` go to TextInput.
+ * @param {string} [props.color] A palette key.
+ * @param {string} [props.placeholderColor] A palette key.
+ */
+export default function AppTextInput({
+  color = 'text',
+  placeholderColor = 'placeholder',
+  style,
+  ...inputProps
+}) {
+  const { colors, isDark } = useTheme();
+  return (
+    <TextInput
+      placeholderTextColor={colors[placeholderColor]}
+      cursorColor={colors[color]}
+      keyboardAppearance={isDark ? 'dark' : 'light'}
+      {...inputProps}
+      style={[styles.input, { color: colors[color] }, style]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    ...typography.input,
+    minWidth: 0,
+    minHeight: sizes.touchTarget,
+    padding: 0,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+});

@@ -1,0 +1,78 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../constants/theme';
+import AppText from './AppText';
+import AppTextInput from './AppTextInput';
+import Field from './Field';
+import InputFrame from './InputFrame';
+
+/**
+ * A one-time code: a box per digit under one input, so paste and autofill work.
+ * Other props and `ref` go to TextInput.
+ * @param {string} props.value
+ * @param {(digits: string) => void} props.onChange
+ * @param {(code: string) => void} [props.onComplete] Called when an edit produces a new code of `length` digits.
+ */
+export default function CodeInput({
+  label,
+  isLabelHidden,
+  value,
+  onChange,
+  onComplete,
+  length = 6,
+  error,
+  hint,
+  ...inputProps
+}) {
+  const [isFocused, setIsFocused] = useState(false);
+  const activeIndex = Math.min(value.length, length - 1);
+
+  // maxLength would cut a pasted "123 456" before its separator is removed.
+  function handleChangeText(text) {
+    const digits = text.replace(/\D/g, '').slice(0, length);
+    onChange(digits);
+    if (digits.length === length && digits !== value) {
+      onComplete?.(digits);
+    }
+  }
+
+  return (
+    <Field label={label} isLabelHidden={isLabelHidden} error={error} hint={hint}>
+      <View>
+        <View aria-hidden style={styles.boxes}>
+          {Array.from({ length }, (_, index) => (
+            <InputFrame
+              key={index}
+              isFocused={isFocused && index === activeIndex}
+              hasError={Boolean(error)}
+              style={styles.box}
+            >
+              <AppText variant="figure">{value[index]}</AppText>
+            </InputFrame>
+          ))}
+        </View>
+        <AppTextInput
+          aria-label={label}
+          inputMode="numeric"
+          autoComplete="one-time-code"
+          caretHidden
+          color="transparent"
+          {...inputProps}
+          value={value}
+          onChangeText={handleChangeText}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          style={[StyleSheet.absoluteFill, styles.input]}
+        />
+      </View>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  boxes: { flexDirection: 'row', gap: spacing.sm },
+  box: { flex: 1, justifyContent: 'center', minHeight: 56 },
+  // iOS delivers no touches to a view with opacity below 0.01, which would disable the paste menu.
+  input: { opacity: 0.02 },
+});

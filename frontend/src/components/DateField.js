@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+
+import { useDateTimePicker } from '../hooks/useDateTimePicker';
+import { useFormatters } from '../hooks/useFormatters';
+import SelectField from './SelectField';
+
+/**
+ * Opens the system date picker. Other props go to SelectField.
+ * @param {?string} props.value 'YYYY-MM-DD', like `minimumDate` and `maximumDate`.
+ * @param {(date: string) => void} props.onChange
+ */
+export default function DateField({ label, value, onChange, minimumDate, maximumDate, ...selectProps }) {
+  const { t } = useTranslation('components');
+  const { formatDay } = useFormatters();
+  const { openPicker, picker } = useDateTimePicker({
+    mode: 'date',
+    title: label,
+    value,
+    onChange,
+    minimumDate,
+    maximumDate,
+  });
+
+  return (
+    <>
+      <SelectField
+        icon="calendar-outline"
+        placeholder={t('chooseDate')}
+        {...selectProps}
+        label={label}
+        value={value && formatDay(value)}
+        onPress={openPicker}
+      />
+      {picker}
+    </>
+  );
+}

@@ -1,0 +1,28 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
+
+const PULSE_DURATION_MS = 800;
+
+/** Pulses the SkeletonBlocks in `children` and exposes them as one loading indicator. */
+export default function Skeleton({ style, children }) {
+  const { t } = useTranslation('components');
+  const opacity = useSharedValue(1);
+  const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+
+  useEffect(() => {
+    opacity.set(withRepeat(withTiming(0.55, { duration: PULSE_DURATION_MS }), -1, true));
+  }, [opacity]);
+
+  return (
+    <Animated.View
+      accessible
+      role="progressbar"
+      aria-label={t('loading')}
+      aria-busy
+      style={[style, pulseStyle]}
+    >
+      {children}
+    </Animated.View>
+  );
+}
