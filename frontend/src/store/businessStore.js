@@ -1,0 +1,195 @@
+/** One user's copy of one business. `records` is the server's records with the queued changes applied on top. */
+import { Mutex } from 'async-mutex';
+import isEqual from 'fast-deep-equal';
+import { lruMemoize } from 'reselect';
+import { createStore } from 'zustand/vanilla';
+
+import { createRecords, ENTITIES, getRecord, updateRecords } from '../domain/records';
+import { buildRecordKey, openRecordStorage } from '../services/recordStorage';
+import { buildNamespace } from '../services/sessionStorage';
+import { openChangeQueue } from './changeQueue';
+import { applyChange, buildChange } from './changes';
+
+const INITIAL_STATE = {
+  records: createRecords(),
+  pendingChangeCount: 0,
+  failedChangeCount: 0,
+  hasUnreadableChanges: false,
+  hasCompletedFirstSync: false,
+  firstSyncRecordCount: 0,
+  lastSyncAt: null,
+  isOffline: false,
+  isSyncing: false,
+  hasSyncError: false,
+};
+
+const NO_CHANGES = [];
+const EPOCH = new Date(0).toISOString();
+
+/** What hooks read while no business is open. */
+export const EMPTY_BUSINESS_STORE = {
+  ...createStore(() => INITIAL_STATE),
+  listQueuedChanges: () => NO_CHANGES,
+  saveEdits: () => Promise.reject(new Error('saveEdits needs an open business')),
+};
+
+const getTarget = ({ entity, payload }) => ({ entity, id: payload.id });
+
+/** Resolves to a zustand store with the actions below. `services` needs keyValueStorage, clock and generateId. */
+export async function openBusinessStore(services, { user, business }) {
+  const namespace = buildNamespace({ user, business });
+  const recordStorage = await openRecordStorage(services.keyValueStorage, namespace);
+  const queue = await openChangeQueue(services, namespace);
+  // The sign-in response provides the business until a pull does.
+  const initialBusiness = { editedAt: EPOCH, ...business };
+  const mutex = new Mutex();
+  let isClosed = false;
+
+  function loadServerRecords() {
+    const recordLists = {};
+    for (const { entity, record } of recordStorage.listItems()) {
+      (recordLists[entity] ??= []).push(record);
+    }
+    return createRecords({ business: [initialBusiness], ...recordLists });
+  }
+
+  function computeRecord({ entity, id }, changes = queue.listRecordChanges(entity, id)) {
+    const serverRecord =
+      recordStorage.getRecord(entity, id) ?? (entity === 'business' ? initialBusiness : null);
+    return changes.reduce((record, change) => applyChange(record, change, user.email), serverRecord);
+  }
+
+  function publishRecords(records) {
+    const { hasCompletedFirstSync, firstSyncRecordCount, lastSyncAt } = recordStorage.getCheckpoint();
+    store.setState({
+      records,
+      pendingChangeCount: queue.countPending(),
+      failedChangeCount: queue.countFailed(),
+      hasCompletedFirstSync,
+      firstSyncRecordCount,
+      lastSyncAt,
+    });
+  }
+
+  /** Recomputes each `{entity, id}` of `targets`. A record whose value is unchanged keeps its identity. */
+  function refreshRecords(targets) {
+    const { records } = store.getState();
+    const updates = targets
+      // A newer server can send entities that this version stores but does not show.
+      .filter(({ entity }) => ENTITIES.includes(entity))
+      .map((target) => ({ ...target, record: computeRecord(target) }))
+      .filter(({ entity, id, record }) => !isEqual(record, getRecord(records, entity, id) ?? null));
+    publishRecords(updateRecords(records, updates));
+  }
+
+  async function saveEdits(edits) {
+    if (edits.length === 0) {
+      return;
+    }
+    const { records } = store.getState();
+    const serverNowMs = services.clock.getTime() + recordStorage.getCheckpoint().serverOffsetMs;
+    const updatesByKey = new Map();
+    const findRecord = (entity, id) => {
+      const update = updatesByKey.get(buildRecordKey(entity, id));
+      return update ? update.record : getRecord(records, entity, id);
+    };
+    const changes = [];
+    for (const edit of edits) {
+      const change = buildChange(edit, { id: services.generateId(), serverNowMs, findRecord });
+      const { entity, id } = getTarget(change);
+      const record = applyChange(findRecord(entity, id), change, user.email);
+      updatesByKey.set(buildRecordKey(entity, id), { entity, id, record });
+      changes.push(change);
+    }
+    // Computed before the write, so that an edit which the snapshot cannot index is never stored.
+    const nextRecords = updateRecords(records, [...updatesByKey.values()]);
+    await queue.appendChanges(changes);
+    publishRecords(nextRecords);
+  }
+
+  async function removeEntries(entries) {
+    const removedChanges = await queue.removeEntries(entries);
+    refreshRecords(removedChanges.map(getTarget));
+  }
+
+  async function requeueCorrected() {
+    const removedChanges = await queue.requeueCorrected();
+    refreshRecords(removedChanges.map(getTarget));
+  }
+
+  /** Acknowledged entries are removed last: after a crash they are sent again and the steps repeat. */
+  async function settleBatch(batch, results) {
+    const acknowledgedEntries = await queue.markRejections(batch, results);
+    await queue.requeueDependants(acknowledgedEntries);
+    await requeueCorrected();
+    await removeEntries(acknowledgedEntries);
+  }
+
+  async function retryChange(changeId) {
+    await queue.retryChange(changeId);
+    refreshRecords([]);
+  }
+
+  async function savePage(page, receivedAtMs) {
+    refreshRecords(await recordStorage.savePage(page, receivedAtMs));
+  }
+
+  /** Waits for the write in progress, and refuses every later one. */
+  function close() {
+    return mutex.runExclusive(() => {
+      isClosed = true;
+    });
+  }
+
+  async function erase({ shouldKeepChanges }) {
+    await close();
+    await recordStorage.erase();
+    const hasChanges = queue.countPending() + queue.countFailed() > 0;
+    if (!shouldKeepChanges || !hasChanges) {
+      await queue.erase();
+    }
+  }
+
+  function serializeWrite(write) {
+    return (...args) =>
+      mutex.runExclusive(() => {
+        if (isClosed) {
+          throw new Error(`store of business ${business.id} is closed`);
+        }
+        return write(...args);
+      });
+  }
+
+  /** `record` is the last version before any delete, so that a deleted record can still be named. */
+  function describeEntry({ change, error }) {
+    const target = getTarget(change);
+    const changes = queue.listRecordChanges(target.entity, target.id).filter(({ op }) => op !== 'delete');
+    return { ...change, error, record: computeRecord(target, changes) };
+  }
+  const describeEntries = lruMemoize((entries) => entries.map(describeEntry));
+
+  const store = createStore(() => ({
+    ...INITIAL_STATE,
+    records: loadServerRecords(),
+    hasUnreadableChanges: queue.isDamaged,
+  }));
+  refreshRecords(queue.listEntries().map(({ change }) => getTarget(change)));
+
+  return {
+    ...store,
+    businessId: business.id,
+    listQueuedChanges: () => describeEntries(queue.listEntries()),
+    /** Resolves once all of `edits` are stored. Stores none and rejects on failure. */
+    saveEdits: serializeWrite(saveEdits),
+    retryChange: serializeWrite(retryChange),
+    discardChange: serializeWrite((changeId) => removeEntries(queue.listEntriesToDiscard(changeId))),
+    getNextBatch: queue.getNextBatch,
+    settleBatch: serializeWrite(settleBatch),
+    requeueCorrected: serializeWrite(requeueCorrected),
+    getCursor: () => recordStorage.getCheckpoint().cursor,
+    resetCursor: serializeWrite(recordStorage.resetCursor),
+    savePage: serializeWrite(savePage),
+    close,
+    erase,
+  };
+}

@@ -1,0 +1,132 @@
+import { isAccessError, isUnreachableError } from '../services/api/ApiError';
+import { createRetryTimer } from './backoff';
+import { createEventConnection } from './eventConnection';
+import { runSyncCycle } from './syncCycle';
+
+/**
+ * Syncs `businessStore` with one `token` until `stop` is called: after each save, server event, reconnect and
+ * return to the foreground. One cycle runs at a time. When the token loses access, the engine awaits
+ * `onAccessError(error)`, which must stop it.
+ */
+export function startSyncEngine({ api, appState, clock, network }, { token, businessStore, onAccessError }) {
+  const retryTimer = createRetryTimer(syncNow);
+  const eventConnection = createEventConnection({
+    api,
+    token,
+    onOpen: syncNow,
+    onCursor: handleCursor,
+    // A request distinguishes an unreachable server from an expired session and a removed member.
+    onClose: syncNow,
+  });
+  let isConnected = null;
+  let isStopped = false;
+  let isCycleRequested = false;
+  let activeSync = null;
+
+  function setStatus(status) {
+    if (!isStopped) {
+      businessStore.setState(status);
+    }
+  }
+
+  async function attemptCycle() {
+    await businessStore.requeueCorrected();
+    if (!isConnected || isStopped) {
+      return;
+    }
+    setStatus({ isSyncing: true });
+    try {
+      await runSyncCycle({ api, clock, token, businessStore, isCancelled: () => isStopped });
+      retryTimer.reset();
+      isCycleRequested ||= businessStore.getState().pendingChangeCount > 0;
+      setStatus({ isOffline: !isConnected, hasSyncError: false });
+    } catch (error) {
+      await recoverFromRefusal(error);
+    }
+  }
+
+  async function recoverFromRefusal(error) {
+    if (error.code === 'stale_cursor' && !isStopped) {
+      await businessStore.resetCursor();
+      isCycleRequested = true;
+    } else if (isAccessError(error)) {
+      await onAccessError(error);
+    } else {
+      throw error;
+    }
+  }
+
+  function scheduleRetry(error) {
+    if (isStopped) {
+      return;
+    }
+    const isUnreachable = isUnreachableError(error);
+    if (!isUnreachable) {
+      console.warn('sync cycle failed', error);
+    }
+    setStatus({ isOffline: isUnreachable || !isConnected, hasSyncError: !isUnreachable });
+    retryTimer.schedule();
+  }
+
+  async function runRequestedCycles() {
+    do {
+      isCycleRequested = false;
+      await attemptCycle().catch(scheduleRetry);
+    } while (isCycleRequested && !isStopped);
+    activeSync = null;
+    setStatus({ isSyncing: false });
+  }
+
+  /** Resolves when no cycle is left to run. It never rejects: the store's state reports a failure. */
+  function syncNow() {
+    isCycleRequested = true;
+    activeSync ??= runRequestedCycles();
+    return activeSync;
+  }
+
+  function handleCursor(cursor) {
+    if (cursor !== businessStore.getCursor()) {
+      syncNow();
+    }
+  }
+
+  function resumeSync() {
+    if (isConnected) {
+      eventConnection.connect();
+      syncNow();
+    }
+  }
+
+  function handleConnectionChange(isNowConnected) {
+    if (isNowConnected === isConnected) {
+      return;
+    }
+    isConnected = isNowConnected;
+    retryTimer.reset();
+    eventConnection.disconnect();
+    setStatus({ isOffline: !isConnected });
+    resumeSync();
+  }
+
+  function handleStoreChange(state, previousState) {
+    if (state.pendingChangeCount > previousState.pendingChangeCount) {
+      syncNow();
+    }
+  }
+
+  const subscriptions = [
+    businessStore.subscribe(handleStoreChange),
+    appState.subscribeToForeground(resumeSync),
+    network.subscribe(handleConnectionChange),
+  ];
+
+  function stop() {
+    setStatus({ isSyncing: false, isOffline: false, hasSyncError: false });
+    isStopped = true;
+    subscriptions.forEach((unsubscribe) => unsubscribe());
+    retryTimer.reset();
+    eventConnection.disconnect();
+  }
+
+  return { syncNow, stop };
+}
