@@ -85,6 +85,8 @@ module.exports = defineConfig([
       'no-restricted-syntax': ['error', ...COLOR_LITERALS, ...CLOCK_READS],
     },
   },
+  // This service is itself a component: on iOS the native picker is shown in the app's sheet.
+  { files: ['frontend/src/services/DateTimePicker.js'], rules: { 'import/no-restricted-paths': 'off' } },
   { files: ['frontend/src/utils/dates.js'], rules: { 'no-restricted-imports': 'off' } },
   { files: ['frontend/src/constants/**/*[tT]heme*.js'], rules: { 'no-restricted-syntax': 'off' } },
   {

@@ -19,6 +19,11 @@ export async function signIn({ apiUrl, codeDirectory }, email = generateEmail())
   return { ...session, api: createApiClient({ apiUrl, token: session.token }) };
 }
 
+/** Returns the part of `account` that POST /auth/verify returns. */
+export function getSession({ token, user, business, role }) {
+  return { token, user, business, role };
+}
+
 /** Creates a business without records and returns `account` as its owner. */
 export async function createBusiness(account, fields) {
   const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
