@@ -1,33 +1,14 @@
-import { compareValues, groupBy, sumBy } from '../utils/collections';
+import { groupBy, listFirstSorted } from '../utils/collections';
 import { toEpochDay } from '../utils/dates';
 import { createMemoCache } from '../utils/memoCache';
 import { getAgenda } from './calendar';
 import { listRecentSupplies } from './contactSupply';
 import { listDuePeriods, listFollowUpPlans, NEVER } from './followUpPlan';
+import { compareDuePeriods, MY_DAY_REASONS } from './myDayOrder';
 import { getBusiness } from './records';
 import { getSupplyStatus } from './restock';
 
 const COLLAPSED_CARD_COUNT = 5;
-
-/** Never-contacted people come first, newest first; then the longest wait. */
-function compareInactivity(left, right) {
-  return (
-    compareValues(left.lastActivityDay, right.lastActivityDay) ||
-    compareValues(right.contact.createdAt, left.contact.createdAt)
-  );
-}
-
-/** The reasons in priority order, each with the order of its cards. */
-const COMPARATORS_BY_REASON = {
-  appointmentToday: (left, right) => compareValues(left.appointment.startsAt, right.appointment.startsAt),
-  restockOverdue: (left, right) => right.supply.restockDay - left.supply.restockDay,
-  restockDue: (left, right) => left.supply.restockDay - right.supply.restockDay,
-  prospectFollowUp: compareInactivity,
-  partnerCheckIn: compareInactivity,
-  coldClient: compareInactivity,
-};
-
-export const MY_DAY_REASONS = Object.keys(COMPARATORS_BY_REASON);
 
 /**
  * @typedef {object} MyDayCard A card keeps its identity when another contact's records change.
@@ -43,22 +24,6 @@ export const MY_DAY_REASONS = Object.keys(COMPARATORS_BY_REASON);
  */
 
 /** @typedef {{type: 'showAll', key: string, reason: string, cardCount: number}} ShowAllRow */
-
-/** Returns a copy of `periods`, which all have `reason`, in the order of their cards. */
-export function rankPeriods(periods, reason) {
-  const compare = COMPARATORS_BY_REASON[reason];
-  return [...periods].sort(
-    (left, right) => compare(left, right) || compareValues(left.contact.id, right.contact.id),
-  );
-}
-
-function listSections(plans, today) {
-  const periodsByReason = groupBy(listDuePeriods(plans, toEpochDay(today)), (period) => period.reason);
-  return MY_DAY_REASONS.map((reason) => ({
-    reason,
-    periods: rankPeriods(periodsByReason.get(reason) ?? [], reason),
-  }));
-}
 
 function buildCard(records, { contact, reason, appointment = null, supply, lastActivityDay = NEVER }, today) {
   const { restockLeadDays } = getBusiness(records);
@@ -83,19 +48,19 @@ function listCards(records, periods, today) {
   return periods.map((period) => memoizeCard(period, [today], () => buildCard(records, period, today)));
 }
 
-function listSectionRows(records, { reason, periods }, today, isExpanded) {
+function listReasonRows(records, today, { reason, periods, isExpanded }) {
   if (isExpanded || periods.length <= COLLAPSED_CARD_COUNT) {
-    return listCards(records, periods, today);
+    return listCards(records, [...periods].sort(compareDuePeriods), today);
   }
+  const firstPeriods = listFirstSorted(periods, compareDuePeriods, COLLAPSED_CARD_COUNT);
   const showAllRow = { type: 'showAll', key: reason, reason, cardCount: periods.length };
-  return [...listCards(records, periods.slice(0, COLLAPSED_CARD_COUNT), today), showAllRow];
+  return [...listCards(records, firstPeriods, today), showAllRow];
 }
 
 /** @returns {MyDayCard[]} Every card of `today`, most urgent first. */
 export function listMyDayCards(records, today) {
-  return listSections(listFollowUpPlans(records), today).flatMap(({ periods }) =>
-    listCards(records, periods, today),
-  );
+  const duePeriods = listDuePeriods(listFollowUpPlans(records), toEpochDay(today));
+  return listCards(records, duePeriods.sort(compareDuePeriods), today);
 }
 
 /**
@@ -113,14 +78,20 @@ export function listMyDayCards(records, today) {
 export function getMyDay(records, today, expandedReasons = []) {
   const epochDay = toEpochDay(today);
   const plans = listFollowUpPlans(records);
-  const sections = listSections(plans, today);
+  const duePeriods = listDuePeriods(plans, epochDay);
+  const periodsByReason = groupBy(duePeriods, (period) => period.reason);
   const openItems = getAgenda(records, today, today).items.filter((item) => item.isOpen);
 
   return {
-    rows: sections.flatMap((section) =>
-      listSectionRows(records, section, today, expandedReasons.includes(section.reason)),
-    ),
-    cardCount: sumBy(sections, (section) => section.periods.length),
+    rows: MY_DAY_REASONS.flatMap((reason) => {
+      const periods = periodsByReason.get(reason) ?? [];
+      return listReasonRows(records, today, {
+        reason,
+        periods,
+        isExpanded: expandedReasons.includes(reason),
+      });
+    }),
+    cardCount: duePeriods.length,
     doneCount: plans.filter((plan) => plan.lastContactDay === epochDay).length,
     agendaItems: openItems.filter((item) => item.entity === 'reminder' || item.contact === null),
   };

@@ -40,3 +40,15 @@ export function findMax(items, compare) {
   }
   return max;
 }
+
+/** Returns the first `count` items in the order of `compare`, without sorting the others. */
+export function listFirstSorted(items, compare, count) {
+  const firstItems = items.slice(0, count).sort(compare);
+  for (const item of items.slice(count)) {
+    if (compare(item, firstItems[count - 1]) < 0) {
+      firstItems[count - 1] = item;
+      firstItems.sort(compare);
+    }
+  }
+  return firstItems;
+}

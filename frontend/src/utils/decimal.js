@@ -2,7 +2,7 @@
  * Exact arithmetic for money and points. Arguments are decimal strings or integers. Results are decimal
  * strings without an exponent or trailing zeros.
  */
-import Big from 'big.js';
+import { Big } from 'big.js';
 
 import { MAX_FRACTION_DIGITS } from '../constants/limits';
 

@@ -1,0 +1,23 @@
+const GRANTED_PERMISSION = { isGranted: true, canAskAgain: true };
+
+const pendingById = new Map();
+
+/** A browser cannot schedule local notifications, so the preview keeps them in memory and shows none. */
+export const push = {
+  getPermission: async () => GRANTED_PERMISSION,
+  requestPermission: async () => GRANTED_PERMISSION,
+  async schedule(notification) {
+    if (notification.at !== null) {
+      pendingById.set(notification.id, notification);
+    }
+    return 'scheduled';
+  },
+  listPending: async () => [...pendingById.values()],
+  async cancel(id) {
+    pendingById.delete(id);
+  },
+  async cancelAll() {
+    pendingById.clear();
+  },
+  subscribeToTaps: () => () => {},
+};

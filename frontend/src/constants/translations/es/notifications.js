@@ -1,0 +1,36 @@
+export default {
+  namesAndMore: '{{names}} y {{moreCount}} más',
+  dailySummary: {
+    title_one: '{{count}} persona por contactar hoy',
+    title_other: '{{count}} personas por contactar hoy',
+    body: 'Abre Mi día para ver por quién empezar.',
+    restockBody: 'Hora de reponer: {{names}}.',
+  },
+  openApp: {
+    title: 'Sigue recibiendo tus avisos',
+    body: 'Abre HolaDía para preparar tus próximas dos semanas.',
+  },
+  expiry: {
+    title_one: 'Un lote vence pronto',
+    title_other: '{{count}} lotes vencen pronto',
+    body_one: '{{names}}: {{count}} unidad vence en {{days}} días.',
+    body_other: '{{names}}: {{count}} unidades vencen en {{days}} días.',
+  },
+  clientRestock: {
+    title: 'Toca reponer',
+    body_one: '{{names}} se está quedando sin {{products}}.',
+    body_other: '{{names}} se están quedando sin sus productos.',
+  },
+  ownRestock: {
+    title: 'Hora de reponer tus productos',
+    body: 'Te estás quedando sin {{products}}.',
+  },
+  reminder: {
+    title: 'Recordatorio',
+    contactTitle: 'Recordatorio · {{name}}',
+  },
+  appointment: {
+    title: '{{time}} · Cita',
+    contactTitle: '{{time}} · Cita con {{name}}',
+  },
+};

@@ -1,0 +1,121 @@
+import { compareValues, listFirstSorted, sumBy } from '../utils/collections';
+import { toLocalDate } from '../utils/dates';
+import { compareDuePeriods } from './myDayOrder';
+import { sortByName } from './ordering';
+
+const MAX_NAME_COUNT = 3;
+
+/**
+ * @typedef {{type: 'myDay' | 'expiringProducts' | 'consumption'} | {type: 'contact', contactId: string} |
+ *   {type: 'product', productId: string} | {type: 'calendar', date: string}} NotificationTarget
+ *   What a tap on the notification opens.
+ */
+
+/** Lists the first few names and counts the rest of `totalCount`. */
+function formatNames(translate, namedRecords, totalCount = namedRecords.length) {
+  const names = namedRecords
+    .slice(0, MAX_NAME_COUNT)
+    .map((record) => record.name)
+    .join(', ');
+  const moreCount = totalCount - MAX_NAME_COUNT;
+  return moreCount > 0 ? translate('namesAndMore', { names, moreCount }) : names;
+}
+
+function listDistinctRecords(alerts, field) {
+  return sortByName([...new Set(alerts.map((alert) => alert[field]))]);
+}
+
+function formatDailySummary({ periods }, { translate }) {
+  const restockPeriods = periods.filter((period) => period.supply);
+  const contacts = listFirstSorted(restockPeriods, compareDuePeriods, MAX_NAME_COUNT).map(
+    (period) => period.contact,
+  );
+  const names = formatNames(translate, contacts, restockPeriods.length);
+  return {
+    title: translate('dailySummary.title', { count: periods.length }),
+    body:
+      contacts.length > 0 ? translate('dailySummary.restockBody', { names }) : translate('dailySummary.body'),
+    target: { type: 'myDay' },
+  };
+}
+
+function formatOpenApp(_entry, { translate }) {
+  return { title: translate('openApp.title'), body: translate('openApp.body'), target: { type: 'myDay' } };
+}
+
+function formatExpiry({ alerts }, { translate }) {
+  const thresholds = [...new Set(alerts.map((alert) => alert.thresholdDays))].sort(compareValues);
+  const sentences = thresholds.map((days) => {
+    const thresholdAlerts = alerts.filter((alert) => alert.thresholdDays === days);
+    const count = sumBy(thresholdAlerts, (alert) => alert.remainingCount);
+    const names = formatNames(translate, listDistinctRecords(thresholdAlerts, 'product'));
+    return translate('expiry.body', { count, days, names });
+  });
+  const products = listDistinctRecords(alerts, 'product');
+  return {
+    title: translate('expiry.title', { count: alerts.length }),
+    body: sentences.join(' '),
+    target:
+      products.length === 1 ? { type: 'product', productId: products[0].id } : { type: 'expiringProducts' },
+  };
+}
+
+function formatClientRestock({ alerts }, { translate }) {
+  const contacts = listDistinctRecords(alerts, 'contact');
+  const names = formatNames(translate, contacts);
+  const products = formatNames(translate, listDistinctRecords(alerts, 'product'));
+  return {
+    title: translate('clientRestock.title'),
+    body: translate('clientRestock.body', { count: contacts.length, names, products }),
+    target: contacts.length === 1 ? { type: 'contact', contactId: contacts[0].id } : { type: 'myDay' },
+  };
+}
+
+function formatOwnRestock({ alerts }, { translate }) {
+  const products = formatNames(translate, listDistinctRecords(alerts, 'product'));
+  return {
+    title: translate('ownRestock.title'),
+    body: translate('ownRestock.body', { products }),
+    target: { type: 'consumption' },
+  };
+}
+
+function formatReminder({ record, contact }, { translate }) {
+  return {
+    title: contact ? translate('reminder.contactTitle', { name: contact.name }) : translate('reminder.title'),
+    body: record.text,
+    target: { type: 'calendar', date: toLocalDate(record.dueAt) },
+  };
+}
+
+function formatAppointment({ record, contact }, { translate, formatTime }) {
+  const time = formatTime(record.startsAt);
+  return {
+    title: contact
+      ? translate('appointment.contactTitle', { name: contact.name, time })
+      : translate('appointment.title', { time }),
+    body: record.title,
+    target: { type: 'calendar', date: toLocalDate(record.startsAt) },
+  };
+}
+
+const FORMATTERS_BY_KIND = {
+  dailySummary: formatDailySummary,
+  openApp: formatOpenApp,
+  expiry: formatExpiry,
+  clientRestock: formatClientRestock,
+  ownRestock: formatOwnRestock,
+  reminder: formatReminder,
+  appointment: formatAppointment,
+};
+
+/**
+ * @param {import('./notificationSchedule').ScheduleEntry} entry
+ * @param {object} formatters
+ * @param {(key: string, values?: object) => string} formatters.translate Reads the `notifications` namespace.
+ * @param {(instant: string) => string} formatters.formatTime
+ * @returns {{title: string, body: string, target: NotificationTarget}}
+ */
+export function formatNotificationContent(entry, formatters) {
+  return FORMATTERS_BY_KIND[entry.kind](entry, formatters);
+}
