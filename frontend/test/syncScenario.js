@@ -9,14 +9,6 @@ export const CO_OWNER_EMAIL = 'luis@example.com';
 /** Resolves once every sync in progress has ended. Needs Jest's fake timers. */
 export const flushSync = () => jest.advanceTimersByTimeAsync(0);
 
-/** Ends the process of `device` without further writes, and launches the app again on the same storage. */
-export async function restartDevice(device) {
-  device.services.keyValueStorage.failWrites();
-  await device.stop();
-  device.services.keyValueStorage.restoreWrites();
-  return startTestDevice(device.services);
-}
-
 /** Starts a fake server with one business that holds `records`, and its owner's signed-in device. */
 export async function startSyncScenario({ records, pageSize } = {}) {
   const clock = createFakeClock('2027-03-10T12:00:00.000Z');

@@ -29,3 +29,11 @@ export async function signInDevice(services, { token, ...account }) {
   const device = await startTestDevice(services);
   await device.stop();
 }
+
+/** Ends the process of `device` without further writes, and launches the app again on the same storage. */
+export async function restartDevice(device) {
+  device.services.keyValueStorage.failWrites();
+  await device.stop();
+  device.services.keyValueStorage.restoreWrites();
+  return startTestDevice(device.services);
+}

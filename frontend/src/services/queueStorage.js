@@ -1,10 +1,12 @@
 /**
  * The stored change queue. An entry is `{sequence, change, error?}`; `error` is the server's rejection.
  *
- * The metadata's `lastSequence` commits an append: entries above it belong to an interrupted save and are
- * dropped on load. A save that spans many partitions is therefore all or nothing.
+ * The metadata commits a write that spans partitions, which makes it all or nothing. Loading drops the entries
+ * above its `lastSequence`, which belong to an interrupted save, and those in its `removedSequences`.
  */
 import { createPartitionedCollection, MAX_ITEM_LENGTH } from './partitionedCollection';
+
+const mapBySequence = (entries) => new Map(entries.map((entry) => [entry.sequence, entry]));
 
 function assertStorable(change) {
   const { length } = JSON.stringify(change);
@@ -32,6 +34,8 @@ export async function openQueueStorage(keyValueStorage, namespace) {
     }
   }
 
+  metadata?.removedSequences?.forEach(collection.evictItem);
+
   return {
     isDamaged,
 
@@ -41,14 +45,16 @@ export async function openQueueStorage(keyValueStorage, namespace) {
     async appendChanges(changes) {
       changes.forEach(assertStorable);
       const entries = changes.map((change, index) => ({ sequence: lastSequence + index + 1, change }));
-      const entriesBySequence = new Map(entries.map((entry) => [entry.sequence, entry]));
-      await collection.write(entriesBySequence, { lastSequence: lastSequence + entries.length });
+      await collection.write(mapBySequence(entries), { lastSequence: lastSequence + entries.length });
       lastSequence += entries.length;
       return entries;
     },
 
-    /** An undefined value in `entriesBySequence` removes that entry. */
-    replaceEntries: (entriesBySequence) => collection.write(entriesBySequence),
+    async updateEntries({ replacedEntries, removedEntries }) {
+      const removedSequences = removedEntries.map((entry) => entry.sequence);
+      await collection.write(mapBySequence(replacedEntries), { lastSequence, removedSequences });
+      removedSequences.forEach(collection.evictItem);
+    },
 
     erase: collection.erase,
   };

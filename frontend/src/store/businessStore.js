@@ -39,7 +39,10 @@ const getTarget = ({ entity, payload }) => ({ entity, id: payload.id });
 export async function openBusinessStore(services, { user, business }) {
   const namespace = buildNamespace({ user, business });
   const recordStorage = await openRecordStorage(services.keyValueStorage, namespace);
-  const queue = await openChangeQueue(services, namespace);
+  const queue = await openChangeQueue(services, {
+    namespace,
+    onUpdate: (changes) => refreshRecords(changes.map(getTarget)),
+  });
   // The sign-in response provides the business until a pull does.
   const initialBusiness = { editedAt: EPOCH, ...business };
   const mutex = new Mutex();
@@ -107,29 +110,6 @@ export async function openBusinessStore(services, { user, business }) {
     publishRecords(nextRecords);
   }
 
-  async function removeEntries(entries) {
-    const removedChanges = await queue.removeEntries(entries);
-    refreshRecords(removedChanges.map(getTarget));
-  }
-
-  async function requeueCorrected() {
-    const removedChanges = await queue.requeueCorrected();
-    refreshRecords(removedChanges.map(getTarget));
-  }
-
-  /** Acknowledged entries are removed last: after a crash they are sent again and the steps repeat. */
-  async function settleBatch(batch, results) {
-    const acknowledgedEntries = await queue.markRejections(batch, results);
-    await queue.requeueDependants(acknowledgedEntries);
-    await requeueCorrected();
-    await removeEntries(acknowledgedEntries);
-  }
-
-  async function retryChange(changeId) {
-    await queue.retryChange(changeId);
-    refreshRecords([]);
-  }
-
   async function savePage(page, receivedAtMs) {
     refreshRecords(await recordStorage.savePage(page, receivedAtMs));
   }
@@ -181,11 +161,11 @@ export async function openBusinessStore(services, { user, business }) {
     listQueuedChanges: () => describeEntries(queue.listEntries()),
     /** Resolves once all of `edits` are stored. Stores none and rejects on failure. */
     saveEdits: serializeWrite(saveEdits),
-    retryChange: serializeWrite(retryChange),
-    discardChange: serializeWrite((changeId) => removeEntries(queue.listEntriesToDiscard(changeId))),
+    retryChange: serializeWrite(queue.retryChange),
+    discardChange: serializeWrite(queue.discardChange),
     getNextBatch: queue.getNextBatch,
-    settleBatch: serializeWrite(settleBatch),
-    requeueCorrected: serializeWrite(requeueCorrected),
+    settleBatch: serializeWrite(queue.settleBatch),
+    requeueCorrected: serializeWrite(queue.requeueCorrected),
     getCursor: () => recordStorage.getCheckpoint().cursor,
     resetCursor: serializeWrite(recordStorage.resetCursor),
     savePage: serializeWrite(savePage),

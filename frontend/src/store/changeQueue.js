@@ -1,19 +1,14 @@
 /**
  * The changes that the server has not acknowledged, in the order of saving. An entry with an `error` was
  * rejected and is not sent until it is retried or corrected. Memory changes only after storage has.
- *
- * The caller runs one write at a time. A write that removes entries resolves to their changes.
  */
-import isEqual from 'fast-deep-equal';
-
 import { openQueueStorage } from '../services/queueStorage';
-import { refersToAny } from './changes';
+import { correctChange, refersToAny } from './changes';
 import { createQueueIndex } from './queueIndex';
 
 const MAX_BATCH_CHANGE_COUNT = 500;
 // At 3 bytes per UTF-16 code unit at most, a batch stays below the server's limit of 4 MB.
 const MAX_BATCH_LENGTH = 500_000;
-const DEPENDENCY_ERROR_CODES = ['missing_reference', 'not_found'];
 
 const clearError = ({ sequence, change }) => ({ sequence, change });
 
@@ -22,26 +17,21 @@ function isAcknowledged(change, { status, error }) {
   return status === 'applied' || (change.op === 'delete' && error.code === 'not_found');
 }
 
-export async function openChangeQueue({ keyValueStorage, generateId }, namespace) {
+/** The caller runs one write at a time. `onUpdate` receives the changes that were replaced or removed. */
+export async function openChangeQueue({ keyValueStorage, generateId }, { namespace, onUpdate }) {
   const queueStorage = await openQueueStorage(keyValueStorage, namespace);
   const index = createQueueIndex(queueStorage.listEntries());
 
-  /** `replacements` maps a sequence to its new entry, or to undefined to remove it. */
-  async function replaceEntries(replacements) {
-    if (replacements.size === 0) {
-      return [];
+  // An entry can be discarded or corrected while its push is in flight.
+  const isCurrent = (entry) => index.getEntry(entry.sequence) === entry;
+
+  async function updateEntries({ replacedEntries = [], removedEntries = [] }) {
+    if (replacedEntries.length + removedEntries.length > 0) {
+      await queueStorage.updateEntries({ replacedEntries, removedEntries });
+      replacedEntries.forEach(index.setEntry);
+      removedEntries.forEach(({ sequence }) => index.removeEntry(sequence));
+      onUpdate([...replacedEntries, ...removedEntries].map((entry) => entry.change));
     }
-    await queueStorage.replaceEntries(replacements);
-    const removedChanges = [];
-    for (const [sequence, entry] of replacements) {
-      if (entry) {
-        index.setEntry(entry);
-      } else {
-        removedChanges.push(index.getEntry(sequence).change);
-        index.removeEntry(sequence);
-      }
-    }
-    return removedChanges;
   }
 
   function listLaterEntries({ sequence, change }) {
@@ -52,6 +42,34 @@ export async function openChangeQueue({ keyValueStorage, generateId }, namespace
 
   function findFailedEntry(changeId) {
     return index.listFailedEntries().find(({ change }) => change.id === changeId);
+  }
+
+  /** Makes pending again each failed change that edits or refers to a record of `acknowledgedEntries`. */
+  function requeueDependants(acknowledgedEntries) {
+    const recordIds = new Set(acknowledgedEntries.map(({ change }) => change.payload.id));
+    const dependants = index.listFailedEntries().filter(({ change }) => refersToAny(change, recordIds));
+    return updateEntries({ replacedEntries: dependants.map(clearError) });
+  }
+
+  /** A corrected change keeps its position in the queue and takes a new id, because the old one has been sent. */
+  function requeueCorrected() {
+    const replacedEntries = [];
+    const removedEntries = new Set();
+    for (const entry of index.listFailedEntries()) {
+      const laterEntries = listLaterEntries(entry);
+      const change = correctChange(
+        entry.change,
+        laterEntries.map((laterEntry) => laterEntry.change),
+      );
+      if (!change) {
+        removedEntries.add(entry);
+      } else if (change !== entry.change) {
+        replacedEntries.push({ sequence: entry.sequence, change: { ...change, id: generateId() } });
+        const absorbedEntries = change.op === 'create' ? laterEntries : [];
+        absorbedEntries.forEach((absorbedEntry) => removedEntries.add(absorbedEntry));
+      }
+    }
+    return updateEntries({ replacedEntries, removedEntries: [...removedEntries] });
   }
 
   return {
@@ -83,74 +101,41 @@ export async function openChangeQueue({ keyValueStorage, generateId }, namespace
       newEntries.forEach(index.setEntry);
     },
 
-    /** Marks the entries of `batch` that `results` rejects, and resolves to those that it acknowledges. */
-    async markRejections(batch, results) {
+    requeueCorrected,
+
+    /** Records the push `results` of `batch`. Removal comes last, so after a crash the next push repeats all steps. */
+    async settleBatch(batch, results) {
       const resultsByChangeId = new Map(results.map((result) => [result.id, result]));
       const acknowledgedEntries = [];
-      const replacements = new Map();
-      // A discard can remove an entry while its push is in flight.
-      for (const entry of batch.filter((sentEntry) => index.getEntry(sentEntry.sequence) === sentEntry)) {
+      const rejectedEntries = [];
+      for (const entry of batch.filter(isCurrent)) {
         const result = resultsByChangeId.get(entry.change.id);
         if (isAcknowledged(entry.change, result)) {
           acknowledgedEntries.push(entry);
         } else {
-          replacements.set(entry.sequence, { ...entry, error: result.error });
+          rejectedEntries.push({ ...entry, error: result.error });
         }
       }
-      await replaceEntries(replacements);
-      return acknowledgedEntries;
+      await updateEntries({ replacedEntries: rejectedEntries });
+      await requeueCorrected();
+      await requeueDependants(acknowledgedEntries);
+      await updateEntries({ removedEntries: acknowledgedEntries.filter(isCurrent) });
     },
-
-    /** Makes pending again each entry that failed for lack of a record that `acknowledgedEntries` create. */
-    async requeueDependants(acknowledgedEntries) {
-      const createEntries = acknowledgedEntries.filter(({ change }) => change.op === 'create');
-      const createdIds = new Set(createEntries.map(({ change }) => change.payload.id));
-      const dependants = index
-        .listFailedEntries()
-        .filter(
-          ({ change, error }) =>
-            DEPENDENCY_ERROR_CODES.includes(error.code) && refersToAny(change, createdIds),
-        );
-      await replaceEntries(new Map(dependants.map((entry) => [entry.sequence, clearError(entry)])));
-    },
-
-    /**
-     * Applies the later changes of a record to its failed change, and makes the result pending under a new id.
-     * It keeps its position and `editedAt`, so its other fields merge as they would have originally. A later
-     * delete removes the failed change.
-     */
-    requeueCorrected() {
-      const replacements = new Map();
-      for (const entry of index.listFailedEntries()) {
-        const { sequence, change } = entry;
-        const laterChanges = listLaterEntries(entry).map((laterEntry) => laterEntry.change);
-        const payload = Object.assign({}, change.payload, ...laterChanges.map((later) => later.payload));
-        if (laterChanges.some(({ op }) => op === 'delete')) {
-          replacements.set(sequence, undefined);
-        } else if (!isEqual(payload, change.payload)) {
-          replacements.set(sequence, { sequence, change: { ...change, id: generateId(), payload } });
-        }
-      }
-      return replaceEntries(replacements);
-    },
-
-    removeEntries: (removedEntries) =>
-      replaceEntries(new Map(removedEntries.map(({ sequence }) => [sequence, undefined]))),
 
     async retryChange(changeId) {
       const entry = findFailedEntry(changeId);
       if (entry) {
-        await replaceEntries(new Map([[entry.sequence, clearError(entry)]]));
+        await updateEntries({ replacedEntries: [clearError(entry)] });
       }
     },
 
-    /** Returns the failed entry with `changeId` and, for a create, the later entries that need it. */
-    listEntriesToDiscard(changeId) {
+    /** Discarding a create also discards the later changes of its record, which could never apply. */
+    async discardChange(changeId) {
       const entry = findFailedEntry(changeId);
-      if (!entry) {
-        return [];
+      if (entry) {
+        const laterEntries = entry.change.op === 'create' ? listLaterEntries(entry) : [];
+        await updateEntries({ removedEntries: [entry, ...laterEntries] });
       }
-      return entry.change.op === 'create' ? [entry, ...listLaterEntries(entry)] : [entry];
     },
 
     erase: queueStorage.erase,

@@ -1,11 +1,6 @@
 import { buildContact, buildProduct, buildProductSale } from '../../test/factories';
-import {
-  CO_OWNER_EMAIL,
-  flushSync,
-  OWNER_EMAIL,
-  restartDevice,
-  startSyncScenario,
-} from '../../test/syncScenario';
+import { CO_OWNER_EMAIL, flushSync, OWNER_EMAIL, startSyncScenario } from '../../test/syncScenario';
+import { restartDevice } from '../../test/testDevice';
 import { buildCreate, buildDelete, buildUpdate } from '../domain/edits';
 import { ApiError } from '../services/api/ApiError';
 

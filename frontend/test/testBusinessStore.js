@@ -1,0 +1,54 @@
+import { getRecord, listRecords } from '../src/domain/records';
+import { openBusinessStore } from '../src/store/businessStore';
+import { buildBusiness, generateTestId } from './factories';
+import { createFakeClock } from './fakes/clock';
+import { createFakeKeyValueStorage } from './fakes/keyValueStorage';
+
+const NOW = '2027-03-10T12:00:00.000Z';
+const SESSION = {
+  user: { id: 'user-1', email: 'rosa@example.com' },
+  business: buildBusiness({ id: 'business-1' }),
+};
+
+/** Opens a business store without a sync engine. */
+export async function openTestStore(keyValueStorage = createFakeKeyValueStorage()) {
+  const clock = createFakeClock(NOW);
+  const store = await openBusinessStore({ keyValueStorage, clock, generateId: generateTestId }, SESSION);
+
+  function pullChanges(changes, cursor = 'cursor') {
+    return store.savePage({ changes, cursor, hasMore: false, serverTime: NOW }, clock.getTime());
+  }
+
+  return {
+    ...store,
+    keyValueStorage,
+    pullChanges,
+    getContact: (id) => getRecord(store.getState().records, 'contact', id),
+    listContacts: () => listRecords(store.getState().records, 'contact'),
+
+    pullContacts(contacts, cursor) {
+      const toChange = ({ editedAt, editedBy, ...payload }) => ({
+        entity: 'contact',
+        op: 'upsert',
+        payload,
+        editedAt,
+        editedBy,
+      });
+      return pullChanges(contacts.map(toChange), cursor);
+    },
+
+    acknowledgeBatch() {
+      const batch = store.getNextBatch();
+      return store.settleBatch(
+        batch,
+        batch.map(({ change }) => ({ id: change.id, status: 'applied' })),
+      );
+    },
+
+    /** Opens the same storage again, as the next launch would. */
+    reopen() {
+      keyValueStorage.restoreWrites();
+      return openTestStore(keyValueStorage);
+    },
+  };
+}
