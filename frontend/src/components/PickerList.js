@@ -2,10 +2,8 @@ import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { weakMapMemoize } from 'reselect';
 
 import { spacing } from '../constants/theme';
-import { createSearchMatcher, normalizeSearchText } from '../utils/searchText';
 import Button from './Button';
 import EmptyState from './EmptyState';
 import Icon from './Icon';
@@ -13,21 +11,12 @@ import ListRow from './ListRow';
 import NoResultsState from './NoResultsState';
 import SearchField from './SearchField';
 
-const getSearchText = weakMapMemoize((option) =>
-  normalizeSearchText(`${option.label} ${option.subtitle ?? ''}`),
-);
-
-function filterOptions(options, query) {
-  const isMatch = createSearchMatcher(query);
-  return options.filter((option) => isMatch(getSearchText(option)));
-}
-
 /** The content of a PickerSheet. It owns the query, so the search is empty each time the sheet opens. */
 export default function PickerList({
-  options,
-  value,
+  searchItems,
+  getRowProps,
+  selectedId,
   onSelect,
-  renderLeading,
   searchPlaceholder,
   emptyState,
   createLabel,
@@ -35,27 +24,24 @@ export default function PickerList({
 }) {
   const { t } = useTranslation('components');
   const [query, setQuery] = useState('');
+  const items = searchItems(query);
+  const isEmpty = query === '' && items.length === 0;
 
-  function renderOption({ item: option }) {
-    const isSelected = option.value === value;
+  function renderItem({ item }) {
+    const isSelected = item.id === selectedId;
     return (
       <ListRow
+        {...getRowProps(item)}
         aria-selected={isSelected}
-        leading={renderLeading?.(option)}
-        title={option.label}
-        subtitle={option.subtitle}
-        trailing={
-          isSelected ? <Icon name="checkmark-circle" size={24} color="primaryText" /> : option.trailing
-        }
-        isDisabled={option.isDisabled}
-        onPress={() => onSelect(option)}
+        trailing={isSelected && <Icon name="checkmark-circle" size={24} color="primaryText" />}
+        onPress={() => onSelect(item)}
       />
     );
   }
 
   return (
     <View style={styles.container}>
-      {options.length > 0 && (
+      {!isEmpty && (
         <SearchField
           variant="surface"
           value={query}
@@ -65,13 +51,13 @@ export default function PickerList({
         />
       )}
       <FlashList
-        data={filterOptions(options, query)}
-        renderItem={renderOption}
-        keyExtractor={(option) => String(option.value)}
+        data={items}
+        renderItem={renderItem}
+        keyExtractor={(item) => item.id}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
         ListEmptyComponent={
-          options.length > 0 ? <NoResultsState /> : <EmptyState title={t('emptyTitle')} {...emptyState} />
+          isEmpty ? <EmptyState title={t('emptyTitle')} {...emptyState} /> : <NoResultsState />
         }
       />
       {createLabel && (

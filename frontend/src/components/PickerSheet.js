@@ -3,21 +3,20 @@ import PickerList from './PickerList';
 import Sheet from './Sheet';
 
 /**
- * A searchable single choice in a full-height Sheet. Choosing an option calls `onSelect`, then `onClose`.
- * @param {{value: *, label: string, subtitle?: string, trailing?: ReactNode, isDisabled?: boolean}[]} props.options
- *   The search matches `label` and `subtitle`, ignoring case and accents.
- * @param {*} [props.value] The selected option's value.
- * @param {(value: *, option: object) => void} props.onSelect
- * @param {(option: object) => ReactNode} [props.renderLeading] Returns an Avatar or IconTile.
+ * A searchable single choice in a full-height Sheet. Choosing an item calls `onSelect`, then `onClose`.
+ * @param {(query: string) => {id: string}[]} props.searchItems Called only while the sheet is visible.
+ * @param {(item: object) => object} props.getRowProps Returns the ListRow props of a rendered item.
+ * @param {string} [props.selectedId]
+ * @param {(item: object) => void} props.onSelect
  * @param {string} [props.searchPlaceholder]
- * @param {object} [props.emptyState] EmptyState props, shown when `options` is empty.
+ * @param {object} [props.emptyState] EmptyState props, shown when there are no items.
  * @param {{label: string, onPress: (query: string) => void}} [props.createAction] Runs once the sheet has closed.
  */
 export default function PickerSheet({ isVisible, onClose, title, onSelect, createAction, ...listProps }) {
   const { closeThenRun, handleClosed } = useActionAfterClose(onClose);
 
-  function handleSelect(option) {
-    onSelect(option.value, option);
+  function handleSelect(item) {
+    onSelect(item);
     onClose();
   }
 

@@ -1,12 +1,9 @@
 import { countDaysBetween, toLocalDate, toLocalTime } from './dates';
+import { capitalizeText } from './text';
 
 const RELATIVE_DAY_KEYS = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' };
 
 const getYear = (date) => date.slice(0, 'YYYY'.length);
-
-export function capitalizeText(text) {
-  return text.charAt(0).toUpperCase() + text.slice(1);
-}
 
 /**
  * Returns functions that format dates, months, times and instants for display. Spanish month and weekday

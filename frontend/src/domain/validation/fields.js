@@ -1,6 +1,7 @@
 /**
  * zod schemas for typed input. Each turns a field's text into the value that a record stores.
- * An issue's message is a key of the `validation` translations, followed by `:<limit>` where one applies.
+ * An issue's message is a translation key, followed by `:<limit>` where one applies. The default
+ * namespace is `validation`.
  */
 import { z } from 'zod';
 import {
@@ -18,7 +19,7 @@ import { normalizePhone } from '../../utils/phone';
 
 /** Splits an issue's message, such as 'tooLong:80', into `{code: 'tooLong', limit: 80}`. */
 export function parseValidationMessage(message) {
-  const [code, limitText] = message.split(':');
+  const [code, limitText] = message.split(/:(?=\d+$)/);
   return { code, limit: limitText === undefined ? undefined : Number(limitText) };
 }
 

@@ -35,5 +35,12 @@ export default {
     title: 'Something went wrong',
     message: 'Everything you saved is still on this phone.',
   },
+  contactPicker: {
+    search: 'Search name, phone or notes',
+    empty: 'No contacts yet',
+    create: 'Create new contact',
+  },
+  productPicker: { search: 'Search name or SKU', empty: 'No products yet', create: 'Create new product' },
+  inStock: '{{unitCount}} in stock',
   tabs: { myDay: 'My Day', contacts: 'Contacts', sale: 'Sale', more: 'More' },
 };

@@ -35,5 +35,16 @@ export default {
     title: 'Algo salió mal',
     message: 'Todo lo que guardaste sigue en este teléfono.',
   },
+  contactPicker: {
+    search: 'Busca nombre, teléfono o notas',
+    empty: 'Aún no hay contactos',
+    create: 'Crear contacto nuevo',
+  },
+  productPicker: {
+    search: 'Busca nombre o SKU',
+    empty: 'Aún no hay productos',
+    create: 'Crear producto nuevo',
+  },
+  inStock: '{{unitCount}} en existencia',
   tabs: { myDay: 'Mi día', contacts: 'Contactos', sale: 'Venta', more: 'Más' },
 };

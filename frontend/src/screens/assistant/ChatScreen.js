@@ -1,0 +1,9 @@
+import { Screen, ScreenHeader } from '../../components';
+
+export default function ChatScreen() {
+  return (
+    <Screen>
+      <ScreenHeader title="Chat" />
+    </Screen>
+  );
+}

@@ -1,0 +1,43 @@
+import { useState } from 'react';
+
+import { SelectField } from '../../components';
+import { useRecord } from '../../hooks/useRecord';
+
+/**
+ * An input whose `value` is the id of a record of `entity`, or null. Other props go to SelectField.
+ * @param {(pickerProps: object) => ReactNode} props.renderPicker
+ * @param {string} [props.deletedName] Shown when the record was deleted.
+ * @param {boolean} [props.isOptional] Shows a button that clears the value.
+ */
+export default function RecordField({
+  entity,
+  label,
+  value,
+  onChange,
+  renderPicker,
+  deletedName,
+  isOptional,
+  ...selectProps
+}) {
+  const record = useRecord(entity, value);
+  const [isPickerVisible, setIsPickerVisible] = useState(false);
+
+  return (
+    <>
+      <SelectField
+        {...selectProps}
+        label={label}
+        value={value && (record?.name ?? deletedName)}
+        onPress={() => setIsPickerVisible(true)}
+        onClear={isOptional ? () => onChange(null) : undefined}
+      />
+      {renderPicker({
+        isVisible: isPickerVisible,
+        title: label,
+        selectedId: value,
+        onSelect: (selectedRecord) => onChange(selectedRecord.id),
+        onClose: () => setIsPickerVisible(false),
+      })}
+    </>
+  );
+}

@@ -1,0 +1,8 @@
+export function capitalizeText(text) {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+/** Joins the parts of a detail line with middle dots, and skips the empty ones. */
+export function joinDetails(parts) {
+  return parts.filter(Boolean).join(' · ');
+}

@@ -1,0 +1,31 @@
+import { createFakeAddressBook } from './addressBook';
+import DateTimePicker from './DateTimePicker';
+import { createFakeFilePicker } from './filePicker';
+import { createFakeFileSharing } from './fileSharing';
+import { createFakePush } from './push';
+import { createFakeSyncServices } from './syncServices';
+
+function createFakeLocalization(localeTag) {
+  return {
+    getLocaleTag: () => localeTag,
+    getTimeZone: () => new Intl.DateTimeFormat().resolvedOptions().timeZone,
+    getRegionCode: () => new Intl.Locale(localeTag).region,
+    getCurrencyCode: () => 'USD',
+  };
+}
+
+/** Returns the `services` prop of App for one fake phone. */
+export function createFakeServices({ server, clock, localeTag = 'en-US' }) {
+  return {
+    ...createFakeSyncServices({ server, clock }),
+    addressBook: createFakeAddressBook(),
+    DateTimePicker,
+    filePicker: createFakeFilePicker(),
+    fileSharing: createFakeFileSharing(),
+    haptics: { notifySuccess: jest.fn() },
+    linking: { openUrl: jest.fn().mockResolvedValue(), openSettings: jest.fn().mockResolvedValue() },
+    localization: createFakeLocalization(localeTag),
+    push: createFakePush({ clock }),
+    textSharing: { shareText: jest.fn().mockResolvedValue() },
+  };
+}
