@@ -15,11 +15,13 @@ const PAPER_CONTENT_MARGIN = 14;
 /**
  * The snackbar behind useSnackbar. Actions move under the message when they do not fit beside it.
  * @param {number} props.bottomOffset The height of the tab bar or footer, including the safe-area inset.
+ * @param {boolean} props.isAtTop Used over a Sheet, which occupies the bottom of the window.
  */
-export default function AppSnackbar({ message, actions, bottomOffset, onDismiss }) {
-  const { bottom } = useSafeAreaInsets();
+export default function AppSnackbar({ message, actions, bottomOffset, isAtTop, onDismiss }) {
+  const { top, bottom } = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => state.height);
   const barHeight = Math.max(bottomOffset - bottom, 0);
+  const position = isAtTop ? { top } : { bottom: barHeight + Math.max(keyboardHeight, bottom) };
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(message);
@@ -36,7 +38,7 @@ export default function AppSnackbar({ message, actions, bottomOffset, onDismiss 
       accessibilityLiveRegion="none"
       duration={actions.length > 0 ? DURATION_WITH_ACTIONS_MS : DURATION_MS}
       onDismiss={onDismiss}
-      wrapperStyle={[styles.wrapper, { bottom: barHeight + Math.max(keyboardHeight, bottom) }]}
+      wrapperStyle={[styles.wrapper, position]}
       style={styles.snackbar}
     >
       <View style={styles.content}>

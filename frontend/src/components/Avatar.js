@@ -6,9 +6,11 @@ import TintedBox from './TintedBox';
 
 const INITIAL_PATTERN = /[\p{L}\p{N}]/u;
 
+/** Skips lowercase particles, so 'María de los Ángeles' gives 'MÁ'. */
 function getInitials(name) {
-  const initials = name.split(/\s+/).flatMap((word) => word.match(INITIAL_PATTERN) ?? []);
-  return initials.slice(0, 2).join('').toUpperCase();
+  const [first = '', ...others] = name.split(/\s+/).flatMap((word) => word.match(INITIAL_PATTERN) ?? []);
+  const second = others.find((initial) => initial !== initial.toLowerCase()) ?? others[0] ?? '';
+  return `${first}${second}`.toUpperCase();
 }
 
 /**

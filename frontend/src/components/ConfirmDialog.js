@@ -1,9 +1,10 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
-import { Dialog } from 'react-native-paper';
+import { Modal } from 'react-native-paper';
 
 import { radii, spacing } from '../constants/theme';
+import { useThemedStyles } from '../hooks/useThemedStyles';
 import AppText from './AppText';
 import Button from './Button';
 
@@ -20,13 +21,19 @@ export default function ConfirmDialog({
   onResolve,
 }) {
   const { t } = useTranslation('components');
+  const styles = useThemedStyles(createStyles);
 
   useEffect(() => {
     Keyboard.dismiss();
   }, []);
 
   return (
-    <Dialog visible onDismiss={() => onResolve(false)} style={styles.dialog}>
+    <Modal
+      visible
+      overlayAccessibilityLabel={t('close')}
+      onDismiss={() => onResolve(false)}
+      contentContainerStyle={styles.dialog}
+    >
       <View role="alertdialog" aria-label={title} style={styles.content}>
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.texts}>
           <AppText role="heading" variant="title" align="center">
@@ -50,12 +57,18 @@ export default function ConfirmDialog({
           onPress={() => onResolve(false)}
         />
       </View>
-    </Dialog>
+    </Modal>
   );
 }
 
-const styles = StyleSheet.create({
-  dialog: { maxHeight: '90%', borderRadius: radii.sheet },
-  content: { flexShrink: 1, gap: spacing.xs, paddingHorizontal: spacing.xl, paddingBottom: spacing.md },
-  texts: { gap: spacing.sm, paddingBottom: spacing.lg },
-});
+const createStyles = ({ colors }) =>
+  StyleSheet.create({
+    dialog: {
+      maxHeight: '90%',
+      marginHorizontal: spacing.xl,
+      borderRadius: radii.sheet,
+      backgroundColor: colors.dialog,
+    },
+    content: { flexShrink: 1, gap: spacing.xs, padding: spacing.xl, paddingBottom: spacing.md },
+    texts: { gap: spacing.sm, paddingBottom: spacing.lg },
+  });

@@ -23,7 +23,8 @@ export default function FeedbackHost({ hostId }) {
           message={snackbar.message}
           actions={snackbar.actions}
           bottomOffset={Math.max(0, ...bottomBars.map((bar) => bar.height))}
-          onDismiss={dismissSnackbar}
+          isAtTop={hostId !== undefined}
+          onDismiss={() => dismissSnackbar(snackbar.id)}
         />
       )}
       {confirmation && <ConfirmDialog {...confirmation.options} onResolve={resolveConfirmation} />}

@@ -25,7 +25,7 @@ export default function FloatingTabBar({ items, activeKey, onSelect }) {
     <View style={[styles.container, { height }]}>
       <LinearGradient
         colors={[colors.pageTransparent, colors.page]}
-        locations={[0, 0.55]}
+        locations={[0, 0.45]}
         style={[StyleSheet.absoluteFill, styles.gradient]}
       />
       <View style={styles.background} />
@@ -41,7 +41,7 @@ export default function FloatingTabBar({ items, activeKey, onSelect }) {
 const createStyles = ({ colors, shadows }) =>
   StyleSheet.create({
     container: { position: 'absolute', right: 0, bottom: 0, left: 0, pointerEvents: 'box-none' },
-    gradient: { pointerEvents: 'none' },
+    gradient: { top: -spacing.lg, pointerEvents: 'none' },
     background: {
       position: 'absolute',
       top: sizes.tabBarButtonOverhang,

@@ -38,33 +38,29 @@ export default function ListRow({
   const content = (
     <>
       {leading}
-      <View style={styles.texts}>
-        {overline ? (
-          <AppText variant="caption" color="textSecondary">
-            {overline}
-          </AppText>
-        ) : null}
-        <AppText variant="cardTitle" color={titleColor} numberOfLines={2} style={titleStyle}>
-          {title}
-        </AppText>
-        {subtitle ? (
-          <AppText variant="caption" color={subtitleColor} numberOfLines={3}>
-            {subtitle}
-          </AppText>
-        ) : null}
-        {children}
-      </View>
-      {trailing ? (
-        <View style={styles.trailing}>
-          {typeof trailing === 'string' ? (
-            <AppText variant="cardTitle" align="right">
-              {trailing}
+      <View style={styles.body}>
+        <View style={styles.texts}>
+          {overline ? (
+            <AppText variant="caption" color="textSecondary">
+              {overline}
             </AppText>
-          ) : (
-            trailing
-          )}
+          ) : null}
+          <AppText variant="cardTitle" color={titleColor} numberOfLines={2} style={titleStyle}>
+            {title}
+          </AppText>
+          {subtitle ? (
+            <AppText variant="caption" color={subtitleColor} numberOfLines={3}>
+              {subtitle}
+            </AppText>
+          ) : null}
+          {children}
         </View>
-      ) : null}
+        {trailing ? (
+          <View style={styles.trailing}>
+            {typeof trailing === 'string' ? <AppText variant="cardTitle">{trailing}</AppText> : trailing}
+          </View>
+        ) : null}
+      </View>
       {chevron && <Icon name={chevron === 'down' ? 'chevron-down' : 'chevron-forward'} size={18} />}
     </>
   );
@@ -104,7 +100,16 @@ const createStyles = ({ colors }) =>
     rowBeforeAction: { paddingEnd: spacing.xs },
     pressed: { backgroundColor: colors.pressed },
     disabled: { opacity: opacities.disabled },
-    texts: { flex: 1, gap: 2 },
-    trailing: { maxWidth: '50%' },
+    // A trailing element wider than the space that `texts` leaves wraps under it.
+    body: {
+      flex: 1,
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      columnGap: spacing.sm,
+      rowGap: spacing.xs,
+    },
+    texts: { flexGrow: 1, flexBasis: '52%', gap: 2 },
+    trailing: { maxWidth: '100%' },
     action: { flexDirection: 'row', alignItems: 'center', paddingEnd: spacing.sm },
   });

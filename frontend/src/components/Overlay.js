@@ -2,12 +2,24 @@ import { Modal, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { useFeedback } from '../hooks/useFeedback';
 import { useThemedStyles } from '../hooks/useThemedStyles';
 
 /** A modal window over a dimmed backdrop. The backdrop, Android back and the VoiceOver escape gesture call `onClose`. */
 export default function Overlay({ isVisible, onClose, children }) {
   const styles = useThemedStyles(createStyles);
   const isMotionReduced = useReducedMotion();
+  const hasConfirmation = useFeedback((state) => state.confirmation !== null);
+  const resolveConfirmation = useFeedback((state) => state.resolveConfirmation);
+
+  // A Modal receives Android back before the confirmation dialog inside it.
+  function handleBack() {
+    if (hasConfirmation) {
+      resolveConfirmation(false);
+    } else {
+      onClose();
+    }
+  }
 
   return (
     <Modal
@@ -16,10 +28,15 @@ export default function Overlay({ isVisible, onClose, children }) {
       navigationBarTranslucent
       visible={Boolean(isVisible)}
       animationType={isMotionReduced ? 'none' : 'fade'}
-      onRequestClose={() => onClose()}
+      onRequestClose={handleBack}
     >
-      <GestureHandlerRootView onAccessibilityEscape={() => onClose()} style={styles.root}>
-        <Pressable aria-hidden tabIndex={-1} onPress={() => onClose()} style={StyleSheet.absoluteFill} />
+      <GestureHandlerRootView onAccessibilityEscape={handleBack} style={styles.root}>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={() => onClose()}
+          style={[StyleSheet.absoluteFill, styles.backdrop]}
+        />
         {children}
       </GestureHandlerRootView>
     </Modal>
@@ -29,4 +46,5 @@ export default function Overlay({ isVisible, onClose, children }) {
 const createStyles = ({ colors }) =>
   StyleSheet.create({
     root: { flex: 1, backgroundColor: colors.backdrop },
+    backdrop: { outlineStyle: 'solid', outlineWidth: 0 },
   });

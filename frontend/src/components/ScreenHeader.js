@@ -29,6 +29,7 @@ export default function ScreenHeader({
   const { t } = useTranslation('components');
   const styles = useThemedStyles(createStyles);
   const { top } = useSafeAreaInsets();
+  const hasTitle = Boolean(title || titleContent);
   // Equal side widths keep `title` centered in the window.
   const sideStyle = [
     styles.side,
@@ -67,7 +68,9 @@ export default function ScreenHeader({
           ))}
         </View>
       </View>
-      {children ? <View style={styles.content}>{children}</View> : null}
+      {children ? (
+        <View style={[styles.content, hasTitle && styles.contentUnderTitle]}>{children}</View>
+      ) : null}
     </View>
   );
 }
@@ -94,7 +97,7 @@ const createStyles = ({ colors, shadows }) =>
     content: {
       gap: spacing.md,
       paddingHorizontal: spacing.gutter,
-      paddingTop: spacing.sm,
       paddingBottom: spacing.xs,
     },
+    contentUnderTitle: { paddingTop: spacing.cardGap },
   });

@@ -52,7 +52,7 @@ const createStyles = ({ colors, shadows }) =>
       paddingVertical: 6,
       borderRadius: 22,
     },
-    raised: { flexGrow: 0, flexBasis: 56, height: '100%', paddingTop: 0 },
+    raised: { flexGrow: 0, flexBasis: 52, height: '100%', paddingTop: 0 },
     active: { backgroundColor: colors.activeTab },
     circle: {
       alignItems: 'center',

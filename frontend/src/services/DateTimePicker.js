@@ -35,6 +35,10 @@ function AndroidPicker({ onConfirm, onDismiss, ...props }) {
       ...buildNativeProps(props),
       onValueChange: (_event, dateObject) => onConfirm(formatSelection(mode, dateObject)),
       onDismiss,
+      onError: (error) => {
+        console.error(`Failed to open the ${mode} picker`, error);
+        onDismiss();
+      },
     }),
   );
 

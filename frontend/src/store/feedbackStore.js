@@ -20,7 +20,11 @@ export function createFeedbackStore() {
         lastSnackbarId += 1;
         set({ snackbar: { id: lastSnackbarId, message, actions } });
       },
-      dismissSnackbar: () => set({ snackbar: null }),
+      dismissSnackbar(id) {
+        if (get().snackbar?.id === id) {
+          set({ snackbar: null });
+        }
+      },
 
       confirm(options) {
         get().resolveConfirmation(false);
@@ -32,7 +36,11 @@ export function createFeedbackStore() {
       },
 
       // Both return the function that removes the registration.
-      registerHost: (hostId) => addEntry('hostIds', hostId),
+      registerHost(hostId) {
+        // The current snackbar belongs to the screen that the new host covers.
+        set({ snackbar: null });
+        return addEntry('hostIds', hostId);
+      },
       registerBottomBar: (height) => addEntry('bottomBars', { height }),
     };
   });
