@@ -30,7 +30,10 @@ export default function CodeInput({
 
   // maxLength would cut a pasted "123 456" before its separator is removed.
   function handleChangeText(text) {
-    const digits = text.replace(/\D/g, '').slice(0, length);
+    const allDigits = text.replace(/\D/g, '');
+    const appendedDigits = allDigits.slice(value.length);
+    const isPastedCode = appendedDigits.length >= length;
+    const digits = (isPastedCode ? appendedDigits : allDigits).slice(0, length);
     onChange(digits);
     if (digits.length === length && digits !== value) {
       onComplete?.(digits);
