@@ -1,0 +1,119 @@
+package catalog
+
+import (
+	"strings"
+
+	"holadia/backend/internal/assistant/token"
+	"holadia/backend/internal/assistant/vocabulary"
+)
+
+// similarity grades how well a typed word matches a word of a name.
+type similarity int
+
+const (
+	different similarity = iota
+	// possibleTypo counts only next to another word of the same name: "green tae".
+	possibleTypo
+	probableTypo
+	identical
+)
+
+const (
+	minTypoLength         = 3
+	minProductTypoLength  = 4
+	minContactTypoLength  = 5
+	minDiminutiveLength   = 6
+	masculineFinalLetters = "lnrs"
+)
+
+// matchRules are the differences between matching contacts and matching products.
+type matchRules struct {
+	compareWords func(typed, word string) similarity
+	// minDecisiveWordCount is how many words a complete name needs to beat longer names that
+	// contain it. "Aloe" beats "Aloe Gel", but "Ana" does not beat "Ana Robles".
+	minDecisiveWordCount int
+}
+
+var (
+	contactRules = matchRules{compareWords: compareContactWords, minDecisiveWordCount: 2}
+	productRules = matchRules{compareWords: compareProductWords, minDecisiveWordCount: 1}
+
+	homophoneReplacer = strings.NewReplacer(
+		"v", "b", "z", "s", "y", "i", "k", "c", "h", "",
+		"bb", "b", "gg", "g", "ll", "l", "mm", "m", "nn", "n", "ss", "s", "tt", "t",
+	)
+)
+
+func compareContactWords(typed, word string) similarity {
+	switch {
+	case typed == word:
+		return identical
+	case min(len(typed), len(word)) < minTypoLength || !token.IsOneEditApart(typed, word):
+		return different
+	case isFeminineForm(typed, word) || isFeminineForm(word, typed):
+		return different
+	case max(len(typed), len(word)) >= minContactTypoLength, typed == word+"s", hasSameLetters(typed, word),
+		homophoneReplacer.Replace(typed) == homophoneReplacer.Replace(word):
+		return probableTypo
+	default:
+		return possibleTypo
+	}
+}
+
+// isFeminineForm reports whether the names belong to two people: Maria and Mario, Luisa and Luis.
+func isFeminineForm(feminine, masculine string) bool {
+	stem, ok := strings.CutSuffix(feminine, "a")
+	return ok && (masculine == stem+"o" || masculine == stem && strings.ContainsAny(stem[len(stem)-1:], masculineFinalLetters))
+}
+
+// hasSameLetters reports whether the words differ only in the order or the doubling of letters.
+func hasSameLetters(a, b string) bool {
+	return strings.Trim(a, b) == "" && strings.Trim(b, a) == ""
+}
+
+func compareProductWords(typed, word string) similarity {
+	typedStem, wordStem := stemPlural(typed), stemPlural(word)
+	if typedStem == wordStem || isDiminutive(typed, wordStem) {
+		return identical
+	}
+	typedSingular, wordSingular := strings.TrimSuffix(typed, "s"), strings.TrimSuffix(word, "s")
+	isTypo := token.IsOneEditApart(typed, word) || token.IsOneEditApart(typedSingular, wordSingular) ||
+		token.IsOneEditApart(strings.TrimSuffix(typed, "es"), word)
+	switch {
+	case !isTypo || min(len(typed), len(word)) < minTypoLength:
+		return different
+	case max(len(typedSingular), len(wordSingular)) >= minProductTypoLength:
+		return probableTypo
+	default:
+		return possibleTypo
+	}
+}
+
+// stemPlural gives a singular and its plural the same stem: gummy and gummies, gel and geles.
+func stemPlural(word string) string {
+	for _, suffixes := range [...]string{"s", "e", "iyzc"} {
+		if len(word) > 2 && strings.IndexByte(suffixes, word[len(word)-1]) >= 0 {
+			word = word[:len(word)-1]
+		}
+		if len(word) <= minTypoLength {
+			break
+		}
+	}
+	return word
+}
+
+// isDiminutive reports whether typed is a diminutive of the word with wordStem: "cremitas", "crema".
+func isDiminutive(typed, wordStem string) bool {
+	if len(typed) < minDiminutiveLength || typed[0] != wordStem[0] {
+		return false
+	}
+	for _, language := range vocabulary.ListLanguages() {
+		for suffix, ending := range language.Diminutives {
+			base, ok := strings.CutSuffix(strings.TrimSuffix(typed, "s"), suffix)
+			if ok && (stemPlural(base+ending) == wordStem || base == wordStem) {
+				return true
+			}
+		}
+	}
+	return false
+}

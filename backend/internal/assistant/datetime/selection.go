@@ -1,0 +1,72 @@
+package datetime
+
+import (
+	"maps"
+	"slices"
+
+	"holadia/backend/internal/assistant/token"
+	"holadia/backend/internal/assistant/vocabulary"
+)
+
+// dateFields are the fields that identify a day by themselves.
+var dateFields = []field{
+	dayField, weekdayField, relativeDayField, addedMinutesField, addedDaysField, addedMonthsField,
+}
+
+// selectFields merges the expressions that say when the request happens. In "remind me tomorrow
+// about Friday's 5pm demo", those are only "tomorrow".
+func (found Expressions) selectFields(direction Direction) (fields, []token.Span) {
+	groups := groupAdjacent(found.expressions)
+	if direction == Past {
+		groups = slices.DeleteFunc(groups, found.isDeferred)
+	}
+	slices.SortStableFunc(groups, func(a, b expression) int { return found.rankGroup(a) - found.rankGroup(b) })
+
+	selected := fields{}
+	var spans []token.Span
+	for _, group := range groups {
+		isSecondDate := selected.hasAny(dateFields...) && group.fields.hasAny(dateFields...)
+		if !isSecondDate && !sharesField(selected, group.fields) {
+			maps.Copy(selected, group.fields)
+			spans = append(spans, group.Span)
+		}
+	}
+	return selected, spans
+}
+
+// groupAdjacent merges neighboring expressions that complement each other: "Friday", "the 12th", "at 3".
+func groupAdjacent(expressions []expression) []expression {
+	var groups []expression
+	for _, current := range expressions {
+		last := len(groups) - 1
+		if last >= 0 && groups[last].End == current.Start && !sharesField(groups[last].fields, current.fields) {
+			maps.Copy(groups[last].fields, current.fields)
+			groups[last].End = current.End
+		} else {
+			groups = append(groups, expression{Span: current.Span, fields: maps.Clone(current.fields)})
+		}
+	}
+	return groups
+}
+
+// rankGroup sorts a date that describes a noun ("Friday's demo", "el pedido del lunes") last.
+func (found Expressions) rankGroup(group expression) int {
+	tokens := found.sentence.Tokens[group.Start:group.End]
+	isPossessive := slices.ContainsFunc(tokens, func(current token.Token) bool { return current.IsPossessive })
+	if isPossessive || tokens[0].Has(vocabulary.Of) || found.sentence.At(group.Start-1).Has(vocabulary.Topic) {
+		return 1
+	}
+	return 0
+}
+
+// isDeferred reports whether group dates something after a sale: "she will pay on Friday".
+func (found Expressions) isDeferred(group expression) bool {
+	clause := found.sentence.GetClause(group.Start)
+	return found.sentence.ContainsBetween(0, group.Start, vocabulary.SaleVerbs...) &&
+		found.sentence.ContainsBetween(clause.Start, group.Start,
+			vocabulary.Deferral, vocabulary.Future, vocabulary.Obligation, vocabulary.Hypothetical)
+}
+
+func sharesField(a, b fields) bool {
+	return a.hasAny(slices.Collect(maps.Keys(b))...)
+}

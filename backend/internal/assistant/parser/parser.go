@@ -1,0 +1,99 @@
+// Package parser turns one message into a reply and a proposed action or a query. It runs the
+// stages in the sibling packages, and has no I/O and no clock.
+package parser
+
+import (
+	"time"
+
+	"golang.org/x/text/language"
+
+	"holadia/backend/internal/api"
+	"holadia/backend/internal/assistant/catalog"
+	"holadia/backend/internal/assistant/datetime"
+	"holadia/backend/internal/assistant/intent"
+	"holadia/backend/internal/assistant/person"
+	"holadia/backend/internal/assistant/reply"
+	"holadia/backend/internal/assistant/sale"
+	"holadia/backend/internal/assistant/token"
+)
+
+// Request is a message with everything needed to understand it.
+type Request struct {
+	Text string
+	// Locale decides the language of the reply and the order of numeric dates.
+	Locale language.Tag
+	// SentAt is in the user's time zone.
+	SentAt  time.Time
+	Catalog catalog.Catalog
+}
+
+// analysis is what the stages found in a request.
+type analysis struct {
+	Request
+	messages    *reply.Messages
+	sentence    *token.Sentence
+	person      person.Person
+	sale        sale.Reading
+	expressions datetime.Expressions
+	// A partly stated date, such as "Friday", differs between these two readings.
+	pastMoment, futureMoment datetime.Moment
+}
+
+// Parse returns the response to request. Every text has one.
+func Parse(request Request) api.AssistantResponse {
+	message := analyzeRequest(request)
+	facts := message.collectFacts()
+	switch intent.ClassifyAction(message.sentence, facts) {
+	case intent.Sale:
+		return message.proposeSale()
+	case intent.Appointment:
+		return message.proposeAppointment()
+	case intent.Reminder:
+		return message.proposeReminder()
+	default:
+		if queryType, ok := intent.ClassifyQuery(message.sentence, facts); ok {
+			return message.answerQuery(queryType)
+		}
+		return api.AssistantResponse{Reply: message.buildFallbackReply()}
+	}
+}
+
+// analyzeRequest runs the stages in order. Each one skips the tokens that earlier ones assigned.
+func analyzeRequest(request Request) analysis {
+	locale := resolveLocale(request.Locale)
+	matcher := catalog.NewMatcher(request.Catalog, request.Text)
+	sentence := token.Tokenize(request.Text, locale.language, matcher.IsName)
+	matches := matcher.FindMatches(sentence)
+	expressions := datetime.Recognize(sentence, locale.isMonthFirst)
+	subject := person.Resolve(sentence, matches.Contacts)
+	return analysis{
+		Request:      request,
+		messages:     locale.messages,
+		sentence:     sentence,
+		person:       subject,
+		sale:         sale.Read(sentence, matches.Products, expressions.ListPossiblePrices()),
+		expressions:  expressions,
+		pastMoment:   expressions.Resolve(request.SentAt, datetime.Past),
+		futureMoment: expressions.Resolve(request.SentAt, datetime.Future),
+	}
+}
+
+func (message analysis) collectFacts() intent.Facts {
+	future := message.futureMoment
+	return intent.Facts{
+		HasPerson:       message.person.Name != "",
+		HasContact:      len(message.person.Contacts) > 0,
+		HasItem:         len(message.sale.Lines) > 0,
+		HasKnownProduct: message.sale.HasKnownProduct,
+		HasQuantity:     message.sale.HasQuantity,
+		IsListOnly:      message.sale.IsListOnly,
+		HasDate:         future.Date != "" || future.HasVagueDate || future.HasInvalidDate,
+		HasTime:         future.Time != "",
+		IsPast:          future.DaySign < 0,
+		IsFuture:        message.pastMoment.DaySign > 0,
+	}
+}
+
+func (message analysis) getToday() string {
+	return message.SentAt.Format(time.DateOnly)
+}

@@ -1,0 +1,65 @@
+package parser
+
+import (
+	"cmp"
+	"strings"
+
+	"holadia/backend/internal/api"
+	"holadia/backend/internal/assistant/reply"
+	"holadia/backend/internal/assistant/vocabulary"
+)
+
+func (message analysis) proposeSale() api.AssistantResponse {
+	if message.sale.HasInvalidAmount {
+		return api.AssistantResponse{Reply: message.messages.InvalidAmount}
+	}
+	if message.pastMoment.HasInvalidDate {
+		return api.AssistantResponse{Reply: message.messages.InvalidDate}
+	}
+
+	lines := make([]api.SaleActionLine, len(message.sale.Lines))
+	for index, line := range message.sale.Lines {
+		lines[index] = api.SaleActionLine{
+			ProductIds:  listIDs(line.Products),
+			ProductName: getUnmatchedName(line.Name, line.Products),
+			Qty:         line.Qty,
+			UnitPrice:   omitEmpty(line.UnitPrice),
+		}
+	}
+	return buildProposal(message.describeSale(), api.SaleAction{
+		Type:        api.SaleActionTypeSale,
+		ContactIds:  listIDs(message.person.Contacts),
+		ContactName: getUnmatchedName(message.person.Name, message.person.Contacts),
+		Date:        cmp.Or(message.pastMoment.Date, message.getToday()),
+		Lines:       lines,
+	})
+}
+
+// describeSale names everything on the card that the user has to settle or check.
+func (message analysis) describeSale() string {
+	messages := message.messages
+	var notes reply.Builder
+	if message.person.Name == "" {
+		notes.Add(messages.MissingClient)
+	}
+	message.addPersonNote(&notes, messages.OneClientAtOnce)
+	if len(message.sale.Lines) == 0 {
+		notes.Add(messages.MissingProduct)
+	}
+	for _, line := range message.sale.Lines {
+		if len(line.Products) == 0 {
+			notes.Addf(messages.UnknownProduct, line.Name)
+		} else if len(line.Products) > 1 {
+			notes.Addf(messages.PickProduct, line.Name)
+		}
+	}
+	if message.sentence.Contains(vocabulary.DebtSubject) {
+		notes.Add(messages.UnpaidHint)
+	} else if len(message.sale.IgnoredNumbers) > 0 {
+		notes.Addf(messages.IgnoredNumbers, strings.Join(message.sale.IgnoredNumbers, ", "))
+	}
+	if message.pastMoment.HasVagueDate {
+		notes.Add(messages.VagueSaleDate)
+	}
+	return message.composeReply(message.chooseIntroduction(messages.SaleFor, messages.Sale), notes)
+}

@@ -1,0 +1,151 @@
+// Package person decides whom a sentence is about: a contact, one of several, or someone new.
+package person
+
+import (
+	"slices"
+
+	"holadia/backend/internal/assistant/catalog"
+	"holadia/backend/internal/assistant/token"
+	"holadia/backend/internal/assistant/vocabulary"
+)
+
+// Person is the subject of a request. The zero value means that the sentence names nobody.
+type Person struct {
+	// Name is the name as typed, with capitals and the accents of the matching contact.
+	Name string
+	// Contacts are the contacts that the user may mean. It is empty for a new person.
+	Contacts []catalog.Entry
+	// HasCompanions reports that the sentence names more people in the same position.
+	HasCompanions bool
+}
+
+// confidence ranks how likely a mention is to be the subject.
+type confidence int
+
+const (
+	rejected confidence = iota
+	possible
+	probable
+	certain
+)
+
+type mention struct {
+	token.Span
+	contacts   []catalog.Entry
+	confidence confidence
+}
+
+// Resolve chooses among the contact matches and the unknown names of sentence. It assigns the
+// tokens of every accepted name and corrects their spelling.
+func Resolve(sentence *token.Sentence, matches []catalog.Match) Person {
+	mentions := listMentions(sentence, matches)
+	if len(mentions) == 0 {
+		return Person{}
+	}
+	subject := slices.MaxFunc(mentions, func(a, b mention) int { return int(a.confidence - b.confidence) })
+
+	result := Person{Contacts: subject.contacts}
+	for _, current := range mentions {
+		isCompanion := current.Span != subject.Span && areCoordinated(sentence, subject, current)
+		if isCompanion {
+			result.HasCompanions = true
+			result.Contacts = catalog.MergeEntries(result.Contacts, current.contacts)
+		}
+		if isCompanion || current.Span == subject.Span || current.confidence > possible {
+			sentence.AssignRole(current.Span, token.PersonRole)
+			correctSpelling(sentence, current)
+		}
+	}
+	result.Name = token.TrimPossessive(sentence.GetSource(subject.Span))
+	return result
+}
+
+// listMentions returns the plausible names in sentence order.
+func listMentions(sentence *token.Sentence, matches []catalog.Match) []mention {
+	var mentions []mention
+	addMention := func(candidate mention) {
+		isTaken := slices.ContainsFunc(mentions, func(other mention) bool { return other.Overlaps(candidate.Span) })
+		if candidate.confidence != rejected && !isTaken {
+			mentions = append(mentions, candidate)
+		}
+	}
+	for _, match := range matches {
+		if span := extendName(sentence, match); span != match.Span {
+			addMention(mention{Span: span, confidence: max(rateUnknownName(sentence, span), possible)})
+		} else {
+			addMention(mention{Span: span, contacts: match.Entries, confidence: rateMatch(sentence, match)})
+		}
+	}
+	for start := range sentence.Tokens {
+		if span := readUnknownName(sentence, start); span.Len() > 0 {
+			addMention(mention{Span: span, confidence: rateUnknownName(sentence, span)})
+		}
+	}
+	slices.SortFunc(mentions, func(a, b mention) int { return a.Start - b.Start })
+	return mentions
+}
+
+// rateMatch accepts a full name or an exact first name anywhere. A surname, a typo or a name that
+// is also a word needs support from its context.
+func rateMatch(sentence *token.Sentence, match catalog.Match) confidence {
+	first := sentence.At(match.Start)
+	isTitle := match.Len() == 1 && first.Has(vocabulary.Honorific, vocabulary.Relation) &&
+		(!match.IsComplete || sentence.At(match.End).IsContactWord)
+	if first.Role == token.DateTimeRole || isTitle {
+		return rejected
+	}
+
+	context := rateContext(sentence, match.Span)
+	isOnlyAName := first.IsUnknownWord() && !first.IsProductWord
+	isEvident := match.Len() > 1 || !match.HasTypo &&
+		(isOnlyAName && match.HasFirstWord || sentence.IsProperNoun(match.Start) && !first.IsProductWord)
+	switch {
+	case isEvident && sentence.At(match.Start-1).Has(vocabulary.Topic):
+		return probable
+	case isEvident, context == strongContext && !match.HasTypo:
+		return certain
+	case context == strongContext:
+		return probable
+	case context == weakContext, isOnlyAName && sentence.IsProperNoun(match.Start):
+		return possible
+	default:
+		return rejected
+	}
+}
+
+// areCoordinated reports whether other shares the subject's position: "Ana and Rosa", or
+// "2 shakes to Ana and 1 tea to Rosa".
+func areCoordinated(sentence *token.Sentence, subject, other mention) bool {
+	first, second := subject, other
+	if other.Start < subject.Start {
+		first, second = other, subject
+	}
+	cursor := sentence.NewCursor(first.End)
+	hasConjunction := cursor.Accept(vocabulary.Conjunction)
+	cursor.Accept(vocabulary.Recipient, vocabulary.With)
+	if hasConjunction && cursor.Index == second.Start {
+		return true
+	}
+	isSecondBuyer := sentence.At(other.Start-1).Has(vocabulary.Recipient) || isBuyerSubject(sentence, other.Span)
+	isSamePerson := len(other.contacts) > 0 && len(catalog.MergeEntries(other.contacts, subject.contacts)) == len(other.contacts)
+	return other.confidence == certain && isSecondBuyer && !isSamePerson &&
+		sentence.ContainsBetween(0, second.Start, vocabulary.SaleVerbs...)
+}
+
+// correctSpelling gives each word of a name its stored spelling, or else an initial capital.
+func correctSpelling(sentence *token.Sentence, name mention) {
+	storedWords := map[string]string{}
+	for _, contact := range slices.Backward(name.contacts) {
+		for word := range token.Scan(contact.Name) {
+			storedWords[word.Text] = word.Source
+		}
+	}
+	for index := name.Start; index < name.End; index++ {
+		current := &sentence.Tokens[index]
+		if stored, ok := storedWords[current.Text]; ok && !current.IsPossessive {
+			current.Source = stored
+		} else if !vocabulary.HasTag(current.Text, vocabulary.NameConnector) {
+			current.Source = token.Capitalize(current.Source)
+		}
+	}
+}

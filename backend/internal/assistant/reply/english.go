@@ -1,0 +1,55 @@
+package reply
+
+// English holds the replies in English.
+var English = &Messages{
+	SaleFor:            "Here's the sale to %s.",
+	Sale:               "Here's the sale.",
+	AppointmentWith:    "Here's your appointment with %s.",
+	Appointment:        "Here's your appointment.",
+	Reminder:           "Here's your reminder.",
+	ConfirmPrompt:      "Confirm it and I'll save it.",
+	AppointmentTitle:   "Appointment",
+	AppointmentTitleOf: "Appointment with %s",
+	ReminderText:       "Reminder",
+
+	PickContact:     "More than one contact matches “%s”. Which one do you mean?",
+	PickCompanion:   "I can link it to one person. Who should it be?",
+	OneClientAtOnce: "A sale has one client, and you named several. Pick one, or send me each sale separately.",
+	UnknownContact:  "%s isn't in your contacts yet, but you can create the contact from the card.",
+	MissingClient:   "Who bought it?",
+	PickProduct:     "More than one product matches “%s”. Which one was it?",
+	UnknownProduct:  "I couldn't find “%s” in your products, so pick it on the card.",
+	MissingProduct:  "What did you sell?",
+	IgnoredNumbers:  "I didn't use %s, so check the quantities and prices.",
+	UnpaidHint:      "If it isn't fully paid, tap Edit to note what's owed.",
+	VagueSaleDate:   "I dated it today. Tap Edit to set the exact day.",
+	SkippedSale:     "To record the sale too, send it in a message of its own.",
+	MissingDateTime: "What day and time?",
+	MissingDate:     "What day?",
+	MissingTime:     "What time?",
+	InvalidDate:     "That date isn't on the calendar.",
+	InvalidAmount:   "I can't record those amounts. Quantities are whole numbers from 1 to 999,999.",
+
+	MyDay:           "Here's who to contact today.",
+	MonthTotals:     "Here are your points and profit.",
+	Stock:           "Here's what you have in stock.",
+	Expiring:        "Here's what expires soon.",
+	LastPurchase:    "Here's the last purchase.",
+	Agenda:          "Here's your agenda.",
+	Balances:        "Here's what you're owed.",
+	ContactNotFound: "I couldn't find %s in your contacts.",
+	WhichProduct:    "I didn't recognize a product there. Try “How many %s do I have?”",
+	WhichDay:        "I can show one day at a time. Try “What do I have on Friday?”",
+
+	Greeting: "Hi! Tell me what you sold, who you're meeting or what to remind you of.",
+	Thanks:   "Anytime! I'm here when you need me.",
+	Help: "I can record sales, schedule appointments and set reminders. You can also ask me about " +
+		"your points, stock and agenda, or who owes you.",
+	CannotChange: "I can't change or cancel records, so everything stays as it is. Open the sale, " +
+		"appointment or reminder to edit or delete it.",
+	NothingToRecord: "Got it, nothing to record for now.",
+	NotUnderstood:   "Sorry, I didn't understand that.",
+	Examples:        "Try “Sold 2 %[1]s to %[2]s” or “Remind me to call %[2]s tomorrow at 10”.",
+	ExampleContact:  "Ana",
+	ExampleProduct:  "shakes",
+}

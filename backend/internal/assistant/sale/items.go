@@ -1,0 +1,149 @@
+package sale
+
+import (
+	"math/big"
+	"slices"
+
+	"holadia/backend/internal/assistant/catalog"
+	"holadia/backend/internal/assistant/number"
+	"holadia/backend/internal/assistant/token"
+	"holadia/backend/internal/assistant/vocabulary"
+)
+
+// item is a phrase such as "three bottles of omega 3".
+type item struct {
+	token.Span
+	name     token.Span
+	products []catalog.Entry
+	// count and unitPrice are nil when they are not stated.
+	count     *big.Rat
+	unitPrice *big.Rat
+}
+
+func (current item) getCount() *big.Rat {
+	if current.count == nil {
+		return big.NewRat(1, 1)
+	}
+	return current.count
+}
+
+// itemReader reads items, given where the catalog's products occur.
+type itemReader struct {
+	sentence       *token.Sentence
+	matchesByStart map[int]catalog.Match
+	// hasTrailingCounts reports a list in the style of "shakes 2 teas 3".
+	hasTrailingCounts bool
+}
+
+// readItems returns the items of sentence in order and assigns their tokens.
+func readItems(sentence *token.Sentence, matches []catalog.Match) []item {
+	matches = slices.DeleteFunc(slices.Clone(matches), func(match catalog.Match) bool {
+		role := sentence.At(match.Start).Role
+		return role != token.Unassigned && role != token.ProductRole
+	})
+	reader := itemReader{sentence: sentence, matchesByStart: map[int]catalog.Match{}}
+	for _, match := range matches {
+		reader.matchesByStart[match.Start] = match
+		next := sentence.At(match.End)
+		reader.hasTrailingCounts = next.IsNumber() && next.Role == token.Unassigned
+	}
+
+	var items []item
+	for start := 0; start < len(sentence.Tokens); start++ {
+		if current, ok := reader.readItem(start); ok {
+			sentence.AssignRole(current.Span, token.ProductRole)
+			items = append(items, current)
+			start = current.End - 1
+		}
+	}
+	return items
+}
+
+func (reader itemReader) readItem(start int) (item, bool) {
+	cursor := reader.sentence.NewCursor(start)
+	count, hasCount := number.ReadCount(cursor)
+	if hasCount {
+		if cursor.PeekPrevious().EndsClause() {
+			return item{}, false
+		}
+		reader.skipPackaging(cursor)
+	}
+	name, products := reader.readName(cursor, hasCount)
+	result := item{Span: token.Span{Start: start, End: name.End}, name: name, products: products, count: count}
+	if name.Len() == 0 || !reader.isPlausible(result) {
+		return item{}, false
+	}
+	if !hasCount {
+		if count, ok := reader.readTrailingCount(cursor); ok {
+			result.count, result.End = count, cursor.Index
+		}
+	}
+	return result, true
+}
+
+// skipPackaging advances past the "more bottles of the" between a count and its product.
+func (reader itemReader) skipPackaging(cursor *token.Cursor) {
+	for !reader.isProductAt(cursor.Index) {
+		if !cursor.Accept(vocabulary.Packaging, vocabulary.Times, vocabulary.Of, vocabulary.Determiner,
+			vocabulary.Adverb, vocabulary.DateSeparator) {
+			return
+		}
+	}
+}
+
+// isProductAt reports whether a product's name begins at index. The "packs" of "packs of tea" is
+// not one, even when the catalog has a Starter Pack.
+func (reader itemReader) isProductAt(index int) bool {
+	match, ok := reader.matchesByStart[index]
+	cursor := reader.sentence.NewCursor(index)
+	isPackaging := match.Len() == 1 && cursor.Accept(vocabulary.Packaging) && cursor.Accept(vocabulary.Of)
+	return ok && !isPackaging
+}
+
+// isPlausible requires evidence for an unknown product, and for a product word that is also a
+// common word: a number before it, or its position in the list of what was sold.
+func (reader itemReader) isPlausible(candidate item) bool {
+	first := reader.sentence.At(candidate.name.Start)
+	if len(candidate.products) > 0 && (candidate.name.Len() > 1 || first.IsUnknownWord()) {
+		return true
+	}
+	previousIndex := candidate.Start - 1
+	hasDeterminer := reader.sentence.At(previousIndex).Has(vocabulary.Determiner)
+	if hasDeterminer {
+		previousIndex--
+	}
+	previous := reader.sentence.At(previousIndex)
+	continuesList := previous.Has(vocabulary.Conjunction) && reader.endsItem(previousIndex-1)
+	switch {
+	case previous.Has(vocabulary.SaleVerbs...):
+		return candidate.count != nil || first.IsUnknownWord() || len(candidate.products) > 0
+	case candidate.count != nil:
+		return !previous.Has(vocabulary.Preposition, vocabulary.Recipient, vocabulary.Beneficiary, vocabulary.Topic) &&
+			(continuesList || previous.Role != token.Unassigned || previousIndex < 0 || previous.EndsClause() ||
+				reader.sentence.At(candidate.Start).IsNumber() || len(candidate.products) > 0 || hasDeterminer)
+	default:
+		return continuesList && !reader.sentence.At(candidate.End).Has(vocabulary.Pronoun, vocabulary.Determiner) ||
+			previous.Role == token.PersonRole && (len(candidate.products) > 0 || hasDeterminer &&
+				!reader.sentence.At(candidate.Start-1).Has(vocabulary.Of, vocabulary.NameArticle))
+	}
+}
+
+func (reader itemReader) endsItem(index int) bool {
+	role := reader.sentence.At(index).Role
+	return role == token.ProductRole || role == token.PriceRole
+}
+
+// readTrailingCount reads the count of "gummies x3", "tea (2)" or "shakes 2, teas 3".
+func (reader itemReader) readTrailingCount(cursor *token.Cursor) (*big.Rat, bool) {
+	hasMarker := cursor.Accept(vocabulary.Times)
+	cursor.Accept(vocabulary.DateSeparator)
+	if !cursor.Peek().IsNumber() {
+		return nil, false
+	}
+	count, ok := number.ReadCount(cursor)
+	lookahead := *cursor
+	reader.skipPackaging(&lookahead)
+	startsNextItem := !cursor.PeekPrevious().EndsClause() &&
+		(reader.isProductAt(lookahead.Index) || lookahead.Peek().IsUnknownWord() && lookahead.Peek().Role == token.Unassigned)
+	return count, ok && (hasMarker || !startsNextItem || reader.hasTrailingCounts && reader.isProductAt(lookahead.Index))
+}

@@ -1,0 +1,67 @@
+package sale
+
+import (
+	"holadia/backend/internal/assistant/catalog"
+	"holadia/backend/internal/assistant/token"
+	"holadia/backend/internal/assistant/vocabulary"
+)
+
+const maxUnknownNameLength = 6
+
+// readName reads the name of one product and returns the products that it matches. A partial match
+// with a word of its own is a different product: "chocolate shake" is not the Vanilla Shake.
+func (reader itemReader) readName(cursor *token.Cursor, hasCount bool) (token.Span, []catalog.Entry) {
+	name := token.Span{Start: cursor.Index, End: cursor.Index}
+	var matches []catalog.Match
+	for name.Len() < maxUnknownNameLength {
+		lookahead := *cursor
+		if name.Len() > 0 && !reader.skipToNextWord(&lookahead, matches) {
+			break
+		}
+		if reader.isProductAt(lookahead.Index) {
+			match := reader.matchesByStart[lookahead.Index]
+			matches, cursor.Index = append(matches, match), match.End
+		} else if canBeProductWord(lookahead.Peek(), hasCount && name.Len() == 0) {
+			cursor.Index = lookahead.Index + 1
+		} else {
+			break
+		}
+		name.End = cursor.Index
+	}
+
+	if len(matches) != 1 {
+		return name, nil
+	}
+	match := matches[0]
+	hasOwnWord := match.End < name.End || reader.sentence.At(match.Start-1).IsUnknownWord() && match.Start > name.Start
+	if hasOwnWord && !match.IsComplete {
+		return name, nil
+	}
+	return match.Span, match.Entries
+}
+
+// skipToNextWord advances to the word that continues a name, and reports whether there can be one.
+// matches are those already in the name.
+func (reader itemReader) skipToNextWord(cursor *token.Cursor, matches []catalog.Match) bool {
+	if cursor.PeekPrevious().EndsClause() || len(matches) > 0 && matches[len(matches)-1].IsComplete {
+		return false
+	}
+	hasConnector := cursor.Accept(vocabulary.Of)
+	if len(matches) == 0 || hasConnector {
+		return true
+	}
+	if reader.isProductAt(cursor.Index) {
+		return !reader.matchesByStart[cursor.Index].IsComplete
+	}
+	// An unknown word after a product describes it only when the item ends there: "crema corporal a Ana".
+	next := cursor.Sentence.At(cursor.Index + 1)
+	return cursor.Peek().EndsClause() || !next.IsWord() || next.Role != token.Unassigned ||
+		next.Has(vocabulary.Recipient, vocabulary.Conjunction)
+}
+
+// canBeProductWord reports whether current can name a product that is not in the catalog. A word
+// of the vocabulary can, directly after a count: "2 catalogs".
+func canBeProductWord(current token.Token, followsCount bool) bool {
+	return current.Role == token.Unassigned && current.IsUnknownWord() || current.Has(vocabulary.Homonym) && followsCount ||
+		followsCount && current.Has(vocabulary.CommonWord, vocabulary.ActivityNoun, vocabulary.ScheduleVerb)
+}

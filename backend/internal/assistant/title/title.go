@@ -1,0 +1,65 @@
+// Package title writes appointment titles and reminder texts: the user's own words, without the
+// command and the date.
+package title
+
+import (
+	"cmp"
+	"fmt"
+	"slices"
+
+	"holadia/backend/internal/assistant/reply"
+	"holadia/backend/internal/assistant/token"
+	"holadia/backend/internal/assistant/vocabulary"
+)
+
+var leadInTags = []vocabulary.Tag{
+	vocabulary.Greeting, vocabulary.Filler, vocabulary.PoliteRequest, vocabulary.Obligation, vocabulary.Future,
+	vocabulary.Complementizer, vocabulary.Conjunction, vocabulary.Adverb, vocabulary.ClauseBreak,
+}
+
+// BuildAppointmentTitle turns "book a demo with Ana on Friday" into "Demo with Ana". momentSpans
+// are the tokens that state the date and time.
+func BuildAppointmentTitle(sentence *token.Sentence, momentSpans []token.Span, messages *reply.Messages) string {
+	words := newSelection(sentence, momentSpans)
+	for _, phrase := range sentence.ListPhrases(vocabulary.CalendarTarget) {
+		words.removeSpan(phrase.Span)
+	}
+	if commands := sentence.ListPhrases(vocabulary.ScheduleVerb); len(commands) > 0 {
+		words.removeCommand(commands[0].Span)
+	}
+	words.trimStart(slices.Concat(leadInTags, []vocabulary.Tag{
+		vocabulary.CreateVerb, vocabulary.HaveVerb, vocabulary.Determiner, vocabulary.ObjectMarker,
+	}))
+
+	text, first := words.buildText(), words.getFirst()
+	switch {
+	case text == "":
+		return messages.AppointmentTitle
+	case first.Role == token.PersonRole && !sentence.Contains(vocabulary.MeetVerb, vocabulary.AppointmentNoun),
+		first.Has(vocabulary.Honorific):
+		return fmt.Sprintf(messages.AppointmentTitleOf, text)
+	case first.Has(vocabulary.With):
+		return messages.AppointmentTitle + " " + text
+	default:
+		return token.Capitalize(text)
+	}
+}
+
+// BuildReminderText turns "remind me on Friday to call Ana" into "Call Ana".
+func BuildReminderText(sentence *token.Sentence, momentSpans []token.Span, messages *reply.Messages) string {
+	words := newSelection(sentence, momentSpans)
+	commands := sentence.ListPhrases(vocabulary.RemindVerb, vocabulary.ReminderNoun)
+	if len(commands) > 0 && !remindsSomeoneElse(sentence, commands[0]) {
+		words.removeCommand(commands[0].Span)
+	}
+	words.trimStart(leadInTags)
+	return cmp.Or(token.Capitalize(words.buildText()), messages.ReminderText)
+}
+
+// remindsSomeoneElse matches "remind Ana to pay", where reminding is the task itself.
+func remindsSomeoneElse(sentence *token.Sentence, command token.Phrase) bool {
+	cursor := sentence.NewCursor(command.End)
+	cursor.Accept(vocabulary.ObjectMarker)
+	return command.Tag == vocabulary.RemindVerb && cursor.Peek().Role == token.PersonRole &&
+		sentence.At(command.End-1).Has(vocabulary.ContactVerb)
+}

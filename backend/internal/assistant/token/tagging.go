@@ -1,0 +1,122 @@
+package token
+
+import (
+	"slices"
+	"strings"
+
+	"holadia/backend/internal/assistant/vocabulary"
+)
+
+const minCorrectableLength = 4
+
+// Tokenize splits text into tokens and tags them with the phrases of every language. A phrase that
+// exists in two languages ("a", "once") takes the meaning of the language that text is written in.
+// A word for which isName returns true is never treated as a typo of a keyword.
+func Tokenize(text string, preferred *vocabulary.Language, isName func(word string) bool) *Sentence {
+	tokens := slices.Collect(Scan(text))
+	words := make([]string, len(tokens))
+	for index, token := range tokens {
+		words[index] = token.Text
+	}
+	languages := vocabulary.RankLanguages(slices.DeleteFunc(slices.Clone(words), isName), preferred)
+
+	standardWords := slices.Clone(words)
+	for index, word := range words {
+		if len(word) == 1 || !isName(word) {
+			standardWords[index] = standardizeWord(word, languages)
+		}
+	}
+
+	sentence := &Sentence{Tokens: tokens, Language: languages[0]}
+	for start := 0; start < len(tokens); {
+		start = sentence.addPhrases(start, findPhrases(start, words, standardWords, languages))
+	}
+	return sentence
+}
+
+// standardizeWord expands an abbreviation or corrects a one-letter typo of a keyword.
+func standardizeWord(word string, languages []*vocabulary.Language) string {
+	for _, language := range languages {
+		if expansion, ok := language.Abbreviations[word]; ok {
+			return expansion
+		}
+		if language.HasWord(word) {
+			return word
+		}
+	}
+	if len(word) < minCorrectableLength {
+		return word
+	}
+	for _, language := range languages {
+		for _, keyword := range language.Keywords {
+			if IsOneEditApart(word, keyword) {
+				return keyword
+			}
+		}
+	}
+	return word
+}
+
+// findPhrases returns the phrases that begin at index start, longest first.
+func findPhrases(start int, words, standardWords []string, languages []*vocabulary.Language) []Phrase {
+	var phrases []Phrase
+	for end := min(start+vocabulary.MaxPhraseLength, len(words)); end > start; end-- {
+		meanings := findMeanings(standardWords[start:end], languages)
+		if meanings == nil {
+			meanings = findMeanings(words[start:end], languages)
+		}
+		for _, meaning := range meanings {
+			phrases = append(phrases, Phrase{Meaning: meaning, Span: Span{Start: start, End: end}})
+		}
+	}
+	return phrases
+}
+
+func findMeanings(words []string, languages []*vocabulary.Language) []vocabulary.Meaning {
+	phrase := strings.Join(words, " ")
+	for _, language := range languages {
+		if meanings := language.GetMeanings(phrase); meanings != nil {
+			return meanings
+		}
+	}
+	return nil
+}
+
+// addPhrases attaches phrases to their tokens and returns the index at which tagging continues.
+// A fixed expression hides the phrases inside it, so that "good morning" states no time.
+func (sentence *Sentence) addPhrases(start int, phrases []Phrase) int {
+	next := start + 1
+	if index := slices.IndexFunc(phrases, isFixedExpression); index >= 0 {
+		next = phrases[index].End
+		phrases = slices.DeleteFunc(phrases, func(phrase Phrase) bool { return phrase.End < next })
+	}
+	for _, phrase := range phrases {
+		for index := phrase.Start; index < phrase.End; index++ {
+			sentence.Tokens[index].phrases = append(sentence.Tokens[index].phrases, phrase)
+		}
+	}
+	return next
+}
+
+func isFixedExpression(phrase Phrase) bool {
+	return phrase.Tag == vocabulary.Idiom || phrase.Tag == vocabulary.Greeting || phrase.Tag == vocabulary.Thanks
+}
+
+// IsOneEditApart reports whether one insertion, deletion, substitution or transposition of adjacent
+// bytes turns a into b.
+func IsOneEditApart(a, b string) bool {
+	if len(a) > len(b) {
+		a, b = b, a
+	}
+	if len(b)-len(a) > 1 || a == b {
+		return false
+	}
+	for a != "" && a[0] == b[0] {
+		a, b = a[1:], b[1:]
+	}
+	if len(a) < len(b) {
+		return a == b[1:]
+	}
+	isTransposition := len(a) > 1 && a[0] == b[1] && a[1] == b[0] && a[2:] == b[2:]
+	return isTransposition || a[1:] == b[1:]
+}

@@ -1,0 +1,113 @@
+package vocabulary
+
+var spanishNumbers = valueTable{
+	Cardinal: {
+		0: `cero`, 1: `un, uno, una`, 2: `dos`, 3: `tres`, 4: `cuatro`, 5: `cinco`, 6: `seis`,
+		7: `siete`, 8: `ocho`, 9: `nueve`, 10: `diez, dies`, 11: `once`, 12: `doce`, 13: `trece`,
+		14: `catorce`, 15: `quince`, 16: `dieciseis`, 17: `diecisiete`, 18: `dieciocho`,
+		19: `diecinueve`, 20: `veinte`, 21: `veintiun, veintiuno, veintiuna`, 22: `veintidos`,
+		23: `veintitres`, 24: `veinticuatro`, 25: `veinticinco`, 26: `veintiseis`, 27: `veintisiete`,
+		28: `veintiocho`, 29: `veintinueve`, 30: `treinta`, 40: `cuarenta`, 50: `cincuenta`,
+		60: `sesenta`, 70: `setenta`, 80: `ochenta`, 90: `noventa`, 100: `cien, ciento`,
+		200: `doscientos, doscientas`, 300: `trescientos, trescientas`,
+		400: `cuatrocientos, cuatrocientas`, 500: `quinientos, quinientas`,
+		600: `seiscientos, seiscientas`, 700: `setecientos, setecientas`,
+		800: `ochocientos, ochocientas`, 900: `novecientos, novecientas`,
+	},
+	Multiplier: {1000: `mil, luca, lucas`},
+	Ordinal:    {1: `primero, primer`, 2: `segundo`, 3: `tercero, tercer`},
+	Collective: {2: `par`, 10: `decena, decenas`, 12: `docena, docenas`},
+}
+
+var spanishAmounts = phraseTable{
+	OrdinalSuffix: `ro, ero, º, °`,
+	Half:          `media, medio, 1 / 2`,
+	AndHalf:       `y media|medio`,
+	Times:         `x, ×, *, cantidad`,
+	Packaging: `frasco, frascos, frasquito, frasquitos, bote, botes, botecito, botecitos, botella,
+		botellas, caja, cajas, cajita, cajitas, bolsa, bolsas, bolsita, bolsitas, paquete, paquetes,
+		paquetito, paquetitos, lata, latas, tarro, tarros, pote, potes, pomo, pomos, tubo, tubos,
+		sobre, sobres, envase, envases, unidad, unidades, ud, uds, pieza, piezas, pz, pza, pzas, pzs,
+		capsulas, pastillas, tabletas, sabor, tono, color, grande, grandes, chicos, chicas, pequeno,
+		pequena, pequenos, pequenas, mediano, mediana`,
+	MeasureUnit: `litro, litros, gramos, kilo, kilos`,
+	Currency: `$, €, peso, pesos, pesitos, varos, mxn, cop, clp, ars, dolar, dolares, dls, euro,
+		euros, eur, pavos, soles, s /, quetzales, bolivianos, bolivares, bs, colones, guaranies`,
+	CentsPrefix: `con, punto, coma`,
+	Cents:       `centavos, centimos`,
+	UnitPricePrefix: `a, @, de a, precio, precio de|unitario, a|al precio de, a razon de,
+		cada uno|una, cada uno|una a|en|de, c / u a|en`,
+	UnitPriceSuffix: `cada, cada uno|una, c / u, cu, la|por|cada pieza|unidad|caja|botella|bolsa,
+		el|por|cada frasco|bote|paquete|tarro`,
+	TotalPrefix: `por, en, total, total de, en total, por un total de, fueron, son, =`,
+	TotalSuffix: `total, en total, todo, por todo|todos|todas|ambos|ambas, los|las dos|tres,
+		por los|las dos|tres`,
+	PaymentVerb:   `pago, pagaron, me dio, cobre`,
+	PaymentMethod: `efectivo, tarjeta, credito, contado, transferencia, deposito, bizum, yape, nequi`,
+	Deferral:      `paga, pagan, pagara, pagar, pagarme, liquida, entrego, entregare, recoge, va a`,
+	Adjustment: `%, por ciento, descuento, de descuento|envio|propina|anticipo|abono, descuento de,
+		envio, abono, a cuenta, debe, debiendo, a deber`,
+}
+
+var spanishCalendarValues = valueTable{
+	RelativeDay: {
+		-2: `antier, anteayer, antes de ayer, ante ayer`, -1: `ayer, dia de ayer`,
+		0: `hoy, hoy mismo|dia, dia de hoy`, 1: `manana, manana mismo, dia de manana, dia siguiente`,
+		2: `pasado manana`, 7: `de hoy en ocho|8`, 14: `de hoy en quince|15`,
+	},
+	RelativeNight: {-2: `anteanoche, antenoche, antes de anoche`, -1: `anoche`},
+	Weekday: {
+		0: `lunes, lun`, 1: `martes`, 2: `miercoles, mie, mier`, 3: `jueves, jue`,
+		4: `viernes, vie, vier`, 5: `sabado, sab`, 6: `domingo, dom`,
+	},
+	Month: {
+		1: `enero, ene`, 2: `febrero, feb`, 3: `marzo, mar`, 4: `abril, abr`, 5: `mayo, may`,
+		6: `junio, jun`, 7: `julio, jul`, 8: `agosto, ago`, 9: `septiembre, setiembre, sep, sept`,
+		10: `octubre, oct`, 11: `noviembre, nov`, 12: `diciembre, dic`,
+	},
+	MinuteUnit: {
+		1: `minuto, minutos, minutitos, min, mins`, 15: `cuarto|cuartos de hora`,
+		60: `hora, horas, horita, horitas, hr, hrs, hs, h`,
+	},
+	DayUnit:   {1: `dia, dias`, 7: `semana, semanas, semanita`},
+	MonthUnit: {1: `mes, meses`, 12: `ano, anos`},
+	RelativePrefix: {
+		-1: `pasado, pasada, ultimo, este pasado`,
+		0:  `este, esta`,
+		1:  `proximo, proxima, siguiente, este proximo, la otra`,
+	},
+	RelativeSuffix: {
+		-1: `pasado, pasada, anterior, que paso`,
+		1:  `que viene|entra|sigue, proximo, proxima, siguiente, entrante`,
+	},
+	OffsetPrefix: {-1: `hace`, 1: `en, dentro de, de aqui|aca a, despues de`},
+	OffsetSuffix: {-1: `atras`, 1: `despues, a partir de ahora, desde ahora`},
+	OffsetAnchor: {-1: `antes de|del`, 1: `despues de|del, a partir de|del, desde`},
+	Meridiem:     {0: `am, a m, de|en|por la madrugada`, 12: `pm, p m, del mediodia|dia, del medio dia`},
+	NamedHour:    {0: `medianoche, media noche`, 12: `mediodia, medio dia`},
+	DayPeriod: {
+		9:  `manana, mananita, temprano, tempranito, a primera hora`,
+		15: `tarde, tardecita`,
+		19: `noche, nochecita, fin|final del dia`,
+	},
+	ImpliedPeriod: {9: `desayuno, desayunar`, 19: `cena, cenar, ceno`},
+	MinuteWord:    {15: `cuarto, un cuarto`, 30: `media`},
+}
+
+var spanishCalendar = phraseTable{
+	MonthEnd:        `fin|final|finales|fines de|del, a|al fin|final|finales|fines de|del, ultimo dia de|del`,
+	DatePreposition: `para, de, del, hasta, antes de|del`,
+	DateArticle:     `el, la, dia`,
+	DayNumberPrefix: `el, del, dia, el|del dia, este`,
+	DateSeparator:   `/, -`,
+	TimePreposition: `a|para|sobre|hacia|tipo|de las|la, alas, tipo, antes|despues de las|la,
+		como|tipo a las|la, a eso de las|la, alrededor de las|la`,
+	Approximation:  `como, unos, unas, aproximadamente, mas o menos`,
+	HourSuffix:     `en punto, horas, hrs, hr, hs, h`,
+	PeriodPrefix:   `por|en|de|a|x|para la, de, al, a, muy, bien`,
+	MinutesTo:      `para las|la`,
+	PlusMinutes:    `y, con, h`,
+	MinusMinutes:   `menos`,
+	RangePrefix:    `de, entre, desde, entre|desde las|la`,
+	RangeSeparator: `a, -, y, o, a|y|hasta las|la`,
+}

@@ -1,0 +1,152 @@
+package vocabulary
+
+// Tag is the language-independent meaning of a phrase. Rules refer to tags, never to words.
+type Tag int
+
+// Grammar.
+const (
+	Determiner        Tag = iota // the, my
+	IndefiniteArticle            // a, an
+	Pronoun                      // she, le
+	Clitic                       // stands between a subject and its verb: me, se, has
+	Copula                       // is
+	Preposition                  // any preposition without a more specific tag
+	Conjunction                  // and, plus
+	ClauseBreak                  // but, because
+	Adverb                       // just, also
+	Of                           // of
+	With                         // with
+	Recipient                    // to
+	Beneficiary                  // for
+	ObjectMarker                 // the Spanish personal "a"
+	Topic                        // about
+	Complementizer               // the "to" or "that" after a command
+	NameArticle                  // may precede a first name: la
+	NameConnector                // optional inside a name: the "de" of Batido de Fresa
+	Honorific                    // Mrs., doña
+	Relation                     // neighbor, client
+	Homonym                      // a common word that is also a name: bill, luz
+	CommonWord                   // never the name of an unknown person or product
+	Idiom                        // a phrase whose words lose their own tags: sold out
+)
+
+// Conversation.
+const (
+	Greeting Tag = iota + 100
+	Thanks
+	Help
+	Filler        // hey, um
+	PoliteRequest // can you, please
+)
+
+// Requests.
+const (
+	SellVerb        Tag = iota + 200 // sold
+	BuyVerb                          // bought
+	TransferVerb                     // took: a sale only when a product changes hands
+	SaleNoun                         // sale
+	CreateVerb                       // add, record
+	RemindVerb                       // remind me
+	ReminderNoun                     // reminder
+	Obligation                       // need to
+	Future                           // I will
+	ContactVerb                      // call: the object is a person
+	DeliveryVerb                     // send: the object is a person or a thing
+	TaskVerb                         // order: the object is a thing
+	MotionVerb                       // go to: the object is a location
+	ScheduleVerb                     // book
+	CalendarTarget                   // on my calendar
+	AppointmentNoun                  // meeting
+	ActivityNoun                     // lunch: an appointment only with a person or a command
+	MeetVerb                         // see, is coming over
+	HaveVerb                         // I have
+)
+
+// SaleVerbs are the tags of every verb that can report a sale.
+var SaleVerbs = []Tag{SellVerb, BuyVerb, TransferVerb}
+
+// Signs that a sentence is not a request.
+const (
+	Negation     Tag = iota + 300 // not, never
+	Hypothetical                  // might, hope
+	Condition                     // if, at the start of a clause
+	Cancellation                  // cancel, return, reschedule
+	Past                          // had, went
+	OwnPurchase                   // I bought
+	NonSaleNoun                   // sample, information
+	QuestionWord                  // what, did, at the start of a clause
+	LookupVerb                    // show me
+)
+
+// Subjects of questions.
+const (
+	MyDaySubject Tag = iota + 400
+	TotalsSubject
+	StockSubject
+	ExpirySubject
+	PurchaseSubject
+	AgendaSubject
+	DebtSubject
+	SearchModifier // last, soon: may accompany a subject typed without a question
+)
+
+// Numbers and prices.
+const (
+	Cardinal        Tag = iota + 500 // value: the number
+	Multiplier                       // value: 100 or 1000
+	Ordinal                          // value: the number
+	OrdinalSuffix                    // the "th" of 4th
+	Collective                       // value: units in a pair or a dozen
+	Half                             // the "half a" of half a dozen
+	AndHalf                          // and a half
+	Times                            // the "x" of x3
+	Packaging                        // bottles, large
+	MeasureUnit                      // ml, oz
+	Currency                         // $, pesos
+	CentsPrefix                      // the "con" of 18 con 50
+	Cents                            // cents
+	UnitPricePrefix                  // at
+	UnitPriceSuffix                  // each
+	TotalPrefix                      // for
+	TotalSuffix                      // in total
+	PaymentVerb                      // paid
+	PaymentMethod                    // cash
+	Deferral                         // will pay: what follows is not the date of the sale
+	Adjustment                       // discount, shipping: an amount that is not a price
+)
+
+// Dates and times.
+const (
+	RelativeDay     Tag = iota + 600 // value: days from today
+	RelativeNight                    // value: days from today
+	Weekday                          // value: days from Monday
+	Month                            // value: 1 to 12
+	MinuteUnit                       // value: minutes per unit
+	DayUnit                          // value: days per unit
+	MonthUnit                        // value: months per unit
+	RelativePrefix                   // value: -1 last, 0 this, 1 next
+	RelativeSuffix                   // value: as for RelativePrefix
+	OffsetPrefix                     // value: the sign of the offset
+	OffsetSuffix                     // value: the sign of the offset
+	OffsetAnchor                     // the "from" of a week from Friday; value: the sign
+	MonthEnd                         // end of
+	DatePreposition                  // on, by
+	DateArticle                      // the
+	DayNumberPrefix                  // makes a bare number a day of the month
+	DateSeparator                    // slash, hyphen
+	TimePreposition                  // at
+	Approximation                    // around
+	HourSuffix                       // o'clock
+	Meridiem                         // value: 0 or 12
+	NamedHour                        // value: the hour
+	DayPeriod                        // value: the default hour
+	ImpliedPeriod                    // dinner; value: as for DayPeriod
+	PeriodPrefix                     // in the
+	MinuteWord                       // value: minutes in a quarter or a half
+	MinutesPast                      // ten past four
+	MinutesTo                        // ten to four
+	PlusMinutes                      // cuatro y diez
+	MinusMinutes                     // cuatro menos diez
+	RangePrefix                      // from, between
+	RangeSeparator                   // to, until
+)
