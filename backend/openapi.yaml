@@ -354,8 +354,13 @@ components:
     DateTime:
       type: string
       format: date-time
-      description: Any RFC 3339 value in a request. Sync responses use UTC with milliseconds.
+      description: Any RFC 3339 value. A pull returns it as a `ServerDateTime`.
+    ServerDateTime:
+      type: string
+      format: date-time
+      description: UTC with milliseconds, so that values compare as strings.
       example: '2027-03-10T16:00:00.000Z'
+      x-go-type: string
     Role: { type: string, enum: [owner, coowner] }
 
     # Accounts
@@ -436,6 +441,8 @@ components:
         changes: { type: array, maxItems: 500, items: { $ref: '#/components/schemas/Change' } }
     Change:
       type: object
+      # Decoded one by one, so that an invalid change does not fail its batch.
+      x-go-type: json.RawMessage
       required: [id, entity, op, payload, editedAt]
       properties:
         id: { type: string, format: uuid, description: The idempotency key. `payload.id` is the record. }
@@ -453,7 +460,7 @@ components:
       required: [results, serverTime]
       properties:
         results: { type: array, items: { $ref: '#/components/schemas/ChangeResult' } }
-        serverTime: { $ref: '#/components/schemas/DateTime' }
+        serverTime: { $ref: '#/components/schemas/ServerDateTime' }
     ChangeResult:
       type: object
       required: [id, status]
@@ -475,7 +482,7 @@ components:
         changes: { type: array, maxItems: 5000, items: { $ref: '#/components/schemas/PulledChange' } }
         cursor: { type: string, description: Opaque. }
         hasMore: { type: boolean }
-        serverTime: { $ref: '#/components/schemas/DateTime' }
+        serverTime: { $ref: '#/components/schemas/ServerDateTime' }
     PulledChange:
       type: object
       required: [entity, op, payload, editedBy, editedAt]
@@ -486,8 +493,9 @@ components:
           type: object
           additionalProperties: true
           description: The whole record for `upsert`, and only `id` for `delete`.
+          x-go-type: json.RawMessage
         editedBy: { type: string, description: The last editor's email. }
-        editedAt: { $ref: '#/components/schemas/DateTime' }
+        editedAt: { $ref: '#/components/schemas/ServerDateTime' }
     SyncAuthentication:
       type: object
       required: [token]
@@ -689,6 +697,7 @@ components:
       required: [id, role, text, at]
       properties:
         id: { type: string, format: uuid }
+        userId: { type: string, format: uuid, readOnly: true }
         role: { type: string, enum: [user, assistant] }
         text: { $ref: '#/components/schemas/Text' }
         at: { $ref: '#/components/schemas/DateTime' }

@@ -3,6 +3,7 @@
 package apperror
 
 import (
+	"errors"
 	"fmt"
 	"time"
 )
@@ -51,4 +52,10 @@ func NewInvalidField(field, format string, args ...any) *Error {
 
 func (e *Error) Error() string {
 	return string(e.Code) + ": " + e.Message
+}
+
+// HasCode reports whether err's chain has an Error with the given code.
+func HasCode(err error, code Code) bool {
+	appError, ok := errors.AsType[*Error](err)
+	return ok && appError.Code == code
 }

@@ -1,4 +1,4 @@
-// Package database connects to PostgreSQL and migrates its schema.
+// Package database connects to PostgreSQL, migrates its schema and sends notifications through it.
 package database
 
 import (
@@ -8,9 +8,14 @@ import (
 	"github.com/jackc/pgx/v5/pgxpool"
 )
 
-// Connect opens a connection pool and checks that the database at databaseURL responds.
-func Connect(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
-	pool, err := pgxpool.New(ctx, databaseURL)
+// Connect opens a pool of at most poolSize connections and checks that the database responds.
+func Connect(ctx context.Context, databaseURL string, poolSize int32) (*pgxpool.Pool, error) {
+	poolConfig, err := pgxpool.ParseConfig(databaseURL)
+	if err != nil {
+		return nil, fmt.Errorf("parse database URL: %w", err)
+	}
+	poolConfig.MaxConns = poolSize
+	pool, err := pgxpool.NewWithConfig(ctx, poolConfig)
 	if err != nil {
 		return nil, fmt.Errorf("create connection pool: %w", err)
 	}

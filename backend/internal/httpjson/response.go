@@ -2,6 +2,7 @@
 package httpjson
 
 import (
+	"context"
 	"encoding/json"
 	"errors"
 	"log/slog"
@@ -50,7 +51,7 @@ func WriteError(w http.ResponseWriter, r *http.Request, err error) {
 	appError, ok := errors.AsType[*apperror.Error](err)
 	if !ok {
 		// An error caused by the client disconnecting is not a server fault.
-		if r.Context().Err() == nil {
+		if !errors.Is(r.Context().Err(), context.Canceled) {
 			slog.ErrorContext(r.Context(), "request failed", "route", r.Pattern, "error", err)
 		}
 		appError = apperror.New(apperror.CodeInternal, "internal server error")

@@ -26,8 +26,6 @@ import (
 const (
 	defaultServerURL = "postgres://localhost:5432/postgres?sslmode=disable"
 	namePrefix       = "holadia_test_"
-	// Small enough for parallel tests to stay under PostgreSQL's default max_connections.
-	maxPoolSize = "4"
 )
 
 // New returns a pool connected to a migrated database that is dropped when the test ends.
@@ -39,7 +37,7 @@ func New(t testing.TB) *pgxpool.Pool {
 // Connect returns a pool that is closed when the test ends.
 func Connect(t testing.TB, databaseURL string) *pgxpool.Pool {
 	t.Helper()
-	pool, err := database.Connect(t.Context(), databaseURL)
+	pool, err := database.Connect(t.Context(), databaseURL, poolSize)
 	require.NoError(t, err)
 	t.Cleanup(pool.Close)
 	return pool
@@ -48,12 +46,14 @@ func Connect(t testing.TB, databaseURL string) *pgxpool.Pool {
 // CreateDatabase returns the URL of a migrated database that is dropped when the test ends.
 func CreateDatabase(t testing.TB) string {
 	t.Helper()
+	acquireTestSlot(t)
 	return buildURL(t, cloneDatabase(t, ensureTemplate(t)))
 }
 
 // CreateEmptyDatabase is like CreateDatabase, but applies no migrations.
 func CreateEmptyDatabase(t testing.TB) string {
 	t.Helper()
+	acquireTestSlot(t)
 	return buildURL(t, cloneDatabase(t, "template0"))
 }
 
@@ -112,9 +112,6 @@ func buildURL(t testing.TB, databaseName string) string {
 	t.Helper()
 	databaseURL, err := url.Parse(getServerURL())
 	require.NoError(t, err)
-	query := databaseURL.Query()
-	query.Set("pool_max_conns", maxPoolSize)
-	databaseURL.RawQuery = query.Encode()
 	databaseURL.Path = "/" + databaseName
 	return databaseURL.String()
 }

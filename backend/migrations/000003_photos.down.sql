@@ -1,0 +1,2 @@
+DROP VIEW photo_references;
+DROP TABLE photos;
