@@ -1,4 +1,5 @@
 /** Builders of valid in-memory records. A test overrides the fields that it depends on. */
+import { createRecords } from '../src/domain/records';
 
 const DEFAULT_DATE = '2027-03-10';
 const DEFAULT_INSTANT = '2027-03-10T09:00:00.000Z';
@@ -37,7 +38,13 @@ export function buildBusiness(overrides) {
 }
 
 export function buildMember(overrides) {
-  return buildRecord({ userId: generateTestId(), email: OWNER_EMAIL, role: 'owner', status: 'active', ...overrides });
+  return buildRecord({
+    userId: generateTestId(),
+    email: OWNER_EMAIL,
+    role: 'owner',
+    status: 'active',
+    ...overrides,
+  });
 }
 
 export function buildContact(overrides) {
@@ -45,11 +52,24 @@ export function buildContact(overrides) {
 }
 
 export function buildProduct(overrides) {
-  return buildRecord({ name: 'Vanilla Shake', price: '20', cost: '12', points: '5', daysPerUnit: 10, ...overrides });
+  return buildRecord({
+    name: 'Vanilla Shake',
+    price: '20',
+    cost: '12',
+    points: '5',
+    daysPerUnit: 10,
+    ...overrides,
+  });
 }
 
 export function buildStockLot(overrides) {
-  return buildRecord({ productId: generateTestId(), quantity: 10, receivedOn: '2027-01-01', expiresOn: '2028-12-31', ...overrides });
+  return buildRecord({
+    productId: generateTestId(),
+    quantity: 10,
+    receivedOn: '2027-01-01',
+    expiresOn: '2028-12-31',
+    ...overrides,
+  });
 }
 
 export function buildStockAdjustment(overrides) {
@@ -57,7 +77,15 @@ export function buildStockAdjustment(overrides) {
 }
 
 export function buildSaleLine(overrides) {
-  return { id: generateTestId(), productId: generateTestId(), qty: 1, unitPrice: '20', unitCost: '12', points: '5', ...overrides };
+  return {
+    id: generateTestId(),
+    productId: generateTestId(),
+    qty: 1,
+    unitPrice: '20',
+    unitCost: '12',
+    points: '5',
+    ...overrides,
+  };
 }
 
 export function buildSale(overrides) {
@@ -74,7 +102,13 @@ export function buildSale(overrides) {
 
 /** Builds a sale of `qty` units of `product`, at the product's price, cost and points. */
 export function buildProductSale(product, { qty = 1, ...overrides } = {}) {
-  const line = buildSaleLine({ productId: product.id, qty, unitPrice: product.price, unitCost: product.cost, points: product.points });
+  const line = buildSaleLine({
+    productId: product.id,
+    qty,
+    unitPrice: product.price,
+    unitCost: product.cost,
+    points: product.points,
+  });
   return buildSale({ lines: [line], ...overrides });
 }
 
@@ -91,11 +125,21 @@ export function buildInteraction(overrides) {
 }
 
 export function buildAppointment(overrides) {
-  return buildRecord({ title: 'Product demo', startsAt: '2027-03-10T16:30:00.000Z', status: 'scheduled', ...overrides });
+  return buildRecord({
+    title: 'Product demo',
+    startsAt: '2027-03-10T16:30:00.000Z',
+    status: 'scheduled',
+    ...overrides,
+  });
 }
 
 export function buildReminder(overrides) {
-  return buildRecord({ text: 'Place my order', dueAt: '2027-03-10T12:00:00.000Z', status: 'open', ...overrides });
+  return buildRecord({
+    text: 'Place my order',
+    dueAt: '2027-03-10T12:00:00.000Z',
+    status: 'open',
+    ...overrides,
+  });
 }
 
 export function buildPartnerPoints(overrides) {
@@ -103,9 +147,19 @@ export function buildPartnerPoints(overrides) {
 }
 
 export function buildChatMessage(overrides) {
-  return buildRecord({ role: 'user', text: 'sold two shakes to Ana today', at: DEFAULT_INSTANT, ...overrides });
+  return buildRecord({
+    role: 'user',
+    text: 'sold two shakes to Ana today',
+    at: DEFAULT_INSTANT,
+    ...overrides,
+  });
 }
 
 export function buildMessageTemplate(overrides) {
   return buildRecord({ reason: 'restockDue', text: 'Hi! Shall I bring you more?', ...overrides });
+}
+
+/** Builds a `records` snapshot that has a default business unless `recordListsByEntity` lists one. */
+export function buildRecords(recordListsByEntity) {
+  return createRecords({ business: [buildBusiness()], ...recordListsByEntity });
 }

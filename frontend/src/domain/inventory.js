@@ -1,7 +1,7 @@
 import { weakMapMemoize } from 'reselect';
 
 import { sumBy } from '../utils/collections';
-import { multiplyDecimals, sumDecimals } from '../utils/decimal';
+import { fromFixedPoint, toFixedPoint } from '../utils/decimal';
 import { createSearchMatcher, normalizeSearchText } from '../utils/searchText';
 import { sortByName } from './ordering';
 import { listRecords } from './records';
@@ -20,7 +20,7 @@ const listSearchEntries = weakMapMemoize((products) =>
   })),
 );
 
-const getCostValue = weakMapMemoize((stock) => multiplyDecimals(stock.product.cost, stock.onHandCount));
+const getCostValue = weakMapMemoize((stock) => toFixedPoint(stock.product.cost) * BigInt(stock.onHandCount));
 
 /** Returns the products whose name or SKU matches `query`, in alphabetical order. */
 export function searchProducts(records, { query = '', shouldIncludeArchived = false } = {}) {
@@ -50,7 +50,7 @@ export function getInventoryTotals(records, today) {
   const stocks = listRecords(records, 'product').map((product) => getProductStock(records, product, today));
   return {
     unitCount: sumBy(stocks, (stock) => stock.onHandCount),
-    costValue: sumDecimals(stocks.map((stock) => getCostValue(stock))),
+    costValue: fromFixedPoint(stocks.reduce((sum, stock) => sum + getCostValue(stock), 0n)),
     expiringLotCount: sumBy(stocks, (stock) => stock.expiringLotCount),
   };
 }

@@ -1,5 +1,5 @@
 import { compareValues, listFirstSorted, sumBy } from '../utils/collections';
-import { toLocalDate } from '../utils/dates';
+import { toLocalDate, toLocalTime } from '../utils/dates';
 import { compareDuePeriods } from './myDayOrder';
 import { sortByName } from './ordering';
 
@@ -11,14 +11,14 @@ const MAX_NAME_COUNT = 3;
  *   What a tap on the notification opens.
  */
 
-/** Lists the first few names and counts the rest of `totalCount`. */
+/** Lists the first few names and counts the rest of `totalCount`: "Ana, Bea, Cruz and 2 more". */
 function formatNames(translate, namedRecords, totalCount = namedRecords.length) {
-  const names = namedRecords
-    .slice(0, MAX_NAME_COUNT)
-    .map((record) => record.name)
-    .join(', ');
-  const moreCount = totalCount - MAX_NAME_COUNT;
-  return moreCount > 0 ? translate('namesAndMore', { names, moreCount }) : names;
+  const items = namedRecords.slice(0, MAX_NAME_COUNT).map((record) => record.name);
+  if (totalCount > MAX_NAME_COUNT) {
+    items.push(translate('list.more', { moreCount: totalCount - MAX_NAME_COUNT }));
+  }
+  const last = items.pop();
+  return items.length === 0 ? last : translate('list.conjunction', { others: items.join(', '), last });
 }
 
 function listDistinctRecords(alerts, field) {
@@ -89,7 +89,7 @@ function formatReminder({ record, contact }, { translate }) {
 }
 
 function formatAppointment({ record, contact }, { translate, formatTime }) {
-  const time = formatTime(record.startsAt);
+  const time = formatTime(toLocalTime(record.startsAt));
   return {
     title: contact
       ? translate('appointment.contactTitle', { name: contact.name, time })
@@ -113,7 +113,7 @@ const FORMATTERS_BY_KIND = {
  * @param {import('./notificationSchedule').ScheduleEntry} entry
  * @param {object} formatters
  * @param {(key: string, values?: object) => string} formatters.translate Reads the `notifications` namespace.
- * @param {(instant: string) => string} formatters.formatTime
+ * @param {(time: string) => string} formatters.formatTime Formats 'HH:mm' for the user's locale.
  * @returns {{title: string, body: string, target: NotificationTarget}}
  */
 export function formatNotificationContent(entry, formatters) {

@@ -27,7 +27,7 @@ function listAlertBatches(entries) {
  * @param {object} dependencies.keyValueStorage
  * @param {{getTime: () => number}} dependencies.clock
  * @param {(key: string, values?: object) => string} dependencies.translate Reads the `notifications` namespace.
- * @param {(instant: string) => string} dependencies.formatTime
+ * @param {(time: string) => string} dependencies.formatTime Formats 'HH:mm' for the user's locale.
  */
 export function createNotificationReconciler({ push, keyValueStorage, clock, translate, formatTime }) {
   const alertStorage = createExpiryAlertStorage(keyValueStorage);

@@ -1,3 +1,12 @@
+function hasIdenticalItems(left, right) {
+  for (let index = 0; index < left.length; index += 1) {
+    if (left[index] !== right[index]) {
+      return false;
+    }
+  }
+  return left.length === right.length;
+}
+
 /**
  * Creates a cache that works like React's `useMemo`, with one entry for each `key` object. An entry is
  * garbage-collected with its key. reselect's `weakMapMemoize` allocates a WeakMap for every argument of every
@@ -10,7 +19,7 @@ export function createMemoCache() {
 
   return function memoize(key, dependencies, compute) {
     const entry = entries.get(key);
-    if (entry?.dependencies.every((dependency, index) => dependency === dependencies[index])) {
+    if (entry && hasIdenticalItems(entry.dependencies, dependencies)) {
       return entry.value;
     }
     const value = compute();

@@ -1,5 +1,8 @@
 export default {
-  namesAndMore: '{{names}} and {{moreCount}} more',
+  list: {
+    conjunction: '{{others}} and {{last}}',
+    more: '{{moreCount}} more',
+  },
   dailySummary: {
     title_one: '{{count}} person to contact today',
     title_other: '{{count}} people to contact today',

@@ -1,5 +1,8 @@
 export default {
-  namesAndMore: '{{names}} y {{moreCount}} más',
+  list: {
+    conjunction: '{{others}} y {{last}}',
+    more: '{{moreCount}} más',
+  },
   dailySummary: {
     title_one: '{{count}} persona por contactar hoy',
     title_other: '{{count}} personas por contactar hoy',

@@ -1,0 +1,40 @@
+import { buildContact, buildProduct, buildProductSale, buildRecords } from '../../test/factories';
+import { createSaleLine, searchSales } from './sales';
+
+const shake = buildProduct({ id: 'shake', name: 'Shake', price: '20', cost: '12', points: '5' });
+const tea = buildProduct({ name: 'Té' });
+
+test('a new line copies the product’s price, cost and points', () => {
+  const line = createSaleLine(shake, { id: 'line', qty: 2 });
+
+  expect(line).toEqual({
+    id: 'line',
+    productId: 'shake',
+    qty: 2,
+    unitPrice: '20',
+    unitCost: '12',
+    points: '5',
+  });
+});
+
+test('a new line keeps a stated price', () => {
+  expect(createSaleLine(shake, { id: 'line', qty: 1, unitPrice: '0' }).unitPrice).toBe('0');
+});
+
+test.each([
+  ['', ['deletedContact', 'ines']],
+  ['PENA', ['ines']],
+  ['te', ['deletedContact']],
+])('the query "%s" finds the March sales %j', (query, expected) => {
+  const records = buildRecords({
+    contact: [buildContact({ id: 'ines', name: 'Inés Peña' })],
+    product: [shake, tea],
+    sale: [
+      buildProductSale(shake, { id: 'ines', contactId: 'ines', date: '2027-03-01' }),
+      buildProductSale(tea, { id: 'deletedContact', date: '2027-03-05' }),
+      buildProductSale(tea, { id: 'february', contactId: 'ines', date: '2027-02-28' }),
+    ],
+  });
+
+  expect(searchSales(records, { month: '2027-03', query }).map((sale) => sale.id)).toEqual(expected);
+});
