@@ -1,170 +1,139 @@
 /**
- * A keyed collection stored as JSON arrays under `<prefix>partition:<index>`, with one metadata value.
+ * A keyed collection stored as JSON arrays under `<prefix><index>`. A write stores only the changed partitions.
  *
- * A write stores the changed partitions one at a time and the metadata last, so the metadata never describes
- * items that are not stored. An item that outgrows its partition moves to the last one. Partitions are
- * written in descending order, so a crash can leave two copies of a moved item but never none.
+ * New items go to the last partition, and so does an item that outgrows its own. Partitions are written one at
+ * a time in descending order, so a crash can leave two copies of a moved item but never none.
  */
+import { readStoredJson, writeStoredJson } from './storedJson';
 
 // Lengths are in UTF-16 code units, each at most 3 bytes of UTF-8, so no value exceeds 256 kB.
 const TARGET_PARTITION_LENGTH = 32_000;
 export const MAX_ITEM_LENGTH = 80_000;
 
 const measureItem = (item) => JSON.stringify(item).length + ','.length;
+const createPartition = (index) => ({ index, items: [], length: 0 });
 
-/** The caller runs one operation at a time, starting with `load`. */
-export function createPartitionedCollection({ keyValueStorage, prefix, getKey }) {
-  const metadataKey = `${prefix}metadata`;
-  const partitionPrefix = `${prefix}partition:`;
+function hasCapacity(partition, itemLength) {
+  return partition.items.length === 0 || partition.length + itemLength <= TARGET_PARTITION_LENGTH;
+}
+
+function listPartitionIndexes(storageKeys, prefix) {
+  return storageKeys
+    .filter((storageKey) => storageKey.startsWith(prefix))
+    .map((storageKey) => Number(storageKey.slice(prefix.length)))
+    .sort((left, right) => left - right);
+}
+
+/**
+ * Reads the partitions among `storageKeys`. An unreadable partition is left as it is and sets `isDamaged`.
+ * The caller runs one write at a time.
+ */
+export async function openPartitionedCollection({ keyValueStorage, storageKeys, prefix, getKey }) {
+  const partitions = await Promise.all(listPartitionIndexes(storageKeys, prefix).map(readPartition));
+  const unreadablePartitions = partitions.filter((partition) => partition.isUnreadable);
   const partitionsByItemKey = new Map();
   const dirtyPartitions = new Set();
-  let lastPartition = null;
 
-  function appendPartition(index) {
-    lastPartition = { index, items: new Map(), length: 0 };
+  async function readPartition(index) {
+    const { value, length } = await readStoredJson(keyValueStorage, prefix + index);
+    return Array.isArray(value)
+      ? { index, items: value, length }
+      : { ...createPartition(index), isUnreadable: true };
   }
 
-  function getItem(key) {
-    return partitionsByItemKey.get(key)?.items.get(key);
-  }
-
-  function hasCapacity(partition, itemLength) {
-    return partition.items.size === 0 || partition.length + itemLength <= TARGET_PARTITION_LENGTH;
-  }
-
-  function selectPartition(currentPartition, itemLength) {
-    if (currentPartition && hasCapacity(currentPartition, itemLength)) {
-      return currentPartition;
-    }
-    if (lastPartition.isUnreadable || !hasCapacity(lastPartition, itemLength)) {
-      appendPartition(lastPartition.index + 1);
-    }
-    return lastPartition;
-  }
-
-  /** Changes memory only. An undefined `item` removes `key`. */
-  function setItem(key, item) {
-    const currentPartition = partitionsByItemKey.get(key);
-    if (currentPartition) {
-      currentPartition.length -= measureItem(currentPartition.items.get(key));
-      currentPartition.items.delete(key);
-      partitionsByItemKey.delete(key);
-      dirtyPartitions.add(currentPartition);
-    }
-    if (item) {
-      const itemLength = measureItem(item);
-      const partition = selectPartition(currentPartition, itemLength);
-      partition.length += itemLength;
-      partition.items.set(key, item);
-      partitionsByItemKey.set(key, partition);
-      dirtyPartitions.add(partition);
-    }
+  function removePartitions(removedPartitions) {
+    return Promise.all(removedPartitions.map(({ index }) => keyValueStorage.removeItem(prefix + index)));
   }
 
   async function flushPartitions() {
-    const partitions = [...dirtyPartitions].sort((left, right) => right.index - left.index);
-    for (const partition of partitions) {
-      const storageKey = partitionPrefix + partition.index;
-      if (partition.items.size === 0) {
-        await keyValueStorage.removeItem(storageKey);
+    for (const partition of [...dirtyPartitions].sort((left, right) => right.index - left.index)) {
+      if (partition.items.length === 0) {
+        await removePartitions([partition]);
       } else {
-        await keyValueStorage.setItem(storageKey, JSON.stringify([...partition.items.values()]));
+        await writeStoredJson(keyValueStorage, prefix + partition.index, partition.items);
       }
       dirtyPartitions.delete(partition);
     }
   }
 
-  async function readJson(storageKey) {
-    try {
-      const text = await keyValueStorage.getItem(storageKey);
-      return { value: JSON.parse(text), length: text?.length, isUnreadable: false };
-    } catch {
-      return { value: null, isUnreadable: true };
+  function selectPartition(previousPartition, itemLength) {
+    if (previousPartition && hasCapacity(previousPartition, itemLength)) {
+      return previousPartition;
+    }
+    const lastPartition = partitions.at(-1);
+    if (!lastPartition || lastPartition.isUnreadable || !hasCapacity(lastPartition, itemLength)) {
+      partitions.push(createPartition(lastPartition ? lastPartition.index + 1 : 0));
+    }
+    return partitions.at(-1);
+  }
+
+  function getItem(key) {
+    return partitionsByItemKey.get(key)?.items.find((item) => getKey(item) === key);
+  }
+
+  /** Removes `key` from memory at once, and from storage with the next write. */
+  function evictItem(key) {
+    const partition = partitionsByItemKey.get(key);
+    if (partition) {
+      const item = getItem(key);
+      partition.items.splice(partition.items.indexOf(item), 1);
+      partition.length -= measureItem(item);
+      partitionsByItemKey.delete(key);
+      dirtyPartitions.add(partition);
     }
   }
 
-  async function listPartitionIndexes() {
-    const storageKeys = await keyValueStorage.getAllKeys();
-    return storageKeys
-      .filter((storageKey) => storageKey.startsWith(partitionPrefix))
-      .map((storageKey) => Number(storageKey.slice(partitionPrefix.length)))
-      .sort((left, right) => left - right);
+  function setItem(key, item) {
+    const previousPartition = partitionsByItemKey.get(key);
+    evictItem(key);
+    if (item) {
+      const itemLength = measureItem(item);
+      const partition = selectPartition(previousPartition, itemLength);
+      partition.items.push(item);
+      partition.length += itemLength;
+      partitionsByItemKey.set(key, partition);
+      dirtyPartitions.add(partition);
+    }
   }
 
-  function loadItems(partition, items) {
-    for (const item of items) {
-      const key = getKey(item);
+  function indexPartition(partition) {
+    for (const key of partition.items.map(getKey)) {
       if (partitionsByItemKey.has(key)) {
         // The copy in the lower partition remains from an interrupted move.
-        setItem(key, undefined);
+        evictItem(key);
       }
-      partition.items.set(key, item);
       partitionsByItemKey.set(key, partition);
     }
   }
 
+  partitions.forEach(indexPartition);
+
   return {
+    isDamaged: unreadablePartitions.length > 0,
     getItem,
+    evictItem,
+    listItems: () => [].concat(...partitions.map((partition) => partition.items)),
 
     /**
-     * Reads every readable item. `isDamaged` is true when a value was unreadable. An unreadable partition
-     * stays in storage unless `shouldRemoveUnreadable` is set, in which case the next write removes it.
-     */
-    async load({ shouldRemoveUnreadable }) {
-      const indexes = await listPartitionIndexes();
-      const storageKeys = [metadataKey, ...indexes.map((index) => partitionPrefix + index)];
-      const [metadata, ...contents] = await Promise.all(storageKeys.map(readJson));
-      let isDamaged = metadata.isUnreadable;
-      appendPartition(0);
-      contents.forEach(({ value, length }, position) => {
-        appendPartition(indexes[position]);
-        if (Array.isArray(value)) {
-          lastPartition.length = length;
-          loadItems(lastPartition, value);
-          return;
-        }
-        isDamaged = true;
-        lastPartition.isUnreadable = true;
-        if (shouldRemoveUnreadable) {
-          dirtyPartitions.add(lastPartition);
-        }
-      });
-      return { metadata: metadata.value, isDamaged };
-    },
-
-    listItems() {
-      return [...new Set(partitionsByItemKey.values())].flatMap((partition) => [...partition.items.values()]);
-    },
-
-    /** Removes `key` from memory at once, and from storage at the start of the next write. */
-    evictItem: (key) => setItem(key, undefined),
-
-    /**
-     * Stores `itemsByKey`, a Map in which undefined removes the key, and then `metadata` if given. On failure
+     * Stores `itemsByKey`, a Map in which null removes the key, and then awaits `commit`. When either fails,
      * memory is rolled back, and the next write first restores storage to match it.
      */
-    async write(itemsByKey, metadata) {
+    async write(itemsByKey, commit) {
       await flushPartitions();
       const previousItems = new Map([...itemsByKey.keys()].map((key) => [key, getItem(key)]));
       itemsByKey.forEach((item, key) => setItem(key, item));
       try {
         await flushPartitions();
-        if (metadata) {
-          await keyValueStorage.setItem(metadataKey, JSON.stringify(metadata));
-        }
+        await commit?.();
       } catch (error) {
         previousItems.forEach((item, key) => setItem(key, item));
         throw error;
       }
     },
 
-    removeMetadata: () => keyValueStorage.removeItem(metadataKey),
+    removeUnreadable: () => removePartitions(unreadablePartitions),
 
-    /** Removes every stored value. The collection must not be written afterwards. */
-    async erase() {
-      await keyValueStorage.removeItem(metadataKey);
-      const indexes = await listPartitionIndexes();
-      await Promise.all(indexes.map((index) => keyValueStorage.removeItem(partitionPrefix + index)));
-    },
+    /** Removes every stored partition. The collection must not be written afterwards. */
+    erase: () => removePartitions(partitions),
   };
 }

@@ -4,9 +4,8 @@
  * The metadata commits a write that spans partitions, which makes it all or nothing. Loading drops the entries
  * above its `lastSequence`, which belong to an interrupted save, and those in its `removedSequences`.
  */
-import { createPartitionedCollection, MAX_ITEM_LENGTH } from './partitionedCollection';
-
-const mapBySequence = (entries) => new Map(entries.map((entry) => [entry.sequence, entry]));
+import { MAX_ITEM_LENGTH, openPartitionedCollection } from './partitionedCollection';
+import { readStoredJson, writeStoredJson } from './storedJson';
 
 function assertStorable(change) {
   const { length } = JSON.stringify(change);
@@ -16,17 +15,19 @@ function assertStorable(change) {
 }
 
 export async function openQueueStorage(keyValueStorage, namespace) {
-  const collection = createPartitionedCollection({
+  const metadataKey = `${namespace}queueMetadata`;
+  const collection = await openPartitionedCollection({
     keyValueStorage,
+    storageKeys: await keyValueStorage.getAllKeys(),
     prefix: `${namespace}queue:`,
     getKey: (entry) => entry.sequence,
   });
-  const { metadata, isDamaged } = await collection.load({ shouldRemoveUnreadable: false });
+  const { value: metadata, isUnreadable } = await readStoredJson(keyValueStorage, metadataKey);
   const listEntries = () => collection.listItems().sort((left, right) => left.sequence - right.sequence);
 
   const storedEntries = listEntries();
   // When the metadata is unreadable, every stored entry counts as committed.
-  const fallbackSequence = isDamaged ? (storedEntries.at(-1)?.sequence ?? 0) : 0;
+  const fallbackSequence = isUnreadable ? (storedEntries.at(-1)?.sequence ?? 0) : 0;
   let lastSequence = metadata?.lastSequence ?? fallbackSequence;
   for (const { sequence } of storedEntries) {
     if (sequence > lastSequence) {
@@ -36,8 +37,15 @@ export async function openQueueStorage(keyValueStorage, namespace) {
 
   metadata?.removedSequences?.forEach(collection.evictItem);
 
+  function writeEntries(entries, nextMetadata) {
+    const entriesBySequence = new Map(entries.map((entry) => [entry.sequence, entry]));
+    return collection.write(entriesBySequence, () =>
+      writeStoredJson(keyValueStorage, metadataKey, nextMetadata),
+    );
+  }
+
   return {
-    isDamaged,
+    isDamaged: collection.isDamaged,
 
     listEntries,
 
@@ -45,17 +53,20 @@ export async function openQueueStorage(keyValueStorage, namespace) {
     async appendChanges(changes) {
       changes.forEach(assertStorable);
       const entries = changes.map((change, index) => ({ sequence: lastSequence + index + 1, change }));
-      await collection.write(mapBySequence(entries), { lastSequence: lastSequence + entries.length });
+      await writeEntries(entries, { lastSequence: lastSequence + entries.length });
       lastSequence += entries.length;
       return entries;
     },
 
     async updateEntries({ replacedEntries, removedEntries }) {
       const removedSequences = removedEntries.map((entry) => entry.sequence);
-      await collection.write(mapBySequence(replacedEntries), { lastSequence, removedSequences });
+      await writeEntries(replacedEntries, { lastSequence, removedSequences });
       removedSequences.forEach(collection.evictItem);
     },
 
-    erase: collection.erase,
+    async erase() {
+      await keyValueStorage.removeItem(metadataKey);
+      await collection.erase();
+    },
   };
 }

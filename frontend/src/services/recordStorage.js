@@ -1,93 +1,120 @@
 /**
- * The server's records as last pulled, with the checkpoint of that pull.
+ * The server's records as last pulled, one collection per entity, and the checkpoint of that pull. The
+ * checkpoint is written after the records and removed before them, so its cursor never skips a record.
  *
- * A full pull stores its records under a new `generation`, and its last page removes older generations. The
- * previous records therefore stay usable while it runs, and those that the server no longer has disappear.
+ * A full pull leaves the previous records usable while it runs. Its last page removes those that it did not
+ * confirm, which the server no longer has.
  */
-import { createPartitionedCollection } from './partitionedCollection';
+import { ENTITIES } from '../domain/records';
+import { groupBy } from '../utils/collections';
+import { openPartitionedCollection } from './partitionedCollection';
+import { readStoredJson, writeStoredJson } from './storedJson';
 
 const INITIAL_CHECKPOINT = {
   cursor: null,
-  generation: 0,
-  isFullPullPending: true,
   hasCompletedFirstSync: false,
   firstSyncRecordCount: 0,
   lastSyncAt: null,
   serverOffsetMs: 0,
 };
 
+const getRecordId = (record) => record.id;
+
 export function buildRecordKey(entity, id) {
   return `${entity}:${id}`;
 }
 
+function advanceCheckpoint(checkpoint, { changes, cursor, hasMore, serverTime }, receivedAtMs) {
+  const { hasCompletedFirstSync, firstSyncRecordCount, lastSyncAt } = checkpoint;
+  return {
+    cursor,
+    hasCompletedFirstSync: hasCompletedFirstSync || !hasMore,
+    firstSyncRecordCount: firstSyncRecordCount + (hasCompletedFirstSync ? 0 : changes.length),
+    lastSyncAt: hasMore ? lastSyncAt : new Date(receivedAtMs).toISOString(),
+    serverOffsetMs: Date.parse(serverTime) - receivedAtMs,
+  };
+}
+
+function toUpdate({ entity, op, payload, editedAt, editedBy }) {
+  return { entity, id: payload.id, record: op === 'delete' ? null : { ...payload, editedAt, editedBy } };
+}
+
 export async function openRecordStorage(keyValueStorage, namespace) {
-  const getKey = (item) => buildRecordKey(item.entity, item.record.id);
-  const collection = createPartitionedCollection({ keyValueStorage, prefix: `${namespace}records:`, getKey });
-  const { metadata, isDamaged } = await collection.load({ shouldRemoveUnreadable: true });
-  let checkpoint = metadata ?? INITIAL_CHECKPOINT;
-  if (isDamaged) {
-    await collection.removeMetadata();
-    checkpoint = INITIAL_CHECKPOINT;
+  const checkpointKey = `${namespace}checkpoint`;
+  const storageKeys = await keyValueStorage.getAllKeys();
+  const collections = await Promise.all(
+    ENTITIES.map((entity) =>
+      openPartitionedCollection({
+        keyValueStorage,
+        storageKeys,
+        prefix: `${namespace}records:${entity}:`,
+        getKey: getRecordId,
+      }),
+    ),
+  );
+  if (collections.some((collection) => collection.isDamaged)) {
+    await keyValueStorage.removeItem(checkpointKey);
+    await Promise.all(collections.map((collection) => collection.removeUnreadable()));
+  }
+  let checkpoint = (await readStoredJson(keyValueStorage, checkpointKey)).value ?? INITIAL_CHECKPOINT;
+  // The removal of each record that the full pull in progress has not confirmed, by record key.
+  const pendingRemovals = new Map();
+
+  const getCollection = (entity) => collections[ENTITIES.indexOf(entity)];
+  const listRecords = (entity) => getCollection(entity).listItems();
+
+  function startFullPull() {
+    for (const entity of ENTITIES) {
+      for (const { id } of listRecords(entity)) {
+        pendingRemovals.set(buildRecordKey(entity, id), { entity, id, record: null });
+      }
+    }
   }
 
-  function computeNextGeneration() {
-    return collection.listItems().reduce((highest, item) => Math.max(highest, item.generation), 0) + 1;
-  }
-
-  function advanceCheckpoint({ changes, cursor, hasMore, serverTime }, receivedAtMs) {
-    const { hasCompletedFirstSync, firstSyncRecordCount } = checkpoint;
-    return {
-      cursor,
-      generation: checkpoint.cursor === null ? computeNextGeneration() : checkpoint.generation,
-      isFullPullPending: checkpoint.isFullPullPending && hasMore,
-      hasCompletedFirstSync: hasCompletedFirstSync || !hasMore,
-      firstSyncRecordCount: firstSyncRecordCount + (hasCompletedFirstSync ? 0 : changes.length),
-      lastSyncAt: hasMore ? checkpoint.lastSyncAt : new Date(receivedAtMs).toISOString(),
-      serverOffsetMs: Date.parse(serverTime) - receivedAtMs,
-    };
-  }
-
-  function listRemovalsBefore(generation) {
-    return collection
-      .listItems()
-      .filter((item) => item.generation < generation)
-      .map(({ entity, record }) => ({ entity, id: record.id, record: null }));
+  /** ENTITIES lists an entity before those that refer to it, so a crash leaves no dangling reference. */
+  async function writeUpdates(updates) {
+    const updatesByEntity = groupBy(updates, (update) => update.entity);
+    for (const entity of ENTITIES) {
+      await getCollection(entity).write(
+        new Map(updatesByEntity.get(entity)?.map(({ id, record }) => [id, record])),
+      );
+    }
   }
 
   return {
     getCheckpoint: () => checkpoint,
-
-    getRecord: (entity, id) => collection.getItem(buildRecordKey(entity, id))?.record ?? null,
-
-    /** Returns `{entity, record}` items. */
-    listItems: collection.listItems,
+    getRecord: (entity, id) => getCollection(entity).getItem(id),
+    listRecords,
 
     /** Stores one pull response, and resolves to the `{entity, id}` of each record that it affected. */
     async savePage(page, receivedAtMs) {
-      const nextCheckpoint = advanceCheckpoint(page, receivedAtMs);
-      const { generation } = nextCheckpoint;
-      const isEndOfFullPull = checkpoint.isFullPullPending && !page.hasMore;
-      const updates = (isEndOfFullPull ? listRemovalsBefore(generation) : []).concat(
-        page.changes.map(({ entity, op, payload, editedAt, editedBy }) => ({
-          entity,
-          id: payload.id,
-          record: op === 'delete' ? null : { ...payload, editedAt, editedBy },
-        })),
-      );
-      const itemsByKey = new Map();
-      for (const { entity, id, record } of updates) {
-        itemsByKey.set(buildRecordKey(entity, id), record ? { entity, generation, record } : undefined);
+      if (checkpoint.cursor === null) {
+        startFullPull();
       }
-      await collection.write(itemsByKey, nextCheckpoint);
+      // A newer server can send entities that this version does not know.
+      const pulledUpdates = page.changes.filter(({ entity }) => ENTITIES.includes(entity)).map(toUpdate);
+      pulledUpdates.forEach(({ entity, id }) => pendingRemovals.delete(buildRecordKey(entity, id)));
+      const updates = page.hasMore ? pulledUpdates : [...pulledUpdates, ...pendingRemovals.values()];
+      await writeUpdates(updates);
+
+      const nextCheckpoint = advanceCheckpoint(checkpoint, page, receivedAtMs);
+      // Pending removals are not stored, so a restart must repeat the full pull while any remain.
+      if (!page.hasMore || pendingRemovals.size === 0) {
+        await writeStoredJson(keyValueStorage, checkpointKey, nextCheckpoint);
+        pendingRemovals.clear();
+      }
       checkpoint = nextCheckpoint;
       return updates;
     },
 
     /** Makes the next pull a full pull. After a restart the server refuses the stored cursor again. */
     resetCursor() {
-      checkpoint = { ...checkpoint, cursor: null, isFullPullPending: true };
+      checkpoint = { ...checkpoint, cursor: null };
     },
 
-    erase: collection.erase,
+    async erase() {
+      await keyValueStorage.removeItem(checkpointKey);
+      await Promise.all(collections.map((collection) => collection.erase()));
+    },
   };
 }

@@ -49,11 +49,10 @@ export async function openBusinessStore(services, { user, business }) {
   let isClosed = false;
 
   function loadServerRecords() {
-    const recordLists = {};
-    for (const { entity, record } of recordStorage.listItems()) {
-      (recordLists[entity] ??= []).push(record);
-    }
-    return createRecords({ business: [initialBusiness], ...recordLists });
+    const recordLists = Object.fromEntries(
+      ENTITIES.map((entity) => [entity, recordStorage.listRecords(entity)]),
+    );
+    return createRecords({ ...recordLists, business: [recordLists.business[0] ?? initialBusiness] });
   }
 
   function computeRecord({ entity, id }, changes = queue.listRecordChanges(entity, id)) {
@@ -78,8 +77,6 @@ export async function openBusinessStore(services, { user, business }) {
   function refreshRecords(targets) {
     const { records } = store.getState();
     const updates = targets
-      // A newer server can send entities that this version stores but does not show.
-      .filter(({ entity }) => ENTITIES.includes(entity))
       .map((target) => ({ ...target, record: computeRecord(target) }))
       .filter(({ entity, id, record }) => !isEqual(record, getRecord(records, entity, id) ?? null));
     publishRecords(updateRecords(records, updates));

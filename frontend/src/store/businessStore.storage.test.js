@@ -120,24 +120,21 @@ describe('unreadable value', () => {
     return store.reopen();
   }
 
-  test.each(['records:partition:0', 'records:metadata'])(
-    'in %s restarts the first sync',
-    async (keySuffix) => {
-      const store = await reopenWithUnreadableValue(keySuffix);
+  test.each(['records:contact:0', 'checkpoint'])('in %s restarts the first sync', async (keySuffix) => {
+    const store = await reopenWithUnreadableValue(keySuffix);
 
-      expect(store.getCursor()).toBeNull();
-      expect(store.getState()).toMatchObject({ hasCompletedFirstSync: false, pendingChangeCount: 14 });
-    },
-  );
+    expect(store.getCursor()).toBeNull();
+    expect(store.getState()).toMatchObject({ hasCompletedFirstSync: false, pendingChangeCount: 14 });
+  });
 
   test('in a queue partition is reported, and the other partitions load', async () => {
-    const store = await reopenWithUnreadableValue('queue:partition:0');
+    const store = await reopenWithUnreadableValue('queue:0');
 
     expect(store.getState()).toMatchObject({ hasUnreadableChanges: true, pendingChangeCount: 9 });
   });
 
   test('in the queue’s metadata loses no change', async () => {
-    const store = await reopenWithUnreadableValue('queue:metadata');
+    const store = await reopenWithUnreadableValue('queueMetadata');
 
     expect(store.getState().pendingChangeCount).toBe(14);
   });

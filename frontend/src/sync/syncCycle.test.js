@@ -111,9 +111,7 @@ describe('full pull', () => {
     const { keyValueStorage, network } = device.services;
     network.setConnected(false);
     await device.saveEdits([buildUpdate('contact', ana.id, { name: 'Anita' })]);
-    const partitionKey = (await keyValueStorage.getAllKeys()).find((key) =>
-      key.includes('records:partition'),
-    );
+    const partitionKey = (await keyValueStorage.getAllKeys()).find((key) => key.includes('records:contact'));
     await keyValueStorage.setItem(partitionKey, '[{"entity":');
     const restartedDevice = await restartDevice(device);
 
