@@ -10,7 +10,6 @@ import (
 	"holadia/backend/internal/api"
 	"holadia/backend/internal/apperror"
 	"holadia/backend/internal/datasync/schema"
-	"holadia/backend/internal/datasync/storage"
 	"holadia/backend/internal/httpjson"
 	"holadia/backend/internal/identity"
 )
@@ -23,16 +22,6 @@ const (
 // Handler implements the sync operations of api.ServerInterface.
 type Handler struct {
 	service *Service
-}
-
-type pushResponse struct {
-	Results    []api.ChangeResult `json:"results"`
-	ServerTime string             `json:"serverTime"`
-}
-
-type pullResponse struct {
-	storage.Page
-	ServerTime string `json:"serverTime"`
 }
 
 // NewHandler returns a Handler that calls service.
@@ -61,7 +50,7 @@ func (h *Handler) PushChanges(w http.ResponseWriter, r *http.Request, params api
 	if slices.ContainsFunc(results, func(result api.ChangeResult) bool { return result.Error != nil }) {
 		status = http.StatusUnprocessableEntity
 	}
-	httpjson.Write(w, r, status, pushResponse{Results: results, ServerTime: h.formatServerTime()})
+	httpjson.Write(w, r, status, api.PushResponse{Results: results, ServerTime: h.formatServerTime()})
 }
 
 // PullChanges handles GET /sync/pull.
@@ -80,10 +69,9 @@ func (h *Handler) PullChanges(w http.ResponseWriter, r *http.Request, params api
 		httpjson.WriteError(w, r, err)
 		return
 	}
-	writePage := func(w http.ResponseWriter, r *http.Request) {
-		httpjson.Write(w, r, http.StatusOK, pullResponse{Page: page, ServerTime: h.formatServerTime()})
-	}
-	gzhttp.GzipHandler(http.HandlerFunc(writePage)).ServeHTTP(w, r)
+	response := api.PullResponse{Changes: page.Changes, Cursor: page.Cursor, HasMore: page.HasMore, ServerTime: h.formatServerTime()}
+	writeResponse := func(w http.ResponseWriter, r *http.Request) { httpjson.Write(w, r, http.StatusOK, response) }
+	gzhttp.GzipHandler(http.HandlerFunc(writeResponse)).ServeHTTP(w, r)
 }
 
 func (h *Handler) formatServerTime() string {
@@ -101,14 +89,12 @@ func getCaller(r *http.Request, expectedBusinessID *api.ExpectedBusinessID) (ide
 }
 
 // readEncodedChanges leaves each change encoded, so that a malformed one is rejected alone.
-func readEncodedChanges(w http.ResponseWriter, r *http.Request) ([]json.RawMessage, error) {
+func readEncodedChanges(w http.ResponseWriter, r *http.Request) ([]api.Change, error) {
 	body, err := httpjson.ReadBody(w, r, maxPushBytes)
 	if err != nil {
 		return nil, err
 	}
-	var request struct {
-		Changes []json.RawMessage `json:"changes"`
-	}
+	var request api.PushRequest
 	if err := json.Unmarshal(body, &request); err != nil {
 		return nil, httpjson.ConvertBodyError(err)
 	}

@@ -38,7 +38,7 @@ var chatMessage = &Entity{
 	Table: "chat_messages",
 	Fields: Fields{
 		idField,
-		{Name: "userId", Column: "user_id", Type: idType},
+		{Name: "userId", Column: "user_id", Type: idType, IsReadOnly: true},
 		{Name: "role", Column: "role", Type: newEnumType("user", "assistant")},
 		{Name: "text", Column: "text", Type: nonEmptyTextType},
 		{Name: "at", Column: "at", Type: dateTimeType},

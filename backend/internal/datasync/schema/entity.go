@@ -20,6 +20,8 @@ type Field struct {
 	// IsOptional lets a change omit the field or set it to null. The field then takes Default.
 	IsOptional bool
 	Default    any
+	// IsReadOnly marks a field that the server sets, whatever a change contains.
+	IsReadOnly bool
 }
 
 // Fields lists the properties of a record or of a sale line.
@@ -96,7 +98,7 @@ func (fields Fields) Parse(payload Values) (Values, *FieldError) {
 	values := make(Values, len(fields))
 	for _, field := range fields {
 		value, isPresent := payload[field.Name]
-		if !isPresent || slices.Contains(serverFieldNames, field.Name) {
+		if !isPresent || field.IsReadOnly {
 			continue
 		}
 		if value == nil && field.IsOptional {

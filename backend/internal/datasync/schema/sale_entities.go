@@ -12,7 +12,7 @@ var Sale = &Entity{
 		{Name: "lines", Type: saleLinesType},
 		{Name: "deductsStock", Column: "deducts_stock", Type: booleanType, IsOptional: true, Default: true},
 		{Name: "unpaidAmount", Column: "unpaid_amount", Type: decimalType, IsOptional: true, Default: "0"},
-		{Name: "createdBy", Column: "created_by", Type: idType},
+		{Name: "createdBy", Column: "created_by", Type: idType, IsReadOnly: true},
 	},
 	CreatorField: "createdBy",
 }

@@ -2,12 +2,12 @@ package storage
 
 import (
 	"context"
-	"encoding/json"
 	"fmt"
 	"time"
 
 	"github.com/jackc/pgx/v5"
 
+	"holadia/backend/internal/api"
 	"holadia/backend/internal/datasync/schema"
 	"holadia/backend/internal/identity"
 )
@@ -20,21 +20,12 @@ const (
 	maxPagePayloadBytes = 4 << 20
 )
 
-// PulledChange is the current state of a record.
-type PulledChange struct {
-	Entity   string          `json:"entity"`
-	Op       string          `json:"op"`
-	Payload  json.RawMessage `json:"payload"`
-	EditedBy string          `json:"editedBy"`
-	EditedAt string          `json:"editedAt"`
-}
-
 // Page holds changes in revision order. It can be empty while HasMore is true, when all the
 // records of its range were written again later.
 type Page struct {
-	Changes []PulledChange `json:"changes"`
-	Cursor  string         `json:"cursor"`
-	HasMore bool           `json:"hasMore"`
+	Changes []api.PulledChange
+	Cursor  string
+	HasMore bool
 }
 
 var snapshotOptions = pgx.TxOptions{IsoLevel: pgx.RepeatableRead, AccessMode: pgx.ReadOnly}
@@ -55,7 +46,7 @@ func (s *Store) readPage(ctx context.Context, tx pgx.Tx, caller identity.Caller,
 		return Page{}, err
 	}
 	if cursor == latestCursor {
-		return Page{Changes: []PulledChange{}, Cursor: cursor}, nil
+		return Page{Changes: []api.PulledChange{}, Cursor: cursor}, nil
 	}
 	startRevision, err := resolveCursor(ctx, tx, caller.BusinessID, cursor)
 	if err != nil {
@@ -79,13 +70,13 @@ func (s *Store) readPage(ctx context.Context, tx pgx.Tx, caller identity.Caller,
 
 // scanChanges returns the changes up to endRevision, which is maxRevision unless the page reaches
 // maxPagePayloadBytes first.
-func scanChanges(rows pgx.Rows, maxRevision int64) (changes []PulledChange, endRevision int64, err error) {
+func scanChanges(rows pgx.Rows, maxRevision int64) (changes []api.PulledChange, endRevision int64, err error) {
 	defer rows.Close()
-	changes = []PulledChange{}
+	changes = []api.PulledChange{}
 	payloadBytes := 0
 	for rows.Next() {
 		var (
-			change    = PulledChange{Op: "upsert"}
+			change    = api.PulledChange{Op: api.PulledChangeOpUpsert}
 			revision  int64
 			isDeleted bool
 			editedAt  time.Time
@@ -95,7 +86,7 @@ func scanChanges(rows pgx.Rows, maxRevision int64) (changes []PulledChange, endR
 			return nil, 0, err
 		}
 		if isDeleted {
-			change.Op = "delete"
+			change.Op = api.PulledChangeOpDelete
 		}
 		change.EditedAt = schema.FormatDateTime(editedAt)
 		changes = append(changes, change)
