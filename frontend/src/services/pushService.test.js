@@ -3,9 +3,23 @@ import { Platform } from 'react-native';
 
 import { createPushService } from './pushService';
 
-// jest-expo reports Expo Go, where importing expo-notifications logs a warning about remote notifications.
-jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
-jest.mock('expo-notifications');
+// An automatic mock would load the package, and jest-expo lacks its Android native modules.
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { HIGH: 6 },
+  SchedulableTriggerInputTypes: { DATE: 'date' },
+  addNotificationResponseReceivedListener: jest.fn(),
+  cancelAllScheduledNotificationsAsync: jest.fn(),
+  cancelScheduledNotificationAsync: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(),
+  getAllScheduledNotificationsAsync: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  getPermissionsAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
+}));
 
 const NOW = '2027-03-10T15:00:00.000Z';
 const TARGET = { type: 'calendar', date: '2027-03-10' };

@@ -39,18 +39,9 @@ export function roundDecimalUp(value, decimalPlaces) {
   return new Big(value).round(decimalPlaces, Big.roundUp).toFixed();
 }
 
-/** Rounds toward zero. */
-export function roundDecimalDown(value, decimalPlaces) {
-  return new Big(value).round(decimalPlaces, Big.roundDown).toFixed();
-}
-
 /** Returns -1, 0 or 1 when `left` is less than, equal to or greater than `right`. */
 export function compareDecimals(left, right) {
   return new Big(left).cmp(right);
-}
-
-export function getMinDecimal(left, right) {
-  return normalizeDecimal(compareDecimals(left, right) <= 0 ? left : right);
 }
 
 export function getMaxDecimal(left, right) {
