@@ -6,24 +6,25 @@ import { Client, defaults, escapeIdentifier } from 'pg';
 import { SetupError } from './SetupError';
 
 const MAINTENANCE_DATABASE = 'postgres';
+const CONNECTION_TIMEOUT_MS = 10_000;
+const EXAMPLE_URL = 'postgres://user:password@localhost:5432/holadia_dev';
 const DEFAULT_TEST_DATABASE_URL = `postgres://localhost:5432/${MAINTENANCE_DATABASE}?sslmode=disable`;
 
 // pgx defaults to the operating system user. pg defaults to $USER, which containers often leave unset.
 defaults.user = os.userInfo().username;
 
 async function runQuery(databaseUrl, text, values) {
-  const client = new Client({ connectionString: databaseUrl });
+  const client = new Client({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
   try {
     await client.connect();
-  } catch (error) {
-    throw new SetupError(
-      `Cannot connect to PostgreSQL at ${client.host}:${client.port} (${error.message || error.code}). ` +
-        'Start it, or set DATABASE_URL=postgres://user:password@host:5432/holadia_dev.',
-      { cause: error },
-    );
-  }
-  try {
     return await client.query(text, values);
+  } catch (error) {
+    const problem = `Cannot use PostgreSQL at ${client.host}:${client.port} (${error.message || error.code}).`;
+    const remedy = `Start it, or set DATABASE_URL=${EXAMPLE_URL} for a user who can create databases.`;
+    throw new SetupError(`${problem} ${remedy}`, { cause: error });
   } finally {
     await client.end();
   }
@@ -35,8 +36,16 @@ function replaceDatabaseName(databaseUrl, name) {
   return url.href;
 }
 
+function parseDatabaseName(databaseUrl) {
+  const name = URL.canParse(databaseUrl) && decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
+  if (!name) {
+    throw new SetupError(`DATABASE_URL must be a URL with a database name, such as ${EXAMPLE_URL}.`);
+  }
+  return name;
+}
+
 export async function createDatabaseIfMissing(databaseUrl) {
-  const name = decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
+  const name = parseDatabaseName(databaseUrl);
   const maintenanceUrl = replaceDatabaseName(databaseUrl, MAINTENANCE_DATABASE);
   const { rowCount } = await runQuery(maintenanceUrl, 'SELECT FROM pg_database WHERE datname = $1', [name]);
   if (rowCount === 0) {
