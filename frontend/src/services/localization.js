@@ -1,4 +1,4 @@
-import { getCalendars, getLocales } from 'expo-localization';
+import { getCalendars, getLocales, Weekday } from 'expo-localization';
 
 const getPrimaryLocale = () => getLocales()[0];
 
@@ -9,6 +9,8 @@ export const localization = {
     return languageCode && regionCode ? `${languageCode}-${regionCode}` : languageTag;
   },
   getTimeZone: () => getCalendars()[0].timeZone,
+  /** 0 is Sunday and 1 is Monday. */
+  getFirstWeekdayIndex: () => (getCalendars()[0].firstWeekday ?? Weekday.SUNDAY) - Weekday.SUNDAY,
   getRegionCode: () => getPrimaryLocale().regionCode,
   getCurrencyCode: () => getPrimaryLocale().currencyCode,
 };

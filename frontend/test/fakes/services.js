@@ -9,6 +9,7 @@ function createFakeLocalization(localeTag) {
   return {
     getLocaleTag: () => localeTag,
     getTimeZone: () => new Intl.DateTimeFormat().resolvedOptions().timeZone,
+    getFirstWeekdayIndex: () => 0,
     getRegionCode: () => new Intl.Locale(localeTag).region,
     getCurrencyCode: () => 'USD',
   };

@@ -1,0 +1,57 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner, DateField, TimeField } from '../../components';
+import FormInput from '../../components/form/FormInput';
+import ContactField from '../shared/ContactField';
+import FormScreen from '../shared/FormScreen';
+import AgendaItemMenu from './AgendaItemMenu';
+
+/** What the appointment and reminder forms share. `children` is the field for the title or text. */
+export default function AgendaFormScreen({ entity, form, children }) {
+  const { t } = useTranslation('calendar');
+  const [isMenuVisible, setIsMenuVisible] = useState(false);
+  const { control, original, record } = form;
+  const menuAction = {
+    icon: 'ellipsis-horizontal',
+    label: t('common:moreActions'),
+    onPress: () => setIsMenuVisible(true),
+  };
+
+  return (
+    <FormScreen
+      form={form}
+      title={t(original ? `${entity}.editTitle` : `${entity}.newTitle`)}
+      submitLabel={t(`${entity}.save`)}
+      actions={record ? [menuAction] : []}
+    >
+      {record?.status === 'done' && <Banner tone="teal" icon="checkmark-circle" text={t('doneNotice')} />}
+      {record?.status === 'cancelled' && <Banner icon="close-circle" text={t('cancelledNotice')} />}
+      {children}
+      <FormInput
+        as={ContactField}
+        control={control}
+        name="contactId"
+        label={t('common:optionalLabel', { label: t('contact') })}
+        isOptional
+      />
+      <FormInput as={DateField} control={control} name="date" label={t('common:date')} />
+      <FormInput
+        as={TimeField}
+        control={control}
+        name="time"
+        label={t('common:time')}
+        hint={t(`${entity}.notificationHint`)}
+      />
+      {record && (
+        <AgendaItemMenu
+          isVisible={isMenuVisible}
+          entity={entity}
+          record={record}
+          onClose={() => setIsMenuVisible(false)}
+          onDeleted={form.closeScreen}
+        />
+      )}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText, Card, Icon, IconTile, ListRow, PressableOpacity } from '../../components';
+import { spacing } from '../../constants/theme';
+import { OPEN_STATUS_BY_ENTITY } from '../../domain/agendaEdits';
+import { useFormatters } from '../../hooks/useFormatters';
+import { toLocalDate, toLocalTime } from '../../utils/dates';
+import { AGENDA_ENTITIES } from '../shared/agendaEntities';
+import { useChangeStatus } from './useChangeStatus';
+
+/** @param {import('../../domain/calendar').AgendaItem} props.item */
+export default function AgendaRow({ item }) {
+  const { t } = useTranslation('calendar');
+  const { formatShortDate, formatTime } = useFormatters();
+  const navigation = useNavigation();
+  const changeStatus = useChangeStatus();
+  const { entity, record, title, at, contact, isOpen, isOverdue } = item;
+  const { icon, tone, routeName } = AGENDA_ENTITIES[entity];
+  const isDone = record.status === 'done';
+  const isCancelled = record.status === 'cancelled';
+
+  const checkbox = (
+    <PressableOpacity
+      role="checkbox"
+      aria-label={t('completeItem', { title })}
+      aria-checked={isDone}
+      onPress={() => changeStatus(entity, record, isDone ? OPEN_STATUS_BY_ENTITY[entity] : 'done')}
+      style={styles.checkbox}
+    >
+      <Icon
+        name={isDone ? 'checkmark-circle' : 'ellipse-outline'}
+        size={26}
+        color={isDone ? 'primaryText' : 'inputBorder'}
+      />
+    </PressableOpacity>
+  );
+
+  return (
+    <View style={styles.row}>
+      <AppText variant="captionStrong" color="textSecondary" style={styles.time}>
+        {formatTime(toLocalTime(at))}
+      </AppText>
+      <Card isPadded={false} style={styles.card}>
+        <ListRow
+          leading={<IconTile icon={icon} tone={isCancelled ? 'gray' : tone} />}
+          title={title}
+          titleColor={isOpen ? 'text' : 'textSecondary'}
+          titleStyle={!isOpen && styles.closedTitle}
+          subtitle={contact?.name ?? t(`${entity}.name`)}
+          action={!isCancelled && checkbox}
+          onPress={() => navigation.navigate(routeName, { id: record.id })}
+        >
+          {isOverdue && (
+            <AppText variant="captionStrong" color="error">
+              {t('overdueSince', { date: formatShortDate(toLocalDate(at)) })}
+            </AppText>
+          )}
+          {isCancelled && (
+            <AppText variant="captionStrong" color="textSecondary">
+              {t('cancelled')}
+            </AppText>
+          )}
+        </ListRow>
+      </Card>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  time: { minWidth: 66 },
+  card: { flex: 1 },
+  closedTitle: { textDecorationLine: 'line-through' },
+  checkbox: { alignItems: 'center' },
+});
