@@ -1,0 +1,132 @@
+/** Decides which stored contact, if any, each person in a file is. */
+import { weakMapMemoize } from 'reselect';
+
+import { groupBy } from '../../utils/collections';
+import { normalizePhone } from '../../utils/phone';
+import { normalizeSearchText } from '../../utils/searchText';
+import { sortByName } from '../ordering';
+import { getBusiness, getRecord, listRecords } from '../records';
+
+/**
+ * @typedef {object} MatchQuestion A match that the user should confirm.
+ * @property {string} key The person's key in `decisions`.
+ * @property {string} name
+ * @property {string | null} phone
+ * @property {object[]} candidates The stored contacts with that phone or name.
+ * @property {string | null} selectedId Null when the person is added as a new contact.
+ */
+
+const MAX_CANDIDATE_COUNT = 10;
+
+const joinKey = (...parts) => parts.join('\n');
+const getFullKey = ({ nameKey, phone, notes }) => joinKey(nameKey, phone, notes);
+const getNameAndPhoneKey = ({ nameKey, phone }) => joinKey(nameKey, phone);
+const getPhone = ({ phone }) => phone;
+const getName = ({ nameKey }) => nameKey;
+const getNameIfNoPhone = ({ nameKey, phone }) => (phone ? null : nameKey);
+
+// Strongest first. A name alone never matches when both sides have a phone.
+const MATCH_RULES = [
+  { getPersonKey: getFullKey, getContactKey: getFullKey, isExact: true },
+  { getPersonKey: getNameAndPhoneKey, getContactKey: getNameAndPhoneKey, isExact: true },
+  { getPersonKey: getPhone, getContactKey: getPhone, isExact: false },
+  { getPersonKey: getNameIfNoPhone, getContactKey: getName, isExact: false },
+  { getPersonKey: getName, getContactKey: getNameIfNoPhone, isExact: false },
+];
+
+/** Rows whose people have the same `key` are about one person. */
+export function buildPerson({ name, phone, notes = null, externalId = null }) {
+  const nameKey = normalizeSearchText(name);
+  const discriminator = phone ?? externalId ?? notes;
+  return { key: joinKey(nameKey, discriminator), name, nameKey, phone, notes, hasOnlyName: !discriminator };
+}
+
+const describeContact = weakMapMemoize((contact, countryCode) => {
+  const phone = contact.phone ? normalizePhone(contact.phone, countryCode) : null;
+  return { ...buildPerson({ name: contact.name, phone, notes: contact.notes }), contact };
+});
+
+/** Matches one to one: a contact that one person has matched is not offered to another. */
+function applyMatchRules(people, storedPeople) {
+  const contactsByKey = new Map();
+  const unmatchedStoredPeople = new Set(storedPeople);
+  for (const { getPersonKey, getContactKey, isExact } of MATCH_RULES) {
+    const groups = groupBy([...unmatchedStoredPeople].filter(getContactKey), getContactKey);
+    for (const person of people.filter(({ key }) => !contactsByKey.has(key))) {
+      const group = groups.get(getPersonKey(person)) ?? [];
+      if (group.length === 1 || (isExact && group.length > 1)) {
+        const storedPerson = group.pop();
+        unmatchedStoredPeople.delete(storedPerson);
+        contactsByKey.set(person.key, storedPerson.contact);
+      }
+    }
+  }
+  return contactsByKey;
+}
+
+/**
+ * A file often gives a person's phone on only some of their rows. Maps the key of each unmatched person who
+ * has only a name to the key of the one other person in the file with that name.
+ */
+function findNamesakeKeys(people, matchedContacts) {
+  const namesakeKeys = new Map();
+  for (const group of groupBy(people, getName).values()) {
+    const person = group.find(({ key, hasOnlyName }) => hasOnlyName && !matchedContacts.has(key));
+    if (person && group.length === 2) {
+      namesakeKeys.set(person.key, group.find((other) => other !== person).key);
+    }
+  }
+  return namesakeKeys;
+}
+
+function createCandidateFinder(storedPeople) {
+  const storedByPhone = groupBy(storedPeople.filter(getPhone), getPhone);
+  const storedByName = groupBy(storedPeople, getName);
+
+  /** Returns no candidates when `matchedContact` leaves no doubt. */
+  return (person, matchedContact) => {
+    const samePhone = storedByPhone.get(person.phone) ?? [];
+    const sameName = storedByName.get(person.nameKey) ?? [];
+    const hasMatchedName = matchedContact && normalizeSearchText(matchedContact.name) === person.nameKey;
+    if (hasMatchedName && (sameName.length === 1 || (person.phone && matchedContact.phone))) {
+      return [];
+    }
+    const contacts = [samePhone, sameName].flatMap((group) =>
+      group.slice(0, MAX_CANDIDATE_COUNT).map(({ contact }) => contact),
+    );
+    return [...new Set([...contacts, matchedContact].filter(Boolean))];
+  };
+}
+
+/**
+ * @param {object[]} rowPeople A person from buildPerson for each row; keys can repeat.
+ * @param {Record<string, string | null>} options.decisions The user's answers: a contact id, or null for a
+ *   different person.
+ * @returns {{contactIdsByKey: Map<string, string>, questions: MatchQuestion[]}} A person who is not stored
+ *   yet has a new id.
+ */
+export function matchContacts(rowPeople, { records, decisions = {}, generateId }) {
+  const { countryCode } = getBusiness(records);
+  const people = [...groupBy(rowPeople, ({ key }) => key).values()].map(([person]) => person);
+  const storedPeople = sortByName(listRecords(records, 'contact')).map((contact) =>
+    describeContact(contact, countryCode),
+  );
+  const matchedContacts = applyMatchRules(people, storedPeople);
+  const findCandidates = createCandidateFinder(storedPeople);
+  const namesakeKeys = findNamesakeKeys(people, matchedContacts);
+  const contactIdsByKey = new Map();
+  const questions = [];
+
+  for (const person of people.filter(({ key }) => !namesakeKeys.has(key))) {
+    const { key, name, phone } = person;
+    const candidates = findCandidates(person, matchedContacts.get(key));
+    const contact =
+      key in decisions ? getRecord(records, 'contact', decisions[key]) : matchedContacts.get(key);
+    contactIdsByKey.set(key, contact?.id ?? generateId());
+    if (candidates.length > 0) {
+      questions.push({ key, name, phone, candidates, selectedId: contact?.id ?? null });
+    }
+  }
+  namesakeKeys.forEach((namesakeKey, key) => contactIdsByKey.set(key, contactIdsByKey.get(namesakeKey)));
+  return { contactIdsByKey, questions };
+}

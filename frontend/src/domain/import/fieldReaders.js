@@ -1,0 +1,130 @@
+/** Turns the cells of one field into a stored value, by the rules of the forms. */
+import { MAX_QUANTITY } from '../../constants/limits';
+import { getMonth } from '../../utils/dates';
+import { normalizeSearchText } from '../../utils/searchText';
+import { buildContactSchema } from '../validation/contactSchema';
+import {
+  buildDecimalField,
+  buildIntegerField,
+  buildPastDateField,
+  buildQuantityField,
+  dateField,
+  freeTextField,
+  nameField,
+  parseValidationMessage,
+  selectionField,
+} from '../validation/fields';
+import { buildProductSchema } from '../validation/productSchema';
+import { getCellText } from './cellText';
+import { parseFormattedCell } from './columnFormats';
+import { pickPhone } from './phoneCells';
+
+/** @typedef {{value?: *, otherPhones?: string[], error?: {code: string, limit?: number}}} FieldReading */
+
+// The forms' schemas receive numbers that are already parsed, with a decimal point.
+const DECIMAL_POINT_LOCALE = 'en-US';
+
+const NO_VALUE_PATTERN = /^([-–—]*|n\/a|null)$/i;
+const NO_EXPIRY_PATTERN =
+  /^(never|none|nunca|no|no (expiry|caduca|vence|aplica)|(doesn.t|does not) expire|sin .*)$/;
+const CONTACT_TYPE_PATTERNS = {
+  prospect: /\b(prospect|lead|potential|potencial|interesad)/,
+  partner: /\b(partner|soci[oa]|distribu|associate|asociad|consult|downline|team|equipo)/,
+  client: /\b(client|customer|buyer|comprador)/,
+};
+
+/** @returns {FieldReading} */
+export function validateValue(schema, input) {
+  const { data, error } = schema.safeParse(input);
+  return error ? { error: parseValidationMessage(error.issues[0].message) } : { value: data };
+}
+
+function readShortText(cells) {
+  return validateValue(nameField, cells.map(getCellText).join(' ').replace(/\s+/g, ' ').normalize());
+}
+
+function readLongText(cells) {
+  return validateValue(freeTextField, cells.map(getCellText).join('\n').normalize());
+}
+
+function readContactType([cell]) {
+  const text = normalizeSearchText(getCellText(cell));
+  const type = Object.keys(CONTACT_TYPE_PATTERNS).find((name) => CONTACT_TYPE_PATTERNS[name].test(text));
+  return type ? { value: type } : { error: { code: 'invalidType' } };
+}
+
+function readPhone(cells, countryCode) {
+  const { phone, otherPhones } = pickPhone(cells.map(getCellText), countryCode);
+  const hasOnlyInvalidPhones = phone === null && otherPhones.length > 0;
+  return hasOnlyInvalidPhones ? { error: { code: 'invalidPhone' } } : { value: phone, otherPhones };
+}
+
+function createTypeReader(type, { format, countryCode, today }) {
+  function createParsingReader(errorCode, schema) {
+    return ([cell]) => {
+      const value = parseFormattedCell(cell, type, format);
+      return value === null ? { error: { code: errorCode } } : validateValue(schema, value);
+    };
+  }
+  const createNumberReader = (schema) => createParsingReader('invalidNumber', schema);
+  const createDateReader = (schema) => createParsingReader('invalidDate', schema);
+  const localeTag = DECIMAL_POINT_LOCALE;
+
+  switch (type) {
+    case 'personName':
+    case 'shortText':
+      return readShortText;
+    case 'longText':
+      return readLongText;
+    case 'contactType':
+      return readContactType;
+    case 'phone':
+      return (cells) => readPhone(cells, countryCode);
+    case 'decimal':
+      return createNumberReader(buildDecimalField(localeTag));
+    case 'quantity':
+      return createNumberReader(buildQuantityField(localeTag));
+    case 'stockCount':
+      return createNumberReader(buildIntegerField(localeTag, { min: 0, max: MAX_QUANTITY }));
+    case 'daysPerUnit':
+      return createNumberReader(buildProductSchema({ localeTag }).shape.daysPerUnit);
+    case 'followUpDays':
+      return createNumberReader(buildContactSchema({ localeTag }).shape.followUpDays);
+    case 'pastDate':
+      return createDateReader(buildPastDateField(today));
+    case 'expiryDate':
+      return createDateReader(dateField);
+    case 'month': {
+      const firstDayField = selectionField.transform((month) => `${month}-01`);
+      return createDateReader(firstDayField.pipe(buildPastDateField(today)).transform(getMonth));
+    }
+    default:
+      throw new Error(`unknown field type ${type}`);
+  }
+}
+
+function hasValue(field, cell) {
+  const text = getCellText(cell);
+  const isNoExpiry = field.type === 'expiryDate' && NO_EXPIRY_PATTERN.test(normalizeSearchText(text));
+  return !isNoExpiry && !NO_VALUE_PATTERN.test(text);
+}
+
+/**
+ * Returns a function from the field's cells in one row to a FieldReading. Readings are cached, because a
+ * sales file repeats a few dates, names and prices thousands of times.
+ */
+export function createFieldReader(field, context) {
+  const readCells = createTypeReader(field.type, context);
+  const isRequired = field.isRequired || field.isRequiredWhenMapped;
+  const blankReading = isRequired ? { error: { code: 'required' } } : { value: null };
+  const readingsByKey = new Map();
+
+  return (cells) => {
+    const key = cells.length === 1 ? cells[0] : JSON.stringify(cells);
+    if (!readingsByKey.has(key)) {
+      const filledCells = cells.filter((cell) => hasValue(field, cell));
+      readingsByKey.set(key, filledCells.length > 0 ? readCells(filledCells) : blankReading);
+    }
+    return readingsByKey.get(key);
+  };
+}

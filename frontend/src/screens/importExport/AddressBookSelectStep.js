@@ -1,0 +1,113 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  Banner,
+  Button,
+  EmptyState,
+  GroupLabel,
+  NoResultsState,
+  ScreenList,
+  SearchField,
+} from '../../components';
+import ScreenFooter from '../../components/ScreenFooter';
+import { spacing } from '../../constants/theme';
+import { createSearchMatcher } from '../../utils/searchText';
+import AddressBookRow from './AddressBookRow';
+import ContactTypeField from './ContactTypeField';
+import StepScreen from './StepScreen';
+import { useCountText } from './useCountText';
+
+/** `addressBook` comes from useAddressBook, and `selection` from useSelection. */
+export default function AddressBookSelectStep({
+  flow,
+  addressBook,
+  rows,
+  selection,
+  contactType,
+  onContactTypeChange,
+  onContinue,
+}) {
+  const { selectedKeys, setSelected } = selection;
+  const { t } = useTranslation('importExport');
+  const getCountText = useCountText();
+  const [query, setQuery] = useState('');
+  const visibleRows = useMemo(() => {
+    const matchesQuery = createSearchMatcher(query);
+    return rows.filter(({ searchText }) => matchesQuery(searchText));
+  }, [rows, query]);
+  const visibleIds = visibleRows.map(({ entryId }) => entryId);
+  const isEveryRowSelected = visibleIds.every((id) => selectedKeys.has(id));
+  const hasSelection = selectedKeys.size > 0;
+
+  const renderItem = ({ item, index }) => (
+    <AddressBookRow
+      row={item}
+      isSelected={selectedKeys.has(item.entryId)}
+      isFirst={index === 0}
+      isLast={index === visibleRows.length - 1}
+      setSelected={setSelected}
+    />
+  );
+
+  const header = (
+    <View style={styles.header}>
+      {addressBook.status === 'limited' && (
+        <Banner
+          tone="blue"
+          icon="lock-open-outline"
+          text={t('addressBook.limited')}
+          actionLabel={t('addressBook.shareMore')}
+          onPress={addressBook.extendLimitedAccess}
+        />
+      )}
+      {rows.length > 0 && query === '' && (
+        <ContactTypeField label={t('contactTypeLabel')} value={contactType} onChange={onContactTypeChange} />
+      )}
+      {visibleRows.length > 0 && (
+        <GroupLabel
+          label={getCountText('addressBook.entryCount', visibleRows.length)}
+          action={{
+            label: t(isEveryRowSelected ? 'selectNone' : 'selectAll'),
+            onPress: () => setSelected(visibleIds, !isEveryRowSelected),
+          }}
+        />
+      )}
+    </View>
+  );
+  const emptyState = (
+    <EmptyState
+      icon="people-outline"
+      title={t('addressBook.empty.title')}
+      message={t('addressBook.empty.message')}
+    />
+  );
+
+  return (
+    <StepScreen
+      flow={flow}
+      step="select"
+      headerContent={<SearchField value={query} onChange={setQuery} placeholder={t('addressBook.search')} />}
+    >
+      <ScreenList
+        data={visibleRows}
+        renderItem={renderItem}
+        keyExtractor={({ entryId }) => entryId}
+        ListHeaderComponent={header}
+        ListEmptyComponent={rows.length > 0 ? <NoResultsState /> : emptyState}
+      />
+      <ScreenFooter>
+        <Button
+          label={hasSelection ? getCountText('addressBook.continueWith', selectedKeys.size) : t('continue')}
+          isDisabled={!hasSelection}
+          onPress={onContinue}
+        />
+      </ScreenFooter>
+    </StepScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.cardGap, paddingBottom: spacing.cardGap },
+});

@@ -1,0 +1,81 @@
+import { useTranslation } from 'react-i18next';
+
+import { AppText, IconTile, ListRow } from '../../components';
+import { useFormatters } from '../../hooks/useFormatters';
+import { formatPhone } from '../../utils/phone';
+import { joinDetails } from '../../utils/text';
+import { APPEARANCE_BY_STATUS } from './tileAppearance';
+
+const MAX_QUOTED_LENGTH = 30;
+
+const shortenText = (text) =>
+  text.length > MAX_QUOTED_LENGTH ? `${text.slice(0, MAX_QUOTED_LENGTH)}…` : text;
+
+function listValueDetails(kind, values, t, { formatCurrency, formatMonth, formatNumber, formatShortDate }) {
+  switch (kind) {
+    case 'products':
+      return [
+        formatCurrency(values.price),
+        values.quantity && t('preview.stock', { quantity: formatNumber(values.quantity) }),
+        values.quantity &&
+          values.expiresOn &&
+          t('preview.expiry', { date: formatShortDate(values.expiresOn) }),
+      ];
+    case 'sales':
+      return [
+        formatShortDate(values.date),
+        `${formatNumber(values.qty)} × ${values.productName}`,
+        values.unitPrice && formatCurrency(values.unitPrice),
+      ];
+    case 'partners':
+      return [
+        values.rank,
+        values.points &&
+          t('preview.monthPoints', { points: formatNumber(values.points), month: formatMonth(values.month) }),
+      ];
+    default:
+      return [
+        values.phone ? formatPhone(values.phone) : t('noPhone'),
+        values.type && t(`common:contactType.${values.type}`),
+      ];
+  }
+}
+
+function describeError({ field, code, limit = 0, text = '' }, t, { formatNumber }) {
+  const cause = t(`rowErrors.${code}`, { text: shortenText(text), limit: formatNumber(limit) });
+  return field ? `${t(`fields.${field}`)}: ${cause}` : cause;
+}
+
+/** One row of the preview: its values as they were read, or why it is invalid. */
+export default function OutcomeRow({ flow, outcome }) {
+  const { t } = useTranslation('importExport');
+  const formatters = useFormatters();
+  const { rowNumber, status, values, error, matchName, isSponsorMissing } = outcome;
+  const name = values.name ?? values.contactName;
+  const hasOtherName = Boolean(matchName) && matchName !== name;
+
+  return (
+    <ListRow
+      leading={<IconTile {...APPEARANCE_BY_STATUS[status]} />}
+      overline={flow.hasRowNumbers && t('preview.rowNumber', { rowNumber })}
+      title={name ?? t('preview.noName')}
+      subtitle={
+        error
+          ? describeError(error, t, formatters)
+          : joinDetails(listValueDetails(flow.kind, values, t, formatters))
+      }
+      subtitleColor={error ? 'error' : 'textSecondary'}
+    >
+      {hasOtherName && (
+        <AppText variant="caption" color="textSecondary">
+          {t('preview.savedAs', { name: matchName })}
+        </AppText>
+      )}
+      {isSponsorMissing && (
+        <AppText variant="caption" color="amber">
+          {t('preview.sponsorMissing', { name: values.sponsorName ?? values.sponsorExternalId })}
+        </AppText>
+      )}
+    </ListRow>
+  );
+}

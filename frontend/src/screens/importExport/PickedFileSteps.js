@@ -1,0 +1,38 @@
+import ColumnsStep from './ColumnsStep';
+import FormatQuestion from './FormatQuestion';
+import ProgressStep from './ProgressStep';
+import ReviewSteps from './ReviewSteps';
+import { useFileSettings } from './useFileSettings';
+import { useRowReading } from './useRowReading';
+
+/** The steps after a file was read. `file` is `{fileName, tables}`. */
+export default function PickedFileSteps({ flow, file, onBack }) {
+  const settings = useFileSettings(file.tables);
+  const { table, mapping, planOptions } = settings;
+  const { reading, isReading, progress, startReading, changeFormat, clearReading } = useRowReading({
+    kind: flow.kind,
+    table,
+    mapping,
+  });
+
+  if (isReading) {
+    return <ProgressStep flow={flow} step="preview" activity="reading" progress={progress} />;
+  }
+  if (!reading) {
+    return (
+      <ColumnsStep flow={flow} file={file} settings={settings} onBack={onBack} onContinue={startReading} />
+    );
+  }
+  return (
+    <ReviewSteps flow={flow} rows={reading.rows} planOptions={planOptions} onBack={clearReading}>
+      {reading.ambiguities.map((ambiguity) => (
+        <FormatQuestion
+          key={ambiguity.fieldName}
+          ambiguity={ambiguity}
+          format={reading.formats[ambiguity.fieldName]}
+          onChange={(format) => changeFormat(ambiguity.fieldName, format)}
+        />
+      ))}
+    </ReviewSteps>
+  );
+}

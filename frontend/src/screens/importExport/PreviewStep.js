@@ -1,0 +1,67 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import ScreenFooter from '../../components/ScreenFooter';
+import { planImport } from '../../domain/import/importPlan';
+import { useRecords } from '../../hooks/useRecords';
+import { useServices } from '../../hooks/useServices';
+import { useToday } from '../../hooks/useToday';
+import FirstSyncButton from './FirstSyncButton';
+import MatchQuestionSheet from './MatchQuestionSheet';
+import PreviewList from './PreviewList';
+import StepScreen from './StepScreen';
+import { useCountText } from './useCountText';
+
+/** Shows what importing `rows` would do. `onImport` receives the plan and the records that it was made for. */
+export default function PreviewStep({
+  flow,
+  rows,
+  planOptions: { contactType, month },
+  onBack,
+  onImport,
+  children,
+}) {
+  const { kind } = flow;
+  const { t } = useTranslation('importExport');
+  const getCountText = useCountText();
+  const { generateId } = useServices();
+  const records = useRecords();
+  const today = useToday();
+  const [decisions, setDecisions] = useState({});
+  const [sheet, setSheet] = useState(null);
+  const plan = useMemo(
+    () => planImport(kind, rows, { records, today, generateId, decisions, contactType, month }),
+    [kind, rows, records, today, generateId, decisions, contactType, month],
+  );
+  const rowCount = plan.outcomesByStatus.new.length + plan.outcomesByStatus.updated.length;
+  const importLabel = getCountText(
+    kind === 'contacts' ? 'preview.importContacts' : 'preview.importRows',
+    rowCount,
+  );
+  const closeSheet = () => setSheet({ ...sheet, isVisible: false });
+
+  function answerQuestion(contactId) {
+    setDecisions({ ...decisions, [sheet.question.key]: contactId });
+    closeSheet();
+  }
+
+  return (
+    <StepScreen flow={flow} step="preview" onBack={onBack}>
+      <PreviewList
+        flow={flow}
+        plan={plan}
+        onQuestionPress={(question) => setSheet({ question, isVisible: true })}
+      >
+        {children}
+      </PreviewList>
+      <ScreenFooter>
+        <FirstSyncButton
+          label={rowCount > 0 ? importLabel : t('preview.nothingToImport')}
+          isDisabled={rowCount === 0}
+          onPress={() => onImport(plan, records)}
+        />
+      </ScreenFooter>
+      {sheet && <MatchQuestionSheet {...sheet} onAnswer={answerQuestion} onClose={closeSheet} />}
+    </StepScreen>
+  );
+}

@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button, EmptyState, FormLayout } from '../../components';
+import { spacing } from '../../constants/theme';
+import { useConfirm } from '../../hooks/useConfirm';
+import SyncBanner from '../shared/SyncBanner';
+import StepScreen from './StepScreen';
+import SummaryCounts from './SummaryCounts';
+import { useCountText } from './useCountText';
+
+const APPEARANCE_BY_RUN_STATUS = {
+  saved: { icon: 'checkmark', tone: 'teal' },
+  stopped: { icon: 'alert', tone: 'red' },
+  undone: { icon: 'arrow-undo-outline', tone: 'orange' },
+};
+
+/** @param {object} props.run From useImportRun, with the status 'saved', 'stopped' or 'undone'. */
+export default function SummaryStep({ flow, run, onResume, onUndo }) {
+  const { status, plan, savedCount, keptCount = 0 } = run;
+  const { t } = useTranslation('importExport');
+  const getCountText = useCountText();
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const hasImportedRecords = status !== 'undone' && savedCount > 0;
+  const messagesByStatus = {
+    saved: t(`kinds.${flow.kind}.savedMessage`),
+    stopped: t('common:saveFailed'),
+    undone: keptCount > 0 ? getCountText('summary.keptRecords', keptCount) : t('summary.nothingKept'),
+  };
+
+  async function confirmUndo() {
+    const isConfirmed = await confirm({
+      title: t('summary.undoDialog.title'),
+      message: t(
+        flow.kind === 'products' ? 'summary.undoDialog.productsMessage' : 'summary.undoDialog.message',
+      ),
+      confirmLabel: t('common:undo'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await onUndo();
+    }
+  }
+
+  const footer = (
+    <>
+      {status === 'stopped' ? (
+        <Button icon="refresh" label={t('common:retry')} onPress={onResume} />
+      ) : (
+        <Button label={t('done')} onPress={() => navigation.goBack()} />
+      )}
+      {hasImportedRecords && <Button variant="text" label={t('summary.undo')} onPress={confirmUndo} />}
+    </>
+  );
+
+  return (
+    <StepScreen flow={flow} step="import">
+      <FormLayout footer={footer}>
+        <SyncBanner />
+        <EmptyState
+          {...APPEARANCE_BY_RUN_STATUS[status]}
+          title={t(`summary.${status}`)}
+          message={messagesByStatus[status]}
+          style={styles.result}
+        />
+        {hasImportedRecords && <SummaryCounts plan={plan} savedCount={savedCount} />}
+      </FormLayout>
+    </StepScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  result: { paddingVertical: spacing.sm },
+});

@@ -1,0 +1,9 @@
+export function createFakeFileSharing() {
+  const sharedWorkbooks = [];
+  return {
+    sharedWorkbooks,
+    async shareWorkbook(workbook) {
+      sharedWorkbooks.push(workbook);
+    },
+  };
+}
