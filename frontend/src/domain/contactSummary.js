@@ -36,3 +36,8 @@ export function getContactSummary(records, contactId, today) {
     monthlyPoints: findPartnerPoints(records, contactId, getMonth(today)),
   };
 }
+
+/** Returns a partner's rank, or null. A former partner's record keeps its `rank`, which no longer applies. */
+export function getCurrentRank(contact) {
+  return contact.type === 'partner' && contact.rank ? contact.rank : null;
+}

@@ -1,5 +1,5 @@
-import { compareValues } from '../utils/collections';
-import { toLocalDate } from '../utils/dates';
+import { compareValues, groupBy } from '../utils/collections';
+import { getMonth, toLocalDate } from '../utils/dates';
 import { listRecordsBy } from './records';
 
 /** Sales and payments have a date and no time, so `createdAt` orders them within their day. */
@@ -37,4 +37,10 @@ export function listTimeline(records, contactId) {
     }
   }
   return entries.sort(compareNewestFirst);
+}
+
+/** @returns {{month: string, entries: TimelineEntry[]}[]} In the order of `entries`. */
+export function groupTimelineByMonth(entries) {
+  const entriesByMonth = groupBy(entries, (entry) => getMonth(entry.date));
+  return Array.from(entriesByMonth, ([month, group]) => ({ month, entries: group }));
 }

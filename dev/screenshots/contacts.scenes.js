@@ -1,0 +1,127 @@
+import { buildContact, buildPayment } from 'frontend/test/factories';
+
+import { pushRecords } from '../lib/accounts';
+import { expect, test } from '../playwright/sceneFixtures';
+
+const getButton = (page, name) => page.getByRole('button', { name, exact: true });
+const getInput = (page, label) => page.getByRole('textbox', { name: label });
+
+async function openContacts(page, t) {
+  await page.getByRole('tab', { name: t('tabs.contacts') }).click();
+}
+
+async function openContactDetail(page, t, name) {
+  await page.getByRole('searchbox').fill(name);
+  await page.getByRole('button', { name }).first().click();
+  await expect(getButton(page, t('contacts:actions.logInteraction'))).toBeVisible();
+}
+
+async function scrollBy(page, distance) {
+  await page.mouse.move(8, 400);
+  await page.mouse.wheel(0, distance);
+}
+
+test('list', async ({ demoPage: page, t, captureScreen }) => {
+  await openContacts(page, t);
+  await expect(page.getByRole('button', { name: 'Ana Robles' })).toBeVisible();
+  await captureScreen(page, 'list');
+
+  await page.getByRole('radio', { name: t('contactType.partner') }).click();
+  await captureScreen(page, 'list-partners');
+
+  await page.getByRole('radio', { name: t('all') }).click();
+  await page.getByRole('searchbox').fill('Zacarías');
+  await captureScreen(page, 'list-no-results');
+
+  await page.context().setOffline(true);
+  await page.getByRole('searchbox').fill('maria');
+  await captureScreen(page, 'list-search-offline');
+});
+
+test('new business', async ({ emptyPage: page, emptyAccount, t, captureScreen }) => {
+  await openContacts(page, t);
+  await expect(page.getByText(t('contacts:list.emptyTitle'))).toBeVisible();
+  await captureScreen(page, 'empty');
+
+  await page.getByRole('radio', { name: t('contactType.prospect') }).click();
+  await captureScreen(page, 'empty-prospects');
+
+  const contact = buildContact({ name: 'Nora Vidal', type: 'prospect' });
+  await pushRecords(emptyAccount, { contact: [contact] });
+  await openContactDetail(page, t, contact.name);
+  await captureScreen(page, 'prospect');
+
+  await pushRecords(emptyAccount, { payment: [buildPayment({ contactId: contact.id })] });
+  await expect(page.getByText(t('contacts:balance.creditHint'))).toBeVisible();
+  await captureScreen(page, 'prospect-credit');
+});
+
+test('client', async ({ demoPage: page, t, captureScreen }) => {
+  await openContacts(page, t);
+  await openContactDetail(page, t, 'Ana Robles');
+  await captureScreen(page, 'client');
+
+  await scrollBy(page, 400);
+  await captureScreen(page, 'client-data');
+
+  await scrollBy(page, 500);
+  await captureScreen(page, 'client-timeline');
+
+  await scrollBy(page, -900);
+  await getButton(page, t('moreActions')).click();
+  await captureScreen(page, 'client-menu');
+
+  await getButton(page, t('delete')).click();
+  await expect(getButton(page, t('cancel'))).toBeVisible();
+  await captureScreen(page, 'client-delete');
+});
+
+test('partner', async ({ demoPage: page, t, captureScreen }) => {
+  await openContacts(page, t);
+  await openContactDetail(page, t, 'Carmen Villaseñor');
+  await captureScreen(page, 'partner');
+
+  await scrollBy(page, 450);
+  await captureScreen(page, 'partner-team');
+
+  await getButton(page, t('edit')).click();
+  await captureScreen(page, 'partner-form');
+
+  await page.getByRole('button', { name: t('contacts:details.sponsor') }).click();
+  await page.getByRole('searchbox').fill('Carmen');
+  await captureScreen(page, 'partner-form-sponsor-picker');
+
+  await page.getByRole('button', { name: 'Carmen Villaseñor' }).click();
+  await getButton(page, t('contacts:form.save')).click();
+  await scrollBy(page, 900);
+  await captureScreen(page, 'partner-form-sponsor-error');
+});
+
+test('forms', async ({ emptyPage: page, t, captureScreen }) => {
+  await openContacts(page, t);
+  await getButton(page, t('contacts:form.newTitle')).click();
+  await captureScreen(page, 'form');
+
+  await getInput(page, t('contacts:details.phone')).fill('555');
+  await getButton(page, t('contacts:form.save')).click();
+  await captureScreen(page, 'form-errors');
+
+  await getInput(page, t('contacts:form.name')).fill('Nora Vidal');
+  await getInput(page, t('contacts:details.phone')).clear();
+  await getButton(page, t('contacts:form.save')).click();
+  await getButton(page, t('contacts:form.view')).click();
+  await getButton(page, t('contacts:actions.logInteraction')).click();
+  await captureScreen(page, 'interaction');
+
+  await page.getByRole('radio', { name: t('contacts:interaction.kinds.note') }).click();
+  await getButton(page, t('contacts:interaction.save')).click();
+  await captureScreen(page, 'interaction-error');
+
+  await getInput(page, t('contacts:details.notes')).fill('Prefers vanilla');
+  await getButton(page, t('contacts:interaction.save')).click();
+  await page.getByRole('button', { name: 'Prefers vanilla' }).click();
+  await captureScreen(page, 'interaction-edit');
+
+  await getButton(page, t('delete')).click();
+  await captureScreen(page, 'interaction-delete');
+});

@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { HeaderTitle, ScreenHeader } from '../../components';
+import { getCurrentRank } from '../../domain/contactSummary';
+import { joinDetails } from '../../utils/text';
+import ContactAvatar from '../shared/ContactAvatar';
+
+const AVATAR_SIZE = 60;
+
+/** The header of Contact detail. `children` go under the name. */
+export default function ContactHeader({ contact, onOpenMenu, children }) {
+  const { t } = useTranslation('contacts');
+  const navigation = useNavigation();
+
+  const actions = [
+    {
+      icon: 'pencil-outline',
+      label: t('common:edit'),
+      onPress: () => navigation.navigate('ContactForm', { id: contact.id }),
+    },
+    { icon: 'ellipsis-horizontal', label: t('common:moreActions'), onPress: onOpenMenu },
+  ];
+
+  return (
+    <ScreenHeader onBack={navigation.goBack} actions={actions}>
+      <HeaderTitle
+        leading={<ContactAvatar contact={contact} size={AVATAR_SIZE} isOnHeader />}
+        title={contact.name}
+        subtitle={joinDetails([t(`common:contactType.${contact.type}`), getCurrentRank(contact)])}
+      />
+      {children}
+    </ScreenHeader>
+  );
+}

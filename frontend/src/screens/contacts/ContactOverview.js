@@ -1,0 +1,26 @@
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../constants/theme';
+import BalanceCard from './BalanceCard';
+import ConvertToClientButton from './ConvertToClientButton';
+import DetailsCard from './DetailsCard';
+import QuickActions from './QuickActions';
+import SnoozeBanner from './SnoozeBanner';
+
+/** The part of Contact detail above the timeline. `children` go under the actions. */
+export default function ContactOverview({ contact, children }) {
+  return (
+    <View style={styles.container}>
+      <QuickActions contact={contact} />
+      {contact.type === 'prospect' && <ConvertToClientButton contact={contact} />}
+      <SnoozeBanner contact={contact} />
+      {children}
+      <BalanceCard contact={contact} />
+      <DetailsCard contact={contact} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: spacing.cardGap },
+});
