@@ -16,9 +16,16 @@ const (
 	AccessChangesChannel = "access_changes"
 )
 
+const notifyStatement = "SELECT pg_notify($1, $2)"
+
 // NotifyBusinessChange sends a notification on BusinessChangesChannel when tx commits.
 func NotifyBusinessChange(ctx context.Context, tx pgx.Tx, businessID uuid.UUID, revision int64) error {
-	return sendNotification(ctx, tx, BusinessChangesChannel, fmt.Sprintf("%s:%d", businessID, revision))
+	return sendNotification(ctx, tx, BusinessChangesChannel, formatBusinessChange(businessID, revision))
+}
+
+// QueueBusinessChange adds a notification on BusinessChangesChannel to batch.
+func QueueBusinessChange(batch *pgx.Batch, businessID uuid.UUID, revision int64) {
+	batch.Queue(notifyStatement, BusinessChangesChannel, formatBusinessChange(businessID, revision))
 }
 
 // NotifyAccessChange sends a notification on AccessChangesChannel when tx commits.
@@ -27,8 +34,12 @@ func NotifyAccessChange(ctx context.Context, tx pgx.Tx, businessID uuid.UUID) er
 }
 
 func sendNotification(ctx context.Context, tx pgx.Tx, channel, payload string) error {
-	if _, err := tx.Exec(ctx, "SELECT pg_notify($1, $2)", channel, payload); err != nil {
+	if _, err := tx.Exec(ctx, notifyStatement, channel, payload); err != nil {
 		return fmt.Errorf("notify channel %s: %w", channel, err)
 	}
 	return nil
+}
+
+func formatBusinessChange(businessID uuid.UUID, revision int64) string {
+	return fmt.Sprintf("%s:%d", businessID, revision)
 }

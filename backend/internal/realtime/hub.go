@@ -26,6 +26,12 @@ type subscription struct {
 	accessChanged signal
 }
 
+// raiseSignals makes the socket read its access and cursor again, after notifications may have been missed.
+func (s *subscription) raiseSignals() {
+	s.accessChanged.raise()
+	s.dataChanged.raise()
+}
+
 // Hub tracks the WebSockets of this instance by business.
 type Hub struct {
 	mutex                   sync.Mutex
@@ -67,8 +73,7 @@ func (h *Hub) raiseAllSignals() {
 	defer h.mutex.Unlock()
 	for _, subscriptions := range h.subscriptionsByBusiness {
 		for _, subscription := range subscriptions {
-			subscription.accessChanged.raise()
-			subscription.dataChanged.raise()
+			subscription.raiseSignals()
 		}
 	}
 }

@@ -39,8 +39,8 @@ func (h *Handler) serveSocket(ctx context.Context, socket *websocket.Conn) error
 
 	subscription := h.hub.addSubscription(caller.BusinessID)
 	defer h.hub.removeSubscription(subscription)
-	// The first cursor is read after subscribing, so that no commit is missed between the two.
-	subscription.dataChanged.raise()
+	// This sends the first cursor, and covers the commits between authenticating and subscribing.
+	subscription.raiseSignals()
 	return h.handleSignals(ctx, socket, subscription, authentication.Token)
 }
 

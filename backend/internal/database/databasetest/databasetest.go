@@ -8,8 +8,6 @@ import (
 	"cmp"
 	"context"
 	"crypto/rand"
-	"crypto/sha256"
-	"fmt"
 	"net/url"
 	"os"
 	"strings"
@@ -20,7 +18,6 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"holadia/backend/internal/database"
-	"holadia/backend/migrations"
 )
 
 const (
@@ -37,7 +34,7 @@ func New(t testing.TB) *pgxpool.Pool {
 // Connect returns a pool that is closed when the test ends.
 func Connect(t testing.TB, databaseURL string) *pgxpool.Pool {
 	t.Helper()
-	pool, err := database.Connect(t.Context(), databaseURL, poolSize)
+	pool, err := database.Connect(t.Context(), databaseURL, PoolSize)
 	require.NoError(t, err)
 	t.Cleanup(pool.Close)
 	return pool
@@ -61,47 +58,8 @@ func cloneDatabase(t testing.TB, templateName string) string {
 	t.Helper()
 	name := namePrefix + strings.ToLower(rand.Text())
 	executeOnServer(t, "CREATE DATABASE "+name+" TEMPLATE "+templateName+" ENCODING 'UTF8'")
-	t.Cleanup(func() { executeOnServer(t, "DROP DATABASE IF EXISTS "+name+" WITH (FORCE)") })
+	t.Cleanup(func() { executeOnServer(t, "DROP DATABASE IF EXISTS "+name) })
 	return name
-}
-
-// ensureTemplate returns the name of a migrated database to clone. The name includes a hash of
-// the migrations, so test processes share the template until a migration changes.
-func ensureTemplate(t testing.TB) string {
-	t.Helper()
-	templateName := namePrefix + "template_" + hashMigrations(t)
-	connection := connectToServer(t)
-	defer closeConnection(t, connection)
-	_, err := connection.Exec(t.Context(), "SELECT pg_advisory_lock(hashtext($1))", templateName)
-	require.NoError(t, err)
-
-	var hasTemplate bool
-	row := connection.QueryRow(t.Context(), "SELECT EXISTS (SELECT FROM pg_database WHERE datname = $1)", templateName)
-	require.NoError(t, row.Scan(&hasTemplate))
-	if hasTemplate {
-		return templateName
-	}
-
-	// Renaming last means that a failed migration leaves no template behind.
-	draftName := cloneDatabase(t, "template0")
-	pool := Connect(t, buildURL(t, draftName))
-	require.NoError(t, database.Migrate(t.Context(), pool))
-	pool.Close()
-	executeOnServer(t, "ALTER DATABASE "+draftName+" RENAME TO "+templateName)
-	return templateName
-}
-
-func hashMigrations(t testing.TB) string {
-	t.Helper()
-	entries, err := migrations.Files.ReadDir(".")
-	require.NoError(t, err)
-	hash := sha256.New()
-	for _, entry := range entries {
-		content, err := migrations.Files.ReadFile(entry.Name())
-		require.NoError(t, err)
-		hash.Write(content)
-	}
-	return fmt.Sprintf("%.8x", hash.Sum(nil))
 }
 
 func getServerURL() string {

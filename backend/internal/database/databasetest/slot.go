@@ -10,7 +10,7 @@ import (
 
 // These limits keep a test run under PostgreSQL's default of 100 connections on any number of CPUs.
 const (
-	poolSize         = 4
+	PoolSize         = 4
 	testSlotCount    = 6
 	slotPollInterval = 20 * time.Millisecond
 )

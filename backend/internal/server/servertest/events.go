@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"net"
+	"sync/atomic"
 	"testing"
 
 	"github.com/coder/websocket"
@@ -70,4 +71,26 @@ func (s *EventStream) readEvent(ctx context.Context) (api.SyncEvent, error) {
 	var event api.SyncEvent
 	err := wsjson.Read(ctx, s.socket, &event)
 	return event, err
+}
+
+// EventCounter holds the totals of CountEvents.
+type EventCounter struct {
+	EventCount atomic.Int64
+	ErrorCount atomic.Int64
+}
+
+// CountEvents reads streams in the background until the test ends, which also answers the server's pings.
+func CountEvents(t testing.TB, streams []*EventStream) *EventCounter {
+	t.Helper()
+	var counter EventCounter
+	ctx := t.Context()
+	for _, stream := range streams {
+		go func() {
+			for wsjson.Read(ctx, stream.socket, &api.SyncEvent{}) == nil {
+				counter.EventCount.Add(1)
+			}
+			counter.ErrorCount.Add(1)
+		}()
+	}
+	return &counter
 }

@@ -16,6 +16,7 @@ import (
 	"golang.org/x/sync/errgroup"
 
 	"holadia/backend/internal/config"
+	"holadia/backend/internal/database"
 	"holadia/backend/internal/database/databasetest"
 	"holadia/backend/internal/server"
 )
@@ -47,13 +48,14 @@ func New(t testing.TB, options ...Option) *Server {
 	slog.SetLogLoggerLevel(slog.LevelWarn)
 	mailbox := startMailbox(t)
 	settings := config.Config{
-		DatabaseURL:     databasetest.CreateDatabase(t),
-		JWTSecret:       rand.Text() + rand.Text(),
-		SMTPHost:        mailbox.address.Addr().String(),
-		SMTPPort:        mailbox.address.Port(),
-		SMTPTLSPolicy:   config.TLSPolicyNone,
-		MailFrom:        "HolaDía <hello@example.com>",
-		UploadDirectory: t.TempDir(),
+		DatabaseURL:      databasetest.CreateDatabase(t),
+		DatabasePoolSize: databasetest.PoolSize,
+		JWTSecret:        rand.Text() + rand.Text(),
+		SMTPHost:         mailbox.address.Addr().String(),
+		SMTPPort:         mailbox.address.Port(),
+		SMTPTLSPolicy:    config.TLSPolicyNone,
+		MailFrom:         "HolaDía <hello@example.com>",
+		UploadDirectory:  t.TempDir(),
 	}
 	for _, applyOption := range options {
 		applyOption(&settings)
@@ -82,7 +84,9 @@ func (s *Server) CountRows(t testing.TB, table string) int {
 
 func startServer(t testing.TB, settings config.Config, clock *Clock, mailbox *Mailbox) *Server {
 	t.Helper()
-	pool := databasetest.Connect(t, settings.DatabaseURL)
+	pool, err := database.Connect(t.Context(), settings.DatabaseURL, settings.DatabasePoolSize)
+	require.NoError(t, err)
+	t.Cleanup(pool.Close)
 	instance, err := server.New(settings, pool, clock.Now)
 	require.NoError(t, err)
 	listener := listenOnLoopback(t)
