@@ -1,8 +1,10 @@
 /**
- * A keyed collection stored as JSON arrays under `<prefix><index>`. A write stores only the changed partitions.
+ * A keyed collection stored as JSON arrays under `<prefix>partition:<index>`. A write stores only the changed
+ * partitions.
  *
  * New items go to the last partition, and so does an item that outgrows its own. Partitions are written one at
- * a time in descending order, so a crash can leave two copies of a moved item but never none.
+ * a time in descending order, so a crash can leave two copies of a moved item but never none. The key
+ * `<prefix>flushMarker` exists during such a write, and tells the next launch to look for copies.
  */
 import { readStoredJson, writeStoredJson } from './storedJson';
 
@@ -29,31 +31,57 @@ function listPartitionIndexes(storageKeys, prefix) {
  * The caller runs one write at a time.
  */
 export async function openPartitionedCollection({ keyValueStorage, storageKeys, prefix, getKey }) {
-  const partitions = await Promise.all(listPartitionIndexes(storageKeys, prefix).map(readPartition));
+  const partitionPrefix = `${prefix}partition:`;
+  const flushMarkerKey = `${prefix}flushMarker`;
+  const partitions = await Promise.all(listPartitionIndexes(storageKeys, partitionPrefix).map(readPartition));
   const unreadablePartitions = partitions.filter((partition) => partition.isUnreadable);
-  const partitionsByItemKey = new Map();
   const dirtyPartitions = new Set();
+  let partitionsByItemKey = null;
+  let hasFlushMarker = storageKeys.includes(flushMarkerKey);
 
   async function readPartition(index) {
-    const { value, length } = await readStoredJson(keyValueStorage, prefix + index);
+    const { value, length } = await readStoredJson(keyValueStorage, partitionPrefix + index);
     return Array.isArray(value)
       ? { index, items: value, length }
       : { ...createPartition(index), isUnreadable: true };
   }
 
   function removePartitions(removedPartitions) {
-    return Promise.all(removedPartitions.map(({ index }) => keyValueStorage.removeItem(prefix + index)));
+    return Promise.all(
+      removedPartitions.map(({ index }) => keyValueStorage.removeItem(partitionPrefix + index)),
+    );
   }
 
   async function flushPartitions() {
+    if (dirtyPartitions.size > 1 && !hasFlushMarker) {
+      await writeStoredJson(keyValueStorage, flushMarkerKey, true);
+      hasFlushMarker = true;
+    }
     for (const partition of [...dirtyPartitions].sort((left, right) => right.index - left.index)) {
       if (partition.items.length === 0) {
         await removePartitions([partition]);
       } else {
-        await writeStoredJson(keyValueStorage, prefix + partition.index, partition.items);
+        await writeStoredJson(keyValueStorage, partitionPrefix + partition.index, partition.items);
       }
       dirtyPartitions.delete(partition);
     }
+    if (hasFlushMarker) {
+      await removeFlushMarker();
+    }
+  }
+
+  async function removeFlushMarker() {
+    await keyValueStorage.removeItem(flushMarkerKey);
+    hasFlushMarker = false;
+  }
+
+  /** The index is built on first use, because a cold start only lists the items. */
+  function ensureIndex() {
+    if (!partitionsByItemKey) {
+      partitionsByItemKey = new Map();
+      partitions.forEach(indexPartition);
+    }
+    return partitionsByItemKey;
   }
 
   function selectPartition(previousPartition, itemLength) {
@@ -68,12 +96,14 @@ export async function openPartitionedCollection({ keyValueStorage, storageKeys, 
   }
 
   function getItem(key) {
-    return partitionsByItemKey.get(key)?.items.find((item) => getKey(item) === key);
+    return ensureIndex()
+      .get(key)
+      ?.items.find((item) => getKey(item) === key);
   }
 
   /** Removes `key` from memory at once, and from storage with the next write. */
   function evictItem(key) {
-    const partition = partitionsByItemKey.get(key);
+    const partition = ensureIndex().get(key);
     if (partition) {
       const item = getItem(key);
       partition.items.splice(partition.items.indexOf(item), 1);
@@ -84,7 +114,7 @@ export async function openPartitionedCollection({ keyValueStorage, storageKeys, 
   }
 
   function setItem(key, item) {
-    const previousPartition = partitionsByItemKey.get(key);
+    const previousPartition = ensureIndex().get(key);
     evictItem(key);
     if (item) {
       const itemLength = measureItem(item);
@@ -106,7 +136,9 @@ export async function openPartitionedCollection({ keyValueStorage, storageKeys, 
     }
   }
 
-  partitions.forEach(indexPartition);
+  if (hasFlushMarker) {
+    ensureIndex();
+  }
 
   return {
     isDamaged: unreadablePartitions.length > 0,
@@ -134,6 +166,6 @@ export async function openPartitionedCollection({ keyValueStorage, storageKeys, 
     removeUnreadable: () => removePartitions(unreadablePartitions),
 
     /** Removes every stored partition. The collection must not be written afterwards. */
-    erase: () => removePartitions(partitions),
+    erase: () => removePartitions(partitions).then(removeFlushMarker),
   };
 }

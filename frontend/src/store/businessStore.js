@@ -163,6 +163,9 @@ export async function openBusinessStore(services, { user, business }) {
     getNextBatch: queue.getNextBatch,
     settleBatch: serializeWrite(queue.settleBatch),
     requeueCorrected: serializeWrite(queue.requeueCorrected),
+    discardObsolete: serializeWrite(() =>
+      queue.discardObsolete((change) => !computeRecord(getTarget(change))),
+    ),
     getCursor: () => recordStorage.getCheckpoint().cursor,
     resetCursor: serializeWrite(recordStorage.resetCursor),
     savePage: serializeWrite(savePage),

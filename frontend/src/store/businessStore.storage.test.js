@@ -8,7 +8,7 @@ const LONG_NOTES = '語'.repeat(5000);
 
 const buildContacts = (length, notes) => Array.from({ length }, () => buildContact({ notes }));
 const buildCreates = (contacts) => contacts.map((contact) => buildCreate('contact', contact));
-// These fill 3 partitions, so storing them takes 4 writes with the metadata.
+// These fill 3 partitions, so storing them takes 6 writes with the flush marker and the commit.
 const longContacts = buildContacts(14, LONG_NOTES);
 
 describe('size', () => {
@@ -60,7 +60,7 @@ describe('size', () => {
   });
 });
 
-describe.each([0, 1, 2, 3])('crash after %i writes', (afterWriteCount) => {
+describe.each([0, 1, 2, 3, 4, 5])('crash after %i writes', (afterWriteCount) => {
   test('keeps none of an interrupted save, also after the next save', async () => {
     const store = await openTestStore();
     store.keyValueStorage.failWrites({ afterWriteCount });
@@ -120,15 +120,18 @@ describe('unreadable value', () => {
     return store.reopen();
   }
 
-  test.each(['records:contact:0', 'checkpoint'])('in %s restarts the first sync', async (keySuffix) => {
-    const store = await reopenWithUnreadableValue(keySuffix);
+  test.each(['records:contact:partition:0', 'checkpoint'])(
+    'in %s restarts the first sync',
+    async (keySuffix) => {
+      const store = await reopenWithUnreadableValue(keySuffix);
 
-    expect(store.getCursor()).toBeNull();
-    expect(store.getState()).toMatchObject({ hasCompletedFirstSync: false, pendingChangeCount: 14 });
-  });
+      expect(store.getCursor()).toBeNull();
+      expect(store.getState()).toMatchObject({ hasCompletedFirstSync: false, pendingChangeCount: 14 });
+    },
+  );
 
   test('in a queue partition is reported, and the other partitions load', async () => {
-    const store = await reopenWithUnreadableValue('queue:0');
+    const store = await reopenWithUnreadableValue('queue:partition:0');
 
     expect(store.getState()).toMatchObject({ hasUnreadableChanges: true, pendingChangeCount: 9 });
   });

@@ -3,7 +3,8 @@
  * rejected and is not sent until it is retried or corrected. Memory changes only after storage has.
  */
 import { openQueueStorage } from '../services/queueStorage';
-import { correctChange, refersToAny } from './changes';
+import { correctPayload } from './changeCorrection';
+import { refersToAny } from './changes';
 import { createQueueIndex } from './queueIndex';
 
 const MAX_BATCH_CHANGE_COUNT = 500;
@@ -44,32 +45,34 @@ export async function openChangeQueue({ keyValueStorage, generateId }, { namespa
     return index.listFailedEntries().find(({ change }) => change.id === changeId);
   }
 
+  /** The changes that wait for the record of `entry` become pending with it, so that they keep their order. */
+  function buildRequeuedEntries(entry) {
+    const waitingEntries = listLaterEntries(entry).filter(({ error }) => error?.code === 'not_found');
+    return [entry, ...waitingEntries].map(clearError);
+  }
+
   /** Makes pending again each failed change that edits or refers to a record of `acknowledgedEntries`. */
   function requeueDependants(acknowledgedEntries) {
     const recordIds = new Set(acknowledgedEntries.map(({ change }) => change.payload.id));
     const dependants = index.listFailedEntries().filter(({ change }) => refersToAny(change, recordIds));
-    return updateEntries({ replacedEntries: dependants.map(clearError) });
+    return updateEntries({ replacedEntries: dependants.flatMap(buildRequeuedEntries) });
   }
 
-  /** A corrected change keeps its position in the queue and takes a new id, because the old one has been sent. */
+  /** A corrected change keeps its position and `editedAt`. It takes a new id, because the old one has been sent. */
   function requeueCorrected() {
     const replacedEntries = [];
-    const removedEntries = new Set();
+    const removedEntries = [];
     for (const entry of index.listFailedEntries()) {
-      const laterEntries = listLaterEntries(entry);
-      const change = correctChange(
-        entry.change,
-        laterEntries.map((laterEntry) => laterEntry.change),
-      );
-      if (!change) {
-        removedEntries.add(entry);
-      } else if (change !== entry.change) {
-        replacedEntries.push({ sequence: entry.sequence, change: { ...change, id: generateId() } });
-        const absorbedEntries = change.op === 'create' ? laterEntries : [];
-        absorbedEntries.forEach((absorbedEntry) => removedEntries.add(absorbedEntry));
+      const laterChanges = listLaterEntries(entry).map(({ change }) => change);
+      const payload = correctPayload(entry, laterChanges);
+      if (!payload) {
+        removedEntries.push(entry);
+      } else if (payload !== entry.change.payload) {
+        const change = { ...entry.change, id: generateId(), payload };
+        replacedEntries.push(...buildRequeuedEntries({ ...entry, change }));
       }
     }
-    return updateEntries({ replacedEntries, removedEntries: [...removedEntries] });
+    return updateEntries({ replacedEntries, removedEntries });
   }
 
   return {
@@ -125,7 +128,7 @@ export async function openChangeQueue({ keyValueStorage, generateId }, { namespa
     async retryChange(changeId) {
       const entry = findFailedEntry(changeId);
       if (entry) {
-        await updateEntries({ replacedEntries: [clearError(entry)] });
+        await updateEntries({ replacedEntries: buildRequeuedEntries(entry) });
       }
     },
 
@@ -136,6 +139,13 @@ export async function openChangeQueue({ keyValueStorage, generateId }, { namespa
         const laterEntries = entry.change.op === 'create' ? listLaterEntries(entry) : [];
         await updateEntries({ removedEntries: [entry, ...laterEntries] });
       }
+    },
+
+    /** Discards the failed updates of deleted records. One whose record the server has lost stays listed. */
+    discardObsolete(isDeleted) {
+      const isObsolete = ({ change, error }) =>
+        change.op === 'update' && error.code !== 'not_found' && isDeleted(change);
+      return updateEntries({ removedEntries: index.listFailedEntries().filter(isObsolete) });
     },
 
     erase: queueStorage.erase,

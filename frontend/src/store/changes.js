@@ -39,36 +39,6 @@ export function buildChange(edit, { id, serverNowMs, findRecord }) {
   return { id, entity, op, payload: storedPayload, editedAt: new Date(editedAtMs).toISOString() };
 }
 
-/**
- * Returns what remains to be sent of the rejected `change`, given the `laterChanges` of its record: `change`
- * itself when they do not affect it, or null for nothing. A create absorbs them. An update drops the fields
- * that they set and keeps its `editedAt`, so that its other fields merge as they would have originally.
- */
-export function correctChange(change, laterChanges) {
-  if (laterChanges.length === 0) {
-    return change;
-  }
-  if (laterChanges.some(({ op }) => op === 'delete')) {
-    return null;
-  }
-  const laterFields = Object.assign({}, ...laterChanges.map(({ payload }) => payload));
-  if (change.op === 'create') {
-    return {
-      ...change,
-      payload: { ...change.payload, ...laterFields },
-      editedAt: laterChanges.at(-1).editedAt,
-    };
-  }
-  const { id, ...fields } = change.payload;
-  const remainingFields = Object.entries(fields).filter(([field]) => !(field in laterFields));
-  if (remainingFields.length === Object.keys(fields).length) {
-    return change;
-  }
-  return remainingFields.length > 0
-    ? { ...change, payload: { id, ...Object.fromEntries(remainingFields) } }
-    : null;
-}
-
 /** Returns true when `change` edits, or has a field that refers to, a record in the Set `recordIds`. */
 export function refersToAny({ payload }, recordIds) {
   const values = [payload].concat(payload.lines ?? []).flatMap(Object.values);

@@ -21,4 +21,5 @@ export async function runSyncCycle({ api, clock, token, businessStore, isCancell
   if (pushResponse && !isCancelled()) {
     await businessStore.settleBatch(batch, pushResponse.results);
   }
+  await businessStore.discardObsolete();
 }

@@ -88,13 +88,13 @@ test('corrects a failed create when its record is edited', async () => {
   expect(device.getState()).toMatchObject(EMPTY_QUEUE);
 });
 
-test('makes a corrected change pending while offline', async () => {
+test('makes a failed create pending along with its offline correction', async () => {
   const { device } = await startAfterPush([buildCreate('contact', invalidContact)]);
   device.services.network.setConnected(false);
 
   await saveAndSync(device, [buildUpdate('contact', invalidContact.id, { name: 'Bea' })]);
 
-  expect(device.getState()).toMatchObject({ pendingChangeCount: 1, failedChangeCount: 0 });
+  expect(device.getState()).toMatchObject({ pendingChangeCount: 2, failedChangeCount: 0 });
 });
 
 test('keeps the valid fields of a failed update that is corrected', async () => {
@@ -160,6 +160,17 @@ test('empties the queue when the record of a failed create is deleted', async ()
   const { device } = await startAfterPush([buildCreate('contact', invalidContact)]);
 
   await saveAndSync(device, [buildDelete('contact', invalidContact.id)]);
+
+  expect(device.getState()).toMatchObject(EMPTY_QUEUE);
+});
+
+test('discards a failed update when another device deletes its record', async () => {
+  const { device, server, ownerSession } = await startAfterPush([
+    buildUpdate('contact', ana.id, { name: '' }),
+  ]);
+
+  server.saveEdits(ownerSession, [buildDelete('contact', ana.id)]);
+  await flushSync();
 
   expect(device.getState()).toMatchObject(EMPTY_QUEUE);
 });
