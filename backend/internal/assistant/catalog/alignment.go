@@ -32,7 +32,7 @@ type alignment struct {
 // alignTokens pairs as many tokens from start as possible, and reports whether they name the entry.
 func (alignment *alignment) alignTokens(sentence *token.Sentence, start int) bool {
 	cursor := token.Cursor{Sentence: sentence, Index: start}
-	for cursor.Index < len(sentence.Tokens) && cursor.Peek().Role == token.Unassigned {
+	for !cursor.IsAtEnd() && cursor.Peek().Role == token.Unassigned {
 		if alignment.pairWord(&cursor) || alignment.pairCompound(&cursor) {
 			alignment.span = token.Span{Start: start, End: cursor.Index}
 		} else if cursor.Index == start || !alignment.skipConnector(&cursor) {

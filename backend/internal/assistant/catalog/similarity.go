@@ -22,7 +22,6 @@ const (
 	minTypoLength         = 3
 	minProductTypoLength  = 4
 	minContactTypoLength  = 5
-	minDiminutiveLength   = 6
 	masculineFinalLetters = "lnrs"
 )
 
@@ -72,8 +71,7 @@ func hasSameLetters(a, b string) bool {
 }
 
 func compareProductWords(typed, word string) similarity {
-	typedStem, wordStem := stemPlural(typed), stemPlural(word)
-	if typedStem == wordStem || isDiminutive(typed, wordStem) {
+	if typed == word || isInflection(typed, word) || isInflection(word, typed) {
 		return identical
 	}
 	typedSingular, wordSingular := strings.TrimSuffix(typed, "s"), strings.TrimSuffix(word, "s")
@@ -89,28 +87,14 @@ func compareProductWords(typed, word string) similarity {
 	}
 }
 
-// stemPlural gives a singular and its plural the same stem: gummy and gummies, gel and geles.
-func stemPlural(word string) string {
-	for _, suffixes := range [...]string{"s", "e", "iyzc"} {
-		if len(word) > 2 && strings.IndexByte(suffixes, word[len(word)-1]) >= 0 {
-			word = word[:len(word)-1]
-		}
-		if len(word) <= minTypoLength {
-			break
-		}
-	}
-	return word
-}
-
-// isDiminutive reports whether typed is a diminutive of the word with wordStem: "cremitas", "crema".
-func isDiminutive(typed, wordStem string) bool {
-	if len(typed) < minDiminutiveLength || typed[0] != wordStem[0] {
+// isInflection reports whether inflected is a plural or a diminutive of base: "gummies", "cremita".
+func isInflection(inflected, base string) bool {
+	if len(base) < 2 || len(inflected) <= len(base) || inflected[:2] != base[:2] {
 		return false
 	}
 	for _, language := range vocabulary.ListLanguages() {
-		for suffix, ending := range language.Diminutives {
-			base, ok := strings.CutSuffix(strings.TrimSuffix(typed, "s"), suffix)
-			if ok && (stemPlural(base+ending) == wordStem || base == wordStem) {
+		for _, ending := range language.Inflections {
+			if stem, ok := strings.CutSuffix(base, ending.Base); ok && inflected == stem+ending.Inflected {
 				return true
 			}
 		}

@@ -19,13 +19,15 @@ func readMonthAndDay(cursor *token.Cursor) fields {
 	if !ok {
 		return nil
 	}
-	cursor.Accept(vocabulary.DateSeparator, vocabulary.DateArticle)
+	hasArticle := cursor.Accept(vocabulary.DateArticle)
+	cursor.Accept(vocabulary.DateSeparator)
 	day, isOrdinal := readDay(cursor)
 	if day == 0 {
 		return nil
 	}
-	isQuantity := mayBeName && (number.IsBeforeProduct(cursor) || cursor.Peek().IsUnknownWord()) // sold May 3 shakes
-	if !isOrdinal && (isQuantity || isBeforeUnit(cursor)) {
+	// The month is a person in "sold May 3 shakes" and in "llamar a Abril el 3".
+	isName := mayBeName && (hasArticle || number.IsBeforeProduct(cursor) || cursor.Peek().IsUnknownWord() && !cursor.Peek().IsContactWord)
+	if !isOrdinal && (isName || isBeforeUnit(cursor)) {
 		return nil
 	}
 	return appendYear(cursor, fields{monthField: month, dayField: day})
@@ -44,17 +46,25 @@ func readDayAndMonth(cursor *token.Cursor) fields {
 
 // readDayNumber reads the day in "the 27th", "el 15" or "viernes 12".
 func readDayNumber(cursor *token.Cursor) fields {
-	previous, isNumeric := cursor.PeekPrevious(), cursor.Peek().IsNumeric()
-	hasPrefix := isIntroduced(cursor)
+	isNumeric, hasPrefix := cursor.Peek().IsNumeric(), isIntroduced(cursor)
+	hasArticle := cursor.PeekPrevious().Has(vocabulary.DateArticle)
+	followsWeekday := cursor.PeekPrevious().HadTag(vocabulary.Weekday)
 	day, isOrdinal := readDay(cursor)
-	if day == 0 || isBeforeUnit(cursor) || isBeforeDayPeriod(*cursor) && previous.Role == token.DateTimeRole {
+	isHour := followsWeekday && !isOrdinal && cursor.IsAt(vocabulary.Of) && isBeforeDayPeriod(*cursor) // lunes 7 de la tarde
+	if day == 0 || isHour || isBeforeUnit(cursor) {
 		return nil
 	}
-	if !isOrdinal && (!hasPrefix || number.IsBeforeProduct(cursor)) {
-		return nil
+
+	var isDay bool
+	switch {
+	case isNumeric && isOrdinal:
+		isDay = hasPrefix || followsWeekday || !isBeforeNoun(cursor)
+	case isNumeric && (hasPrefix || followsWeekday && day > noon):
+		isDay = !number.IsBeforeProduct(cursor)
+	default: // Before a noun, the number is an adjective or an article: "the first order", "una cita".
+		isDay = (hasPrefix || hasArticle) && !isBeforeNoun(cursor) && (isOrdinal || day > 1)
 	}
-	// A number word before a noun is an adjective or an article: "the first order", "una cita".
-	if !isNumeric && (isBeforeNoun(cursor) || !hasPrefix && !previous.Has(vocabulary.DateArticle)) {
+	if !isDay {
 		return nil
 	}
 	return fields{dayField: day}

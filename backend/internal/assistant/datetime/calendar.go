@@ -39,11 +39,17 @@ func resolveDayOfMonth(stated fields, today time.Time, direction Direction) (tim
 
 	for step := range maxSearchMonths {
 		date, ok := findDayInMonth(stated, monthStart.AddDate(0, step*int(direction), 0))
-		if ok && date.Compare(today) != -int(direction) {
+		if ok && date.Compare(today) != -int(direction) && fitsWeekday(stated, date) {
 			return date, true
 		}
 	}
 	return time.Time{}, false
+}
+
+// fitsWeekday lets the weekday of "Friday the 13th" select the month. A stated month overrules it.
+func fitsWeekday(stated fields, date time.Time) bool {
+	weekday, ok := stated[weekdayField]
+	return !ok || stated.hasAny(monthField, relativeDayField) || weekday == countDaysSinceMonday(date)
 }
 
 // findDayInMonth returns false when the month is not the stated one or lacks the stated day.

@@ -22,6 +22,7 @@ var fieldsByUnit = map[vocabulary.Tag]field{
 
 // readOffset reads "in 2 hours", "hace 3 días", or the "a week from" of "a week from Friday".
 func readOffset(cursor *token.Cursor) fields {
+	followsPerson := cursor.PeekPrevious().IsContactWord || cursor.PeekPrevious().Role == token.PersonRole
 	sign, hasPrefix := cursor.ReadValue(vocabulary.OffsetPrefix)
 	cursor.Accept(vocabulary.Approximation)
 	duration := fields{}
@@ -33,9 +34,12 @@ func readOffset(cursor *token.Cursor) fields {
 	if addDuration(&lookahead, duration) {
 		*cursor = lookahead
 	}
-	if suffixSign, ok := readOffsetSuffix(cursor); ok {
+	switch suffixSign, hasSuffix := readOffsetSuffix(cursor); {
+	case hasSuffix:
 		sign = suffixSign
-	} else if !hasPrefix {
+	case !hasPrefix && followsPerson && cursor.IsAtEnd(): // call Ana 2 weeks
+		sign = 1
+	case !hasPrefix:
 		return nil
 	}
 	for key := range duration {

@@ -59,8 +59,7 @@ func isWeekdayUsedAsName(cursor *token.Cursor) bool {
 // isIntroduced reports whether the previous word marks what follows as a date: "on", "el".
 func isIntroduced(cursor *token.Cursor) bool {
 	previous := cursor.PeekPrevious()
-	previous.Role = token.Unassigned // A weekday is already assigned when "viernes 12" reaches the 12.
-	return previous.Has(vocabulary.DayNumberPrefix) && !previous.EndsClause()
+	return previous.HadTag(vocabulary.DayNumberPrefix) && !previous.EndsClause()
 }
 
 // readOrdinalWeekday reads "first Friday of May".

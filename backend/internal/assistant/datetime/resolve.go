@@ -35,6 +35,8 @@ type Moment struct {
 	Date string
 	// Time is HH:mm, or empty when no time is stated.
 	Time string
+	// HasHour reports that Time is a stated hour, not the default for a part of the day.
+	HasHour bool
 	// HasInvalidDate reports a date that does not exist, such as February 30.
 	HasInvalidDate bool
 	// HasVagueDate reports a week or a month without a day, such as "last week".
@@ -48,7 +50,7 @@ type Moment struct {
 // Resolve returns the moment that the sentence refers to. now is in the user's time zone.
 func (found Expressions) Resolve(now time.Time, direction Direction) Moment {
 	stated, spans := found.selectFields(direction)
-	moment, today := Moment{Spans: spans}, truncateToDate(now)
+	moment, today := Moment{Spans: spans, HasHour: stated.hasAny(hourField)}, truncateToDate(now)
 	if minutes, ok := stated[addedMinutesField]; ok {
 		now = now.Add(time.Duration(minutes) * time.Minute)
 		moment.Time = now.Format(timeLayout)

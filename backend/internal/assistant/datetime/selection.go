@@ -49,11 +49,17 @@ func groupAdjacent(expressions []expression) []expression {
 	return groups
 }
 
-// rankGroup sorts a date that describes a noun ("Friday's demo", "el pedido del lunes") last.
+// rankGroup sorts two kinds of date last: one that describes a noun ("Friday's demo", "el pedido del
+// lunes"), and one in the story before a command ("she was out today, remind me tomorrow").
 func (found Expressions) rankGroup(group expression) int {
 	tokens := found.sentence.Tokens[group.Start:group.End]
-	isPossessive := slices.ContainsFunc(tokens, func(current token.Token) bool { return current.IsPossessive })
-	if isPossessive || tokens[0].Has(vocabulary.Of) || found.sentence.At(group.Start-1).Has(vocabulary.Topic) {
+	describesNoun := tokens[0].Has(vocabulary.Of) || found.sentence.At(group.Start-1).Has(vocabulary.Topic) ||
+		slices.ContainsFunc(tokens, func(current token.Token) bool { return current.IsPossessive })
+	commands := found.sentence.ListPhrases(vocabulary.RemindVerb, vocabulary.ReminderNoun,
+		vocabulary.ScheduleVerb, vocabulary.Obligation, vocabulary.ContactVerb)
+	precedesCommand := len(commands) > 0 && group.End <= commands[0].Start &&
+		(group.End < commands[0].Start || found.sentence.GetClause(group.Start).Start < group.Start)
+	if describesNoun || precedesCommand {
 		return 1
 	}
 	return 0

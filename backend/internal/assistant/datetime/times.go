@@ -25,7 +25,7 @@ func readTime(cursor *token.Cursor) fields {
 		delete(stated, bareHourField)
 		return stated
 	}
-	endsRequest := cursor.Index == len(cursor.Sentence.Tokens) || cursor.IsAt(vocabulary.With)
+	endsRequest := cursor.IsAtEnd() || cursor.IsAt(vocabulary.With)
 	if hasPreposition || followsDate && endsRequest {
 		return stated
 	}

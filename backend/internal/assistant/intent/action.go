@@ -26,9 +26,14 @@ type Facts struct {
 	HasItem         bool
 	HasKnownProduct bool
 	HasQuantity     bool
+	HasSeveralUnits bool
 	IsListOnly      bool
 	HasDate         bool
-	HasTime         bool
+	// HasVagueDate reports a week or a month without a day.
+	HasVagueDate bool
+	HasTime      bool
+	// HasClockTime reports an hour, as opposed to a part of the day.
+	HasClockTime bool
 	// IsPast and IsFuture are both false for a date that can be either, such as "Friday".
 	IsPast   bool
 	IsFuture bool
@@ -47,6 +52,9 @@ func ClassifyAction(sentence *token.Sentence, facts Facts) Action {
 			return Reminder
 		}
 	}
+	if sentence.Contains(vocabulary.CalendarSource) {
+		return NoAction
+	}
 	for index := range sentence.Tokens {
 		switch {
 		case isSaleCue(sentence, index, facts):
@@ -57,35 +65,38 @@ func ClassifyAction(sentence *token.Sentence, facts Facts) Action {
 			return Reminder
 		}
 	}
-	return classifyWithoutVerb(sentence, facts)
+	return classifyWithoutCue(sentence, facts)
 }
 
-// classifyWithoutVerb recognizes "2 shakes to Ana" and "Ana tomorrow at 3".
-func classifyWithoutVerb(sentence *token.Sentence, facts Facts) Action {
-	if isQuestioned(sentence, 0) {
+// classifyWithoutCue recognizes a request by its parts alone: "2 shakes to Ana", "Ana tomorrow at 3",
+// "yoga with Ana tomorrow" and "surprise Ana tomorrow".
+func classifyWithoutCue(sentence *token.Sentence, facts Facts) Action {
+	if !facts.HasPerson || isQuestion(sentence) && !sentence.Contains(vocabulary.PoliteRequest) {
 		return NoAction
 	}
-	hasCommand := sentence.Contains(vocabulary.CreateVerb)
-	isSale := facts.IsListOnly && facts.HasQuantity && !facts.IsFuture &&
-		(facts.HasContact || facts.HasKnownProduct && facts.HasPerson)
-	isAppointment := facts.HasPerson && facts.HasTime && (facts.HasDate || hasCommand) && !facts.IsPast &&
-		hasOnlyFunctionWords(sentence)
-	switch {
-	case isSale:
+	if facts.IsListOnly && facts.HasQuantity && !facts.IsFuture && (facts.HasContact || facts.HasKnownProduct) {
 		return Sale
-	case isAppointment:
+	}
+	if facts.IsPast || sentence.Contains(vocabulary.SaleVerbs...) || sentence.Contains(vocabulary.Negation,
+		vocabulary.Hypothetical, vocabulary.Condition, vocabulary.Cancellation, vocabulary.Past, vocabulary.LookupVerb) {
+		return NoAction
+	}
+
+	isUpcoming := facts.IsFuture && !facts.HasVagueDate
+	switch {
+	case !isUpcoming && sentence.Contains(vocabulary.PastForm):
+		return NoAction
+	case facts.HasClockTime && (facts.HasDate || sentence.Contains(vocabulary.CreateVerb)),
+		isUpcoming && sentence.Contains(vocabulary.With):
 		return Appointment
+	case isUpcoming && facts.HasContact && opensWithUnknownVerb(sentence):
+		return Reminder
 	default:
 		return NoAction
 	}
 }
 
-func hasOnlyFunctionWords(sentence *token.Sentence) bool {
-	for _, current := range sentence.Tokens {
-		isContentWord := current.Role == token.Unassigned && current.IsWord() && !current.IsFunctionWord()
-		if isContentWord && !current.IsCourtesy() && !current.Has(vocabulary.CreateVerb, vocabulary.Honorific) {
-			return false
-		}
-	}
-	return true
+func opensWithUnknownVerb(sentence *token.Sentence) bool {
+	opening := sentence.At(findOpening(sentence, sentence.GetClause(0).End-1))
+	return opening.Role == token.Unassigned && opening.IsUnknownWord() && !opening.IsProductWord
 }

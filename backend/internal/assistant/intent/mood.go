@@ -1,6 +1,7 @@
 package intent
 
 import (
+	"slices"
 	"strings"
 
 	"holadia/backend/internal/assistant/token"
@@ -19,12 +20,34 @@ func isDenied(sentence *token.Sentence, index int) bool {
 	for start := sentence.GetClause(index).Start; start < index; start++ {
 		phrase, ok := sentence.GetPhrase(start, vocabulary.Negation, vocabulary.Hypothetical, vocabulary.Cancellation)
 		// The "could" of "could you" and the "don't" of "don't forget" deny nothing.
-		isRequest := sentence.At(phrase.End-1).Has(vocabulary.PoliteRequest, vocabulary.RemindVerb)
+		isRequest := sentence.At(phrase.End-1).Has(vocabulary.PoliteRequest, vocabulary.Wish, vocabulary.RemindVerb)
 		if ok && !isRequest {
 			return true
 		}
 	}
 	return false
+}
+
+// isCommandNegated matches "no need to remind me". Unlike isDenied, it ignores the story before
+// a dictated command: "she didn't answer remind me to call again".
+func isCommandNegated(sentence *token.Sentence, index int) bool {
+	for _, previous := range slices.Backward(sentence.Tokens[sentence.GetClause(index).Start:index]) {
+		if previous.Has(vocabulary.Negation) {
+			return true
+		}
+		if !previous.IsFunctionWord() && !previous.IsCourtesy() && !previous.Has(vocabulary.Obligation, vocabulary.Adverb) {
+			return false
+		}
+	}
+	return false
+}
+
+// deniesObject matches what follows the verb in "sold nothing" and "sold Ana nothing".
+func deniesObject(sentence *token.Sentence, index int) bool {
+	for sentence.At(index).Role == token.PersonRole {
+		index++
+	}
+	return sentence.At(index).Has(vocabulary.Negation)
 }
 
 // isCancelledAfter matches "the demo on Friday is off" and "bought 2 but returned them".
@@ -73,4 +96,8 @@ func findOpening(sentence *token.Sentence, index int) int {
 		}
 	}
 	return cursor.Index
+}
+
+func followsCreateVerb(sentence *token.Sentence, index int) bool {
+	return sentence.ContainsBetween(sentence.GetClause(index-1).Start, index, vocabulary.CreateVerb, vocabulary.ScheduleVerb)
 }

@@ -55,16 +55,13 @@ func ReadOrdinal(cursor *token.Cursor) (int, bool) {
 		return value, true
 	}
 	lookahead = *cursor
-	tens, hasTens := lookahead.ReadValue(vocabulary.Cardinal)
-	if hasTens {
-		skipJoiner(&lookahead)
+	tens, _ := lookahead.ReadValue(vocabulary.Cardinal, vocabulary.Ordinal)
+	skipJoiner(&lookahead)
+	if units, ok := lookahead.ReadValue(vocabulary.Ordinal); ok && canAppend(tens, units) {
+		*cursor = lookahead
+		return tens + units, true
 	}
-	units, ok := lookahead.ReadValue(vocabulary.Ordinal)
-	if !ok || hasTens && !canAppend(tens, units) {
-		return 0, false
-	}
-	*cursor = lookahead
-	return tens + units, true
+	return cursor.ReadValue(vocabulary.Ordinal)
 }
 
 // ReadDecimal reads "18.50", "18,50", "1.250", "35 mil" or "forty two".

@@ -3,6 +3,7 @@
 package parser
 
 import (
+	"slices"
 	"time"
 
 	"golang.org/x/text/language"
@@ -86,9 +87,12 @@ func (message analysis) collectFacts() intent.Facts {
 		HasItem:         len(message.sale.Lines) > 0,
 		HasKnownProduct: message.sale.HasKnownProduct,
 		HasQuantity:     message.sale.HasQuantity,
+		HasSeveralUnits: slices.ContainsFunc(message.sale.Lines, func(line sale.Line) bool { return line.Qty > 1 }),
 		IsListOnly:      message.sale.IsListOnly,
 		HasDate:         future.Date != "" || future.HasVagueDate || future.HasInvalidDate,
+		HasVagueDate:    future.HasVagueDate,
 		HasTime:         future.Time != "",
+		HasClockTime:    future.HasHour,
 		IsPast:          future.DaySign < 0,
 		IsFuture:        message.pastMoment.DaySign > 0,
 	}

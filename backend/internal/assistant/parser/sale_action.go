@@ -5,6 +5,7 @@ import (
 	"strings"
 
 	"holadia/backend/internal/api"
+	"holadia/backend/internal/assistant/person"
 	"holadia/backend/internal/assistant/reply"
 	"holadia/backend/internal/assistant/vocabulary"
 )
@@ -15,6 +16,9 @@ func (message analysis) proposeSale() api.AssistantResponse {
 	}
 	if message.pastMoment.HasInvalidDate {
 		return api.AssistantResponse{Reply: message.messages.InvalidDate}
+	}
+	if message.person.IsIndirect {
+		message.person = person.Person{}
 	}
 
 	lines := make([]api.SaleActionLine, len(message.sale.Lines))

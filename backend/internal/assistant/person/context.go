@@ -19,6 +19,13 @@ const (
 	strongContext
 )
 
+var weakMarkers = []vocabulary.Tag{
+	vocabulary.ObjectMarker, vocabulary.Beneficiary, vocabulary.Topic, vocabulary.Conjunction,
+	vocabulary.DeliveryVerb, vocabulary.SellVerb, vocabulary.CreateVerb, vocabulary.RemindVerb,
+	vocabulary.AppointmentNoun, vocabulary.ActivityNoun, vocabulary.ReminderNoun,
+	vocabulary.QuestionWord, vocabulary.PurchaseSubject, vocabulary.DebtSubject,
+}
+
 func rateContext(sentence *token.Sentence, span token.Span) contextStrength {
 	markerIndex := span.Start - 1
 	// Some dialects put an article before a first name: "con la Carmen".
@@ -26,27 +33,64 @@ func rateContext(sentence *token.Sentence, span token.Span) contextStrength {
 		markerIndex--
 	}
 	marker := sentence.At(markerIndex)
-	startsClause := span.Start == 0 || marker.EndsClause() || marker.Role == token.DateTimeRole
-	next := sentence.At(span.End)
 
 	switch {
-	case marker.Has(vocabulary.With, vocabulary.Honorific, vocabulary.Relation, vocabulary.ContactVerb,
-		vocabulary.MeetVerb, vocabulary.ScheduleVerb, vocabulary.SaleNoun),
-		isBuyerSubject(sentence, span), isIndirectObject(sentence, span), marksPerson(sentence, markerIndex):
+	case introducesPerson(sentence, markerIndex), isBuyerSubject(sentence, span), isIndirectObject(sentence, span):
 		return strongContext
-	case marker.Has(vocabulary.MotionVerb, vocabulary.Obligation, vocabulary.Future):
+	case isVerbParticle(marker):
 		return noContext
-	case marker.Has(vocabulary.ObjectMarker, vocabulary.Beneficiary, vocabulary.Topic, vocabulary.Conjunction,
-		vocabulary.DeliveryVerb, vocabulary.SellVerb, vocabulary.CreateVerb, vocabulary.RemindVerb,
-		vocabulary.AppointmentNoun, vocabulary.ActivityNoun, vocabulary.ReminderNoun, vocabulary.QuestionWord,
-		vocabulary.PurchaseSubject, vocabulary.DebtSubject),
-		sentence.At(span.End - 1).IsPossessive, next.Has(vocabulary.DebtSubject, vocabulary.MeetVerb),
-		startsClause && (number.IsCountAt(sentence, span.End) || next.IsSymbol()),
-		startsClause && isDistantBuyer(sentence, span):
+	case marker.Has(weakMarkers...), marker.Has(vocabulary.Recipient) && sentence.IsProperNoun(span.Start),
+		sentence.At(span.End - 1).IsPossessive, isSubject(sentence, span):
 		return weakContext
 	default:
 		return noContext
 	}
+}
+
+// introducesPerson reports whether a person follows the word at index: "with", "doña", "call".
+func introducesPerson(sentence *token.Sentence, index int) bool {
+	marker, previous := sentence.At(index), sentence.At(index-1)
+	switch {
+	case marker.Has(vocabulary.With, vocabulary.Honorific, vocabulary.Relation, vocabulary.SaleNoun):
+		return true
+	case marker.Has(vocabulary.ContactVerb, vocabulary.MeetVerb, vocabulary.ScheduleVerb):
+		isNoun := previous.Has(vocabulary.Determiner) && !previous.Has(vocabulary.Clitic) // the phone bill
+		return !isNoun
+	case marker.Has(vocabulary.Beneficiary):
+		return previous.Has(vocabulary.SaleNoun, vocabulary.AppointmentNoun)
+	default:
+		return marker.Has(vocabulary.Recipient) && !isVerbParticle(marker) && isRecipientExpected(sentence, index)
+	}
+}
+
+// isVerbParticle matches the "to" of "go to" and "need to".
+func isVerbParticle(marker token.Token) bool {
+	return marker.Has(vocabulary.MotionVerb, vocabulary.Obligation, vocabulary.Future)
+}
+
+// isSubject matches the X of "X owes me" and "X: 2 shakes", but not of "hope you are well".
+func isSubject(sentence *token.Sentence, span token.Span) bool {
+	previous, next := sentence.At(span.Start-1), sentence.At(span.End)
+	if next.Has(vocabulary.DebtSubject, vocabulary.MeetVerb) {
+		return true
+	}
+	if sentence.GetClause(span.Start).Start < span.Start && previous.Role != token.DateTimeRole &&
+		!previous.Has(vocabulary.Complementizer) || previous.Has(vocabulary.Recipient) {
+		return false
+	}
+	if sentence.At(span.Start).IsContactWord {
+		takesObject := next.Has(vocabulary.Pronoun, vocabulary.Determiner) || next.IsContactWord
+		return !takesObject || next.Has(vocabulary.Clitic) || next.IsNumber()
+	}
+	return next.IsNumber() || next.IsSymbol() || isDistantBuyer(sentence, span) ||
+		next.Has(vocabulary.Negation, vocabulary.Hypothetical, vocabulary.Copula, vocabulary.Conjunction,
+			vocabulary.Clitic, vocabulary.Obligation)
+}
+
+// identifiesRelative matches the X of "X's sister" and of "la hermana de X".
+func identifiesRelative(sentence *token.Sentence, span token.Span) bool {
+	return sentence.At(span.End-1).IsPossessive && sentence.At(span.End).Has(vocabulary.Relation) ||
+		sentence.At(span.Start-1).Has(vocabulary.Of) && sentence.At(span.Start-2).Has(vocabulary.Relation)
 }
 
 // isBuyerSubject matches the X of "X just bought" and of "X me compró".
@@ -80,16 +124,10 @@ func isIndirectObject(sentence *token.Sentence, span token.Span) bool {
 	return followsVerb && startsObject
 }
 
-// marksPerson reports whether the preposition at index introduces a person. "To" does after
+// isRecipientExpected reports whether the "to" or "a" at index leads to a person. It does after
 // "sold" or "send", but not in "remind me to".
-func marksPerson(sentence *token.Sentence, index int) bool {
+func isRecipientExpected(sentence *token.Sentence, index int) bool {
 	marker, previous := sentence.At(index), sentence.At(index-1)
-	if marker.Has(vocabulary.Beneficiary, vocabulary.Recipient) && previous.Has(vocabulary.SaleNoun) {
-		return true
-	}
-	if !marker.Has(vocabulary.Recipient) || marker.Has(vocabulary.MotionVerb, vocabulary.Obligation, vocabulary.Future) {
-		return false
-	}
 	if marker.Has(vocabulary.ObjectMarker) {
 		return sentence.Contains(vocabulary.SaleVerbs...) || hasProductBefore(sentence, index) ||
 			sentence.Contains(vocabulary.SaleNoun, vocabulary.ContactVerb, vocabulary.DeliveryVerb,

@@ -17,6 +17,8 @@ type Person struct {
 	Contacts []catalog.Entry
 	// HasCompanions reports that the sentence names more people in the same position.
 	HasCompanions bool
+	// IsIndirect reports that the name only identifies someone else: "Ana's sister".
+	IsIndirect bool
 }
 
 // confidence ranks how likely a mention is to be the subject.
@@ -44,7 +46,7 @@ func Resolve(sentence *token.Sentence, matches []catalog.Match) Person {
 	}
 	subject := slices.MaxFunc(mentions, func(a, b mention) int { return int(a.confidence - b.confidence) })
 
-	result := Person{Contacts: subject.contacts}
+	result := Person{Contacts: subject.contacts, IsIndirect: identifiesRelative(sentence, subject.Span)}
 	for _, current := range mentions {
 		isCompanion := current.Span != subject.Span && areCoordinated(sentence, subject, current)
 		if isCompanion {
@@ -100,7 +102,7 @@ func rateMatch(sentence *token.Sentence, match catalog.Match) confidence {
 	isEvident := match.Len() > 1 || !match.HasTypo &&
 		(isOnlyAName && match.HasFirstWord || sentence.IsProperNoun(match.Start) && !first.IsProductWord)
 	switch {
-	case isEvident && sentence.At(match.Start-1).Has(vocabulary.Topic):
+	case isEvident && (sentence.At(match.Start-1).Has(vocabulary.Topic) || identifiesRelative(sentence, match.Span)):
 		return probable
 	case isEvident, context == strongContext && !match.HasTypo:
 		return certain

@@ -88,7 +88,7 @@ func extendName(sentence *token.Sentence, match catalog.Match) token.Span {
 // follows the token at boundaryIndex.
 func isAdjacentNameWord(sentence *token.Sentence, index, boundaryIndex int) bool {
 	current, boundary := sentence.At(index), sentence.At(boundaryIndex)
-	isEvident := sentence.IsProperNoun(index) || current.IsContactWord && current.IsUnknownWord()
+	isEvident := sentence.IsProperNoun(index) || vocabulary.IsSurname(current.Text) || current.IsContactWord && current.IsUnknownWord()
 	isSeparate := boundary.Separator != " " || boundary.IsPossessive || boundary.Has(vocabulary.QuestionWord,
 		vocabulary.Hypothetical, vocabulary.Honorific, vocabulary.Relation) && !sentence.IsProperNoun(boundaryIndex)
 	return isEvident && !isSeparate && !current.IsProductWord && canBeNameWord(sentence, index)

@@ -61,7 +61,7 @@ func readItems(sentence *token.Sentence, matches []catalog.Match) []item {
 
 func (reader itemReader) readItem(start int) (item, bool) {
 	cursor := reader.sentence.NewCursor(start)
-	count, hasCount := number.ReadCount(cursor)
+	count, hasCount := reader.readLeadingCount(cursor)
 	if hasCount {
 		if cursor.PeekPrevious().EndsClause() {
 			return item{}, false
@@ -70,7 +70,7 @@ func (reader itemReader) readItem(start int) (item, bool) {
 	}
 	name, products := reader.readName(cursor, hasCount)
 	result := item{Span: token.Span{Start: start, End: name.End}, name: name, products: products, count: count}
-	if name.Len() == 0 || !reader.isPlausible(result) {
+	if name.Len() == 0 || !isPlausible(reader.sentence, result) {
 		return item{}, false
 	}
 	if !hasCount {
@@ -79,6 +79,20 @@ func (reader itemReader) readItem(start int) (item, bool) {
 		}
 	}
 	return result, true
+}
+
+// readLeadingCount also reads a number that dictation wrote as a word that sounds the same:
+// "sold to shakes".
+func (reader itemReader) readLeadingCount(cursor *token.Cursor) (*big.Rat, bool) {
+	if reader.isProductAt(cursor.Index) {
+		return nil, false
+	}
+	if cursor.PeekPrevious().Has(vocabulary.SellVerb, vocabulary.BuyVerb) && reader.isProductAt(cursor.Index+1) {
+		if count, ok := cursor.ReadValue(vocabulary.NumberHomophone); ok {
+			return big.NewRat(int64(count), 1), true
+		}
+	}
+	return number.ReadCount(cursor)
 }
 
 // skipPackaging advances past the "more bottles of the" between a count and its product.
@@ -98,39 +112,6 @@ func (reader itemReader) isProductAt(index int) bool {
 	cursor := reader.sentence.NewCursor(index)
 	isPackaging := match.Len() == 1 && cursor.Accept(vocabulary.Packaging) && cursor.Accept(vocabulary.Of)
 	return ok && !isPackaging
-}
-
-// isPlausible requires evidence for an unknown product, and for a product word that is also a
-// common word: a number before it, or its position in the list of what was sold.
-func (reader itemReader) isPlausible(candidate item) bool {
-	first := reader.sentence.At(candidate.name.Start)
-	if len(candidate.products) > 0 && (candidate.name.Len() > 1 || first.IsUnknownWord()) {
-		return true
-	}
-	previousIndex := candidate.Start - 1
-	hasDeterminer := reader.sentence.At(previousIndex).Has(vocabulary.Determiner)
-	if hasDeterminer {
-		previousIndex--
-	}
-	previous := reader.sentence.At(previousIndex)
-	continuesList := previous.Has(vocabulary.Conjunction) && reader.endsItem(previousIndex-1)
-	switch {
-	case previous.Has(vocabulary.SaleVerbs...):
-		return candidate.count != nil || first.IsUnknownWord() || len(candidate.products) > 0
-	case candidate.count != nil:
-		return !previous.Has(vocabulary.Preposition, vocabulary.Recipient, vocabulary.Beneficiary, vocabulary.Topic) &&
-			(continuesList || previous.Role != token.Unassigned || previousIndex < 0 || previous.EndsClause() ||
-				reader.sentence.At(candidate.Start).IsNumber() || len(candidate.products) > 0 || hasDeterminer)
-	default:
-		return continuesList && !reader.sentence.At(candidate.End).Has(vocabulary.Pronoun, vocabulary.Determiner) ||
-			previous.Role == token.PersonRole && (len(candidate.products) > 0 || hasDeterminer &&
-				!reader.sentence.At(candidate.Start-1).Has(vocabulary.Of, vocabulary.NameArticle))
-	}
-}
-
-func (reader itemReader) endsItem(index int) bool {
-	role := reader.sentence.At(index).Role
-	return role == token.ProductRole || role == token.PriceRole
 }
 
 // readTrailingCount reads the count of "gummies x3", "tea (2)" or "shakes 2, teas 3".

@@ -54,14 +54,12 @@ func (reader itemReader) skipToNextWord(cursor *token.Cursor, matches []catalog.
 		return !reader.matchesByStart[cursor.Index].IsComplete
 	}
 	// An unknown word after a product describes it only when the item ends there: "crema corporal a Ana".
-	next := cursor.Sentence.At(cursor.Index + 1)
-	return cursor.Peek().EndsClause() || !next.IsWord() || next.Role != token.Unassigned ||
-		next.Has(vocabulary.Recipient, vocabulary.Conjunction)
+	return cursor.Peek().EndsClause() || isItemBoundary(cursor.Sentence.At(cursor.Index+1))
 }
 
 // canBeProductWord reports whether current can name a product that is not in the catalog. A word
 // of the vocabulary can, directly after a count: "2 catalogs".
 func canBeProductWord(current token.Token, followsCount bool) bool {
-	return current.Role == token.Unassigned && current.IsUnknownWord() || current.Has(vocabulary.Homonym) && followsCount ||
-		followsCount && current.Has(vocabulary.CommonWord, vocabulary.ActivityNoun, vocabulary.ScheduleVerb)
+	return current.Role == token.Unassigned && current.IsUnknownWord() ||
+		followsCount && current.Has(vocabulary.Homonym, vocabulary.CommonWord, vocabulary.ActivityNoun, vocabulary.ScheduleVerb)
 }

@@ -2,6 +2,7 @@ package sale
 
 import (
 	"math/big"
+	"slices"
 
 	"holadia/backend/internal/assistant/number"
 	"holadia/backend/internal/assistant/token"
@@ -21,10 +22,10 @@ type price struct {
 }
 
 // readPrices returns the prices of sentence in order and assigns their tokens.
-func readPrices(sentence *token.Sentence) []price {
+func readPrices(sentence *token.Sentence, prefixTags ...vocabulary.Tag) []price {
 	var prices []price
 	for start := 0; start < len(sentence.Tokens); start++ {
-		if current, ok := readPrice(sentence, start); ok {
+		if current, ok := readPrice(sentence, start, prefixTags); ok {
 			sentence.AssignRole(current.Span, token.PriceRole)
 			prices = append(prices, current)
 			start = current.End - 1
@@ -33,13 +34,13 @@ func readPrices(sentence *token.Sentence) []price {
 	return prices
 }
 
-func readPrice(sentence *token.Sentence, start int) (price, bool) {
+func readPrice(sentence *token.Sentence, start int, prefixTags []vocabulary.Tag) (price, bool) {
 	cursor := sentence.NewCursor(start)
-	prefix, hasPrefix := sentence.GetPhrase(start, vocabulary.UnitPricePrefix, vocabulary.TotalPrefix)
+	prefix, hasPrefix := sentence.GetPhrase(start, prefixTags...)
 	if hasPrefix {
 		cursor.Index = prefix.End
 	}
-	followsPayment := cursor.PeekPrevious().Has(vocabulary.PaymentVerb)
+	followsPayment := findPreviousWord(sentence, cursor.Index).Has(vocabulary.PaymentVerb)
 	if isOtherAmount(cursor) {
 		return price{}, false
 	}
@@ -64,12 +65,19 @@ func readPrice(sentence *token.Sentence, start int) (price, bool) {
 // isOtherAmount reports whether the words before the cursor introduce money that is not a price:
 // a discount, a debt, or a payment that leaves a debt.
 func isOtherAmount(cursor *token.Cursor) bool {
-	previous := cursor.PeekPrevious()
-	if previous.Has(vocabulary.Currency) {
-		previous = cursor.Sentence.At(cursor.Index - 2)
-	}
+	previous := findPreviousWord(cursor.Sentence, cursor.Index)
 	return previous.Has(vocabulary.Adjustment) && !previous.Has(vocabulary.Preposition) ||
 		previous.Has(vocabulary.PaymentVerb) && cursor.Sentence.Contains(vocabulary.DebtSubject)
+}
+
+// findPreviousWord returns the "charged" of "charged Ana $56", given the index of the number.
+func findPreviousWord(sentence *token.Sentence, index int) token.Token {
+	for _, previous := range slices.Backward(sentence.Tokens[:index]) {
+		if previous.Role != token.PersonRole && !previous.Has(vocabulary.Currency) {
+			return previous
+		}
+	}
+	return token.Token{}
 }
 
 func isBeforeItem(cursor *token.Cursor) bool {

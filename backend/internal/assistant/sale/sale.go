@@ -48,8 +48,10 @@ func Read(sentence *token.Sentence, matches []catalog.Match, possiblePrices []to
 	for _, span := range possiblePrices {
 		sentence.AssignRole(span, token.Unassigned)
 	}
-	prices := readPrices(sentence)
+	prices := readPrices(sentence, vocabulary.UnitPricePrefix, vocabulary.TotalPrefix)
 	items := selectSoldItems(sentence, readItems(sentence, matches))
+	// An "x" that gave no item its quantity is short for "por": "3 geles x 24".
+	prices = append(prices, readPrices(sentence, vocabulary.Times)...)
 	assignPrices(sentence, items, prices)
 
 	reading := Reading{
@@ -93,8 +95,9 @@ func listIgnoredNumbers(sentence *token.Sentence) []string {
 }
 
 func isBeyondList(current token.Token) bool {
-	return current.Role == token.Unassigned && current.IsWord() && !current.IsCourtesy() && !current.Has(
+	return current.Role == token.Unassigned && current.IsWord() && !current.Has(
+		vocabulary.Greeting, vocabulary.Thanks, vocabulary.Filler, vocabulary.PoliteRequest, vocabulary.ListWord,
 		vocabulary.Recipient, vocabulary.Beneficiary, vocabulary.Conjunction, vocabulary.Determiner,
 		vocabulary.Honorific, vocabulary.Relation, vocabulary.CreateVerb, vocabulary.PaymentMethod,
-		vocabulary.PaymentVerb, vocabulary.TotalPrefix, vocabulary.Adverb, vocabulary.Packaging)
+		vocabulary.PaymentVerb, vocabulary.TotalPrefix, vocabulary.Adverb, vocabulary.Packaging, vocabulary.Clitic)
 }

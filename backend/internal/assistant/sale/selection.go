@@ -46,10 +46,7 @@ func isOnlyMentioned(sentence *token.Sentence, current item) bool {
 	if current.count != nil {
 		return false
 	}
-	previous := sentence.At(current.Start - 1)
-	if previous.Has(vocabulary.Determiner) {
-		previous = sentence.At(current.Start - 2)
-	}
+	previous := sentence.At(findIntroducer(sentence, current))
 	precedesVerb := len(verbs) > 0 && current.Start < verbs[0].Start
 	return precedesVerb || previous.Has(vocabulary.Preposition) && !previous.Has(vocabulary.SaleVerbs...)
 }
@@ -72,7 +69,7 @@ func readDetachedCount(sentence *token.Sentence, start int) *big.Rat {
 // narrowVariants supplies the omitted noun in "2 batidos de fresa y 1 de vainilla".
 func narrowVariants(sentence *token.Sentence, earlier []item, current item) []catalog.Entry {
 	omitsNoun := func(candidate item) bool {
-		return candidate.name.Start-candidate.Start == 2 && vocabulary.HasTag(sentence.At(candidate.Start+1).Text, vocabulary.Of)
+		return candidate.name.Start-candidate.Start == 2 && sentence.At(candidate.Start+1).HadTag(vocabulary.Of)
 	}
 	if !omitsNoun(current) {
 		return current.products

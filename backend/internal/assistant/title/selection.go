@@ -59,7 +59,10 @@ func (words *selection) trimEnd() {
 		last := words.sentence.At(lastIndex)
 		isDangling := lastIndex < len(words.sentence.Tokens)-1 && last.Has(vocabulary.Conjunction,
 			vocabulary.ClauseBreak, vocabulary.Complementizer, vocabulary.Copula, vocabulary.Approximation)
-		if !isDangling && !last.IsCourtesy() {
+		// The thanks in "tell Ana thanks" are the task, not a closing.
+		isClosing := last.Has(vocabulary.PoliteRequest) ||
+			last.IsCourtesy() && !words.sentence.ContainsBetween(words.sentence.GetClause(lastIndex).Start, lastIndex, vocabulary.SpeechVerb)
+		if !isDangling && !isClosing {
 			return
 		}
 		words.indexes = words.indexes[:len(words.indexes)-1]
@@ -72,6 +75,15 @@ func (words *selection) getFirst() token.Token {
 		return token.Token{}
 	}
 	return words.sentence.At(words.indexes[0])
+}
+
+// isOnlyPerson reports whether no noun or verb describes the meeting: "Ana", "Ana for a makeover".
+func (words *selection) isOnlyPerson() bool {
+	index := slices.IndexFunc(words.indexes, func(index int) bool {
+		current := words.sentence.At(index)
+		return current.Role != token.PersonRole && !current.Has(vocabulary.Honorific, vocabulary.Conjunction)
+	})
+	return index < 0 || index > 0 && words.sentence.At(words.indexes[index]).Has(vocabulary.Beneficiary, vocabulary.Preposition)
 }
 
 // buildText joins the remaining tokens with the punctuation that was typed between them.

@@ -6,6 +6,7 @@ import (
 	"cmp"
 	"fmt"
 	"slices"
+	"strings"
 
 	"holadia/backend/internal/assistant/reply"
 	"holadia/backend/internal/assistant/token"
@@ -22,7 +23,7 @@ var leadInTags = []vocabulary.Tag{
 func BuildAppointmentTitle(sentence *token.Sentence, momentSpans []token.Span, messages *reply.Messages) string {
 	words := newSelection(sentence, momentSpans)
 	for _, phrase := range sentence.ListPhrases(vocabulary.CalendarTarget) {
-		words.removeSpan(phrase.Span)
+		words.removeCommand(phrase.Span)
 	}
 	if commands := sentence.ListPhrases(vocabulary.ScheduleVerb); len(commands) > 0 {
 		words.removeCommand(commands[0].Span)
@@ -31,14 +32,13 @@ func BuildAppointmentTitle(sentence *token.Sentence, momentSpans []token.Span, m
 		vocabulary.CreateVerb, vocabulary.HaveVerb, vocabulary.Determiner, vocabulary.ObjectMarker,
 	}))
 
-	text, first := words.buildText(), words.getFirst()
+	text := words.buildText()
 	switch {
 	case text == "":
 		return messages.AppointmentTitle
-	case first.Role == token.PersonRole && !sentence.Contains(vocabulary.MeetVerb, vocabulary.AppointmentNoun),
-		first.Has(vocabulary.Honorific):
+	case words.isOnlyPerson():
 		return fmt.Sprintf(messages.AppointmentTitleOf, text)
-	case first.Has(vocabulary.With):
+	case words.getFirst().Has(vocabulary.With):
 		return messages.AppointmentTitle + " " + text
 	default:
 		return token.Capitalize(text)
@@ -53,7 +53,14 @@ func BuildReminderText(sentence *token.Sentence, momentSpans []token.Span, messa
 		words.removeCommand(commands[0].Span)
 	}
 	words.trimStart(leadInTags)
-	return cmp.Or(token.Capitalize(words.buildText()), messages.ReminderText)
+
+	text := words.buildText()
+	for opening, standalone := range sentence.Language.TaskOpenings {
+		if rest, ok := strings.CutPrefix(text, opening+" "); ok {
+			text = standalone + " " + rest
+		}
+	}
+	return cmp.Or(token.Capitalize(text), messages.ReminderText)
 }
 
 // remindsSomeoneElse matches "remind Ana to pay", where reminding is the task itself.

@@ -19,6 +19,11 @@ func (cursor *Cursor) PeekPrevious() Token {
 	return cursor.Sentence.At(cursor.Index - 1)
 }
 
+// IsAtEnd reports whether no token is left.
+func (cursor *Cursor) IsAtEnd() bool {
+	return cursor.Index >= len(cursor.Sentence.Tokens)
+}
+
 // IsAt reports whether a phrase with one of tags begins at the cursor.
 func (cursor *Cursor) IsAt(tags ...vocabulary.Tag) bool {
 	_, ok := cursor.Sentence.GetPhrase(cursor.Index, tags...)

@@ -2,6 +2,7 @@ package token
 
 import (
 	"iter"
+	"regexp"
 	"strings"
 	"unicode"
 	"unicode/utf8"
@@ -14,6 +15,9 @@ const (
 	apostrophes      = "'’‘´`"
 	numberSeparators = ".,:"
 )
+
+// numberPluralPattern matches the ending of "omega 3s".
+var numberPluralPattern = regexp.MustCompile(`^['’]?s\b`)
 
 // Scan yields the tokens of text. Letters and digits never share a token, so "B12", "b-12" and
 // "b 12" have the same words. A number keeps its inner separators: "1,250.50", "10:30".
@@ -33,7 +37,11 @@ func Scan(text string) iter.Seq[Token] {
 
 func buildToken(source, separator string) Token {
 	stem := TrimPossessive(source)
-	return Token{Text: foldText(stem), Source: source, Separator: separator, IsPossessive: stem != source}
+	token := Token{Text: foldText(stem), Source: source, Separator: separator, IsPossessive: stem != source}
+	if token.IsNumeric() {
+		token.Text = strings.TrimSuffix(token.Text, "s")
+	}
+	return token
 }
 
 // TrimPossessive returns text without a final "'s".
@@ -63,7 +71,8 @@ func measureToken(text string) int {
 	first, size := utf8.DecodeRuneInString(text)
 	switch {
 	case isDigit(first):
-		return measureRun(text, isDigit, numberSeparators)
+		length := measureRun(text, isDigit, numberSeparators)
+		return length + len(numberPluralPattern.FindString(text[length:]))
 	case unicode.IsLetter(first):
 		return measureRun(text, isLetterOrAccent, apostrophes)
 	default:

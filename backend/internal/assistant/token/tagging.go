@@ -7,7 +7,11 @@ import (
 	"holadia/backend/internal/assistant/vocabulary"
 )
 
-const minCorrectableLength = 4
+const (
+	minCorrectableLength = 4
+	// A shorter stem is too often that of a name: Fred, Aaron, José.
+	minVerbStemLength = 4
+)
 
 // Tokenize splits text into tokens and tags them with the phrases of every language. A phrase that
 // exists in two languages ("a", "once") takes the meaning of the language that text is written in.
@@ -31,7 +35,22 @@ func Tokenize(text string, preferred *vocabulary.Language, isName func(word stri
 	for start := 0; start < len(tokens); {
 		start = sentence.addPhrases(start, findPhrases(start, words, standardWords, languages))
 	}
+	for index, token := range tokens {
+		if token.IsUnknownWord() && !token.IsCapitalized() && !isName(token.Text) {
+			sentence.tagVerbForm(index)
+		}
+	}
 	return sentence
+}
+
+// tagVerbForm tags the word at index if it has the ending of a verb.
+func (sentence *Sentence) tagVerbForm(index int) {
+	for ending, tag := range sentence.Language.VerbEndings {
+		if stem, ok := strings.CutSuffix(sentence.Tokens[index].Source, ending); ok && len(stem) >= minVerbStemLength {
+			span := Span{Start: index, End: index + 1}
+			sentence.Tokens[index].phrases = []Phrase{{Meaning: vocabulary.Meaning{Tag: tag}, Span: span}}
+		}
+	}
 }
 
 // standardizeWord expands an abbreviation or corrects a one-letter typo of a keyword.

@@ -62,9 +62,12 @@ type Token struct {
 
 // Has reports whether the token is unassigned and part of a phrase with one of tags.
 func (token Token) Has(tags ...vocabulary.Tag) bool {
-	return token.Role == Unassigned && slices.ContainsFunc(token.phrases, func(phrase Phrase) bool {
-		return slices.Contains(tags, phrase.Tag)
-	})
+	return token.Role == Unassigned && token.HadTag(tags...)
+}
+
+// HadTag is like Has, but also holds after a stage has assigned the token.
+func (token Token) HadTag(tags ...vocabulary.Tag) bool {
+	return slices.ContainsFunc(token.phrases, func(phrase Phrase) bool { return slices.Contains(tags, phrase.Tag) })
 }
 
 // IsWord reports whether the token consists of letters.
@@ -101,7 +104,7 @@ func (token Token) IsFunctionWord() bool {
 
 // IsCourtesy reports whether the token is a greeting, a filler or another conversational word.
 func (token Token) IsCourtesy() bool {
-	return token.Has(vocabulary.Greeting, vocabulary.Thanks, vocabulary.Filler, vocabulary.PoliteRequest)
+	return token.Has(vocabulary.Greeting, vocabulary.Thanks, vocabulary.Filler, vocabulary.Wish, vocabulary.PoliteRequest)
 }
 
 // IsCapitalized reports whether the token starts with a capital and is not all capitals.

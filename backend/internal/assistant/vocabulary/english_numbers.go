@@ -8,7 +8,8 @@ var englishNumbers = valueTable{
 		20: `twenty`, 30: `thirty`, 40: `forty, fourty`, 50: `fifty`, 60: `sixty`, 70: `seventy`,
 		80: `eighty`, 90: `ninety`,
 	},
-	Multiplier: {100: `hundred, a hundred`, 1000: `thousand, a thousand`},
+	NumberHomophone: {1: `won`, 2: `to, too`, 4: `for`, 8: `ate`},
+	Multiplier:      {100: `hundred, a hundred`, 1000: `thousand, a thousand`},
 	Ordinal: {
 		1: `first`, 2: `second`, 3: `third`, 4: `fourth`, 5: `fifth`, 6: `sixth`, 7: `seventh`,
 		8: `eighth`, 9: `ninth`, 10: `tenth`, 11: `eleventh`, 12: `twelfth`, 13: `thirteenth`,
@@ -36,9 +37,11 @@ var englishAmounts = phraseTable{
 		each one at|for`,
 	UnitPriceSuffix: `each, each one, ea, / ea|each|unit, apiece, a pop, per,
 		a|per piece|unit|bottle|box|jar|bag|pack|can|tub|tube|item`,
-	TotalPrefix:   `for, total, total of|is|was, for a total of, totaling, came to, =`,
-	TotalSuffix:   `total, in total|all, altogether, all together, for both|all|everything`,
-	PaymentVerb:   `paid, paid me, gave me, charged, charged her|him|them`,
+	TotalPrefix: `for, total, total of|is|was, for a total of, totaling, came to, =`,
+	TotalSuffix: `total, in total|all, altogether, all together, for both|all|everything`,
+	PaymentVerb: `paid, paid me, gave me, charged, charged her|him|them, venmoed|zelled|transferred me`,
+	ListWord: `product, products, name, date, came, came|stopped|swung|dropped by|in|over, closed, sell,
+		x, order, purchase`,
 	PaymentMethod: `cash, card, credit, debit, venmo, zelle, paypal, cashapp, transfer`,
 	Deferral:      `will, shell, hell, theyll, pays, paying, to pay, delivering, delivery, picking up, due, owes`,
 	Adjustment:    `off, %, percent, discount, discount of, shipping, tip, tax, deposit, down, owes, owes me`,
@@ -47,9 +50,9 @@ var englishAmounts = phraseTable{
 var englishCalendarValues = valueTable{
 	RelativeDay: {
 		-2: `day before yesterday`, -1: `yesterday`, 0: `today, todays, earlier|later today`,
-		1: `tomorrow, tomorrows, next|following day`, 2: `day after tomorrow`,
+		1: `tomorrow, tomorrows, 2 morrow|moro|mrw, next|following day`, 2: `day after tomorrow`,
 	},
-	RelativeNight: {-2: `night before last`, -1: `last night`, 0: `tonight, later tonight`},
+	RelativeNight: {-2: `night before last`, -1: `last night`, 0: `tonight, later tonight, 2 nite`},
 	Weekday: {
 		0: `monday, mon`, 1: `tuesday, tue, tues`, 2: `wednesday, wed, weds`,
 		3: `thursday, thu, thur, thurs`, 4: `friday, fri`, 5: `saturday, sat`, 6: `sunday, sun`,
@@ -73,7 +76,8 @@ var englishCalendarValues = valueTable{
 	Meridiem:     {0: `am, a m`, 12: `pm, p m, p`},
 	NamedHour:    {0: `midnight`, 12: `noon, midday, noonish, lunchtime, lunch time`},
 	DayPeriod: {
-		9: `morning, first thing`, 15: `afternoon`, 19: `evening, night, eod, end of day, end of the day`,
+		9: `morning, am, first thing`, 15: `afternoon, pm`,
+		19: `evening, night, eod, end of day, end of the day`,
 	},
 	ImpliedPeriod: {9: `breakfast`, 19: `dinner`},
 	MinuteWord:    {15: `quarter, a quarter`, 30: `half`},

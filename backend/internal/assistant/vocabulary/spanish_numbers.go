@@ -15,7 +15,7 @@ var spanishNumbers = valueTable{
 		800: `ochocientos, ochocientas`, 900: `novecientos, novecientas`,
 	},
 	Multiplier: {1000: `mil, luca, lucas`},
-	Ordinal:    {1: `primero, primer`, 2: `segundo`, 3: `tercero, tercer`},
+	Ordinal:    {1: `primero, primer`, 2: `segundo`, 3: `tercero, tercer`, 10: `decimo`, 20: `vigesimo`, 30: `trigesimo`},
 	Collective: {2: `par`, 10: `decena, decenas`, 12: `docena, docenas`},
 }
 
@@ -42,7 +42,9 @@ var spanishAmounts = phraseTable{
 	TotalPrefix: `por, en, total, total de, en total, por un total de, fueron, son, =`,
 	TotalSuffix: `total, en total, todo, por todo|todos|todas|ambos|ambas, los|las dos|tres,
 		por los|las dos|tres`,
-	PaymentVerb:   `pago, pagaron, me dio, cobre`,
+	PaymentVerb: `pago, pagaron, me dio, cobre, transfirio, deposito, yapeo`,
+	ListWord: `producto, productos, nombre, fecha, vino, paso, vende, vendele, x, pedido, compra,
+		pedido|compra de`,
 	PaymentMethod: `efectivo, tarjeta, credito, contado, transferencia, deposito, bizum, yape, nequi`,
 	Deferral:      `paga, pagan, pagara, pagar, pagarme, liquida, entrego, entregare, recoge, va a`,
 	Adjustment: `%, por ciento, descuento, de descuento|envio|propina|anticipo|abono, descuento de,
@@ -52,7 +54,7 @@ var spanishAmounts = phraseTable{
 var spanishCalendarValues = valueTable{
 	RelativeDay: {
 		-2: `antier, anteayer, antes de ayer, ante ayer`, -1: `ayer, dia de ayer`,
-		0: `hoy, hoy mismo|dia, dia de hoy`, 1: `manana, manana mismo, dia de manana, dia siguiente`,
+		0: `hoy, hoy mismo|dia, dia de hoy, esta madrugada`, 1: `manana, manana mismo, dia de manana, dia siguiente`,
 		2: `pasado manana`, 7: `de hoy en ocho|8`, 14: `de hoy en quince|15`,
 	},
 	RelativeNight: {-2: `anteanoche, antenoche, antes de anoche`, -1: `anoche`},
@@ -86,7 +88,7 @@ var spanishCalendarValues = valueTable{
 	Meridiem:     {0: `am, a m, de|en|por la madrugada`, 12: `pm, p m, del mediodia|dia, del medio dia`},
 	NamedHour:    {0: `medianoche, media noche`, 12: `mediodia, medio dia`},
 	DayPeriod: {
-		9:  `manana, mananita, temprano, tempranito, a primera hora`,
+		9:  `manana, mananita, temprano, tempranito, primera hora`,
 		15: `tarde, tardecita`,
 		19: `noche, nochecita, fin|final del dia`,
 	},
@@ -98,8 +100,9 @@ var spanishCalendar = phraseTable{
 	MonthEnd:        `fin|final|finales|fines de|del, a|al fin|final|finales|fines de|del, ultimo dia de|del`,
 	DatePreposition: `para, de, del, hasta, antes de|del`,
 	DateArticle:     `el, la, dia`,
-	DayNumberPrefix: `el, del, dia, el|del dia, este`,
-	DateSeparator:   `/, -`,
+	DayNumberPrefix: `el, del, dia, el|del dia, este, lunes, martes, miercoles, jueves, viernes, sabado,
+		domingo`,
+	DateSeparator: `/, -`,
 	TimePreposition: `a|para|sobre|hacia|tipo|de las|la, alas, tipo, antes|despues de las|la,
 		como|tipo a las|la, a eso de las|la, alrededor de las|la`,
 	Approximation:  `como, unos, unas, aproximadamente, mas o menos`,

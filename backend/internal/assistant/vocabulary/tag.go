@@ -36,6 +36,7 @@ const (
 	Thanks
 	Help
 	Filler        // hey, um
+	Wish          // I would like
 	PoliteRequest // can you, please
 )
 
@@ -52,10 +53,12 @@ const (
 	Future                           // I will
 	ContactVerb                      // call: the object is a person
 	DeliveryVerb                     // send: the object is a person or a thing
+	SpeechVerb                       // say: the object is a message
 	TaskVerb                         // order: the object is a thing
 	MotionVerb                       // go to: the object is a location
 	ScheduleVerb                     // book
 	CalendarTarget                   // on my calendar
+	CalendarSource                   // off my calendar
 	AppointmentNoun                  // meeting
 	ActivityNoun                     // lunch: an appointment only with a person or a command
 	MeetVerb                         // see, is coming over
@@ -67,15 +70,16 @@ var SaleVerbs = []Tag{SellVerb, BuyVerb, TransferVerb}
 
 // Signs that a sentence is not a request.
 const (
-	Negation     Tag = iota + 300 // not, never
-	Hypothetical                  // might, hope
-	Condition                     // if, at the start of a clause
-	Cancellation                  // cancel, return, reschedule
-	Past                          // had, went
-	OwnPurchase                   // I bought
-	NonSaleNoun                   // sample, information
-	QuestionWord                  // what, did, at the start of a clause
-	LookupVerb                    // show me
+	Negation      Tag = iota + 300 // not, never
+	Hypothetical                   // might, hope
+	Condition                      // if, at the start of a clause
+	Cancellation                   // cancel, return, reschedule
+	Past                           // had, went
+	PastForm                       // an unlisted verb in the past tense
+	OtherPurchase                  // I bought, on Amazon: not a new sale by the user
+	NonSaleNoun                    // sample, information
+	QuestionWord                   // what, did, at the start of a clause
+	LookupVerb                     // show me
 )
 
 // Subjects of questions.
@@ -93,6 +97,7 @@ const (
 // Numbers and prices.
 const (
 	Cardinal        Tag = iota + 500 // value: the number
+	NumberHomophone                  // too; value: the number
 	Multiplier                       // value: 100 or 1000
 	Ordinal                          // value: the number
 	OrdinalSuffix                    // the "th" of 4th
@@ -110,6 +115,7 @@ const (
 	TotalPrefix                      // for
 	TotalSuffix                      // in total
 	PaymentVerb                      // paid
+	ListWord                         // fits a sale that has no verb: "product: tea", "came by for"
 	PaymentMethod                    // cash
 	Deferral                         // will pay: what follows is not the date of the sale
 	Adjustment                       // discount, shipping: an amount that is not a price

@@ -18,14 +18,23 @@ type Meaning struct {
 	Value int
 }
 
+// Inflection replaces the ending Base of a word with Inflected: "y" with "ies".
+type Inflection struct {
+	Base, Inflected string
+}
+
 // Language is the indexed vocabulary of one language.
 type Language struct {
 	// Abbreviations maps chat shorthand and frequent misspellings to the standard word.
 	Abbreviations map[string]string
 	// Keywords are the words that are recognized despite a one-letter typo.
 	Keywords []string
-	// Diminutives maps a diminutive suffix to the ending that it replaces.
-	Diminutives map[string]string
+	// Inflections are the endings of plurals and diminutives.
+	Inflections []Inflection
+	// VerbEndings tag a word that no table lists by how it ends, accents included.
+	VerbEndings map[string]Tag
+	// TaskOpenings maps the first words of a task, as they follow a command, to their standalone form.
+	TaskOpenings map[string]string
 
 	meanings map[string][]Meaning
 	words    map[string]bool

@@ -1,0 +1,76 @@
+package intent
+
+import (
+	"holadia/backend/internal/assistant/token"
+	"holadia/backend/internal/assistant/vocabulary"
+)
+
+func isAppointmentCue(sentence *token.Sentence, index int, facts Facts) bool {
+	cue, ok := sentence.GetPhrase(index, vocabulary.ScheduleVerb, vocabulary.CalendarTarget,
+		vocabulary.AppointmentNoun, vocabulary.ActivityNoun, vocabulary.MeetVerb)
+	if !ok || !isAsserted(sentence, index) || isCancelledAfter(sentence, index) {
+		return false
+	}
+	cursor := sentence.NewCursor(index)
+	hasCommand := followsCreateVerb(sentence, cue.End)
+	switch {
+	case cursor.IsAt(vocabulary.ScheduleVerb):
+		return !isAgendaNoun(sentence, cue, facts) && (facts.HasPerson || facts.hasMoment() ||
+			sentence.Contains(vocabulary.AppointmentNoun, vocabulary.ActivityNoun))
+	case cursor.IsAt(vocabulary.CalendarTarget):
+		return hasCommand
+	case hasCommand && cursor.IsAt(vocabulary.AppointmentNoun):
+		return true
+	case isOver(sentence, index, facts):
+		return false
+	case cursor.IsAt(vocabulary.AppointmentNoun):
+		return facts.HasTime || (facts.HasPerson || facts.HasDate) && isAnnounced(sentence, index)
+	case cursor.IsAt(vocabulary.ActivityNoun):
+		return isPlannedActivity(facts, hasCommand)
+	default:
+		return facts.hasMoment() && (facts.HasPerson || sentence.At(cue.End).Has(vocabulary.With)) &&
+			(facts.HasClockTime || !sentence.ContainsBetween(0, index, vocabulary.Wish))
+	}
+}
+
+// isPlannedActivity reports whether a meal or a party is an appointment. In "2 cafés a Ana hoy", it
+// is a product.
+func isPlannedActivity(facts Facts, hasCommand bool) bool {
+	switch {
+	case facts.IsListOnly && facts.HasQuantity:
+		return false
+	case facts.HasPerson:
+		return hasCommand || facts.hasMoment()
+	default:
+		return hasCommand && facts.hasMoment() || facts.HasDate && facts.HasClockTime
+	}
+}
+
+// isAgendaNoun tells the noun in "my schedule" and "agenda de hoy" from the verb in "agenda a Ana".
+func isAgendaNoun(sentence *token.Sentence, cue token.Phrase, facts Facts) bool {
+	previous := sentence.At(cue.Start - 1)
+	if previous.IsPossessive || previous.Has(vocabulary.Determiner) && !previous.Has(vocabulary.Clitic) {
+		return true
+	}
+	hasObject := facts.HasPerson || facts.HasTime || sentence.Contains(vocabulary.AppointmentNoun, vocabulary.ActivityNoun) ||
+		sentence.At(cue.End).IsUnknownWord() || sentence.At(cue.End).Has(vocabulary.Determiner, vocabulary.CommonWord)
+	return !hasObject
+}
+
+// isOver reports whether the meeting at index already happened: "had coffee with Ana", or
+// "demo with Ana today, she bought 2 shakes".
+func isOver(sentence *token.Sentence, index int, facts Facts) bool {
+	clause := sentence.GetClause(index)
+	endedInSale := facts.HasKnownProduct && !facts.HasTime && sentence.Contains(vocabulary.SaleVerbs...)
+	return facts.IsPast ||
+		!facts.IsFuture && (endedInSale || sentence.ContainsBetween(clause.Start, clause.End, vocabulary.Past))
+}
+
+// isAnnounced reports whether the noun at index is the subject of its clause or follows "I have".
+// It is not in "she is in a meeting" or "nervous about the demo".
+func isAnnounced(sentence *token.Sentence, index int) bool {
+	opening := findOpening(sentence, index)
+	return sentence.ContainsBetween(opening, index, vocabulary.HaveVerb, vocabulary.Future) ||
+		!sentence.ContainsBetween(opening, index, vocabulary.Preposition, vocabulary.Topic, vocabulary.Copula,
+			vocabulary.Beneficiary, vocabulary.Pronoun)
+}

@@ -1,0 +1,96 @@
+package parser_test
+
+import (
+	"testing"
+	"time"
+
+	"github.com/stretchr/testify/assert"
+	"golang.org/x/text/language"
+
+	"holadia/backend/internal/api"
+	"holadia/backend/internal/assistant/parser"
+)
+
+const businessPath = "testdata/nutrition-bilingual/business.json"
+
+var sentAt = time.Date(2027, time.March, 10, 9, 30, 0, 0, time.UTC)
+
+func parse(t *testing.T, locale, text string) api.AssistantResponse {
+	t.Helper()
+	entries := readBusiness(t, businessPath).catalog
+	return parser.Parse(parser.Request{Text: text, Locale: language.Make(locale), SentAt: sentAt, Catalog: entries})
+}
+
+func TestTheLocaleDecidesTheLanguageOfTheReply(t *testing.T) {
+	t.Parallel()
+	for locale, expected := range map[string]string{
+		"es-AR": "Aquí está la venta a Ana Robles. Confirma para guardar.",
+		"en-GB": "Here's the sale to Ana Robles. Confirm it and I'll save it.",
+		"pt-BR": "Here's the sale to Ana Robles. Confirm it and I'll save it.",
+		"":      "Here's the sale to Ana Robles. Confirm it and I'll save it.",
+	} {
+		assert.Equal(t, expected, parse(t, locale, "sold 2 shakes to Ana").Reply, locale)
+	}
+}
+
+func TestTheRegionDecidesTheOrderOfNumericDates(t *testing.T) {
+	t.Parallel()
+	for locale, expected := range map[string]string{
+		"en-US": "2027-04-05", "es-US": "2027-04-05", "en": "2027-04-05",
+		"en-GB": "2027-05-04", "es-MX": "2027-05-04", "es": "2027-05-04",
+	} {
+		assert.Contains(t, encodeJSON(t, parse(t, locale, "call Ana 4/5").ProposedAction), expected, locale)
+	}
+}
+
+func TestAnUnknownProductKeepsItsName(t *testing.T) {
+	t.Parallel()
+	response := parse(t, "en-US", "sold 2 candles to Harriet")
+
+	assert.JSONEq(t, `{
+		"type": "sale", "contactIds": [], "contactName": "Harriet", "date": "2027-03-10",
+		"lines": [{"productIds": [], "productName": "candles", "qty": 2}]
+	}`, encodeJSON(t, response.ProposedAction))
+}
+
+func TestTheReplyNamesWhatTheUserMustSettle(t *testing.T) {
+	t.Parallel()
+	for text, expected := range map[string]string{
+		"sold a shake to maria":                   "More than one contact matches “María”",
+		"sold a tea to ana":                       "More than one product matches “tea”",
+		"sold a shake to Harriet":                 "Harriet isn't in your contacts",
+		"sold a candle to ana":                    "I couldn't find “candle”",
+		"sold a shake":                            "Who bought it?",
+		"sold a shake to ana and a tea to rosa":   "A sale has one client",
+		"sold 2 shakes to ana 80":                 "I didn't use 80",
+		"sold a shake to ana, she owes me":        "tap Edit to note what's owed",
+		"sold a shake to ana last week":           "I dated it today",
+		"sold ana a shake, remind me to call her": "To record the sale too",
+		"meeting with ana":                        "What day and time?",
+		"call ana on feb 30":                      "That date isn't on the calendar",
+	} {
+		assert.Contains(t, parse(t, "en-US", text).Reply, expected, text)
+	}
+}
+
+func TestAMessageWithoutACardGetsAnExplanation(t *testing.T) {
+	t.Parallel()
+	for text, expected := range map[string]string{
+		"purple monkey":                 "Try “Sold 2 Vanilla Shake to Ana Robles”",
+		"good morning":                  "Tell me what you sold",
+		"thanks!":                       "Anytime",
+		"help":                          "I can record sales",
+		"cancel my meeting with ana":    "I can't change or cancel records",
+		"ana might buy a shake":         "nothing to record",
+		"sold 2.5 shakes to ana":        "Quantities are whole numbers",
+		"sold a shake to ana on feb 30": "That date isn't on the calendar",
+		"what did Harriet buy":          "I couldn't find Harriet",
+		"how many candles are left":     "I didn't recognize a product",
+		"my agenda next week":           "one day at a time",
+	} {
+		response := parse(t, "en-US", text)
+
+		assert.Contains(t, response.Reply, expected, text)
+		assert.Equal(t, api.AssistantResponse{Reply: response.Reply}, response, text)
+	}
+}
