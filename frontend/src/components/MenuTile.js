@@ -16,7 +16,7 @@ export default function MenuTile({ icon, tone, title, subtitle, onPress }) {
   return (
     <Card onPress={onPress} style={styles.tile}>
       <IconTile icon={icon} tone={tone} />
-      <AppText variant="cardTitle" style={styles.title}>
+      <AppText variant="cardTitle" maxFontSizeMultiplier={1.3} style={styles.title}>
         {title}
       </AppText>
       {subtitle ? (
@@ -30,5 +30,6 @@ export default function MenuTile({ icon, tone, title, subtitle, onPress }) {
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, flexBasis: '40%', gap: 2, padding: 14 },
-  title: { marginTop: spacing.sm },
+  // The negative margin keeps a long word on one line at 360 dp with large text.
+  title: { marginTop: spacing.sm, marginEnd: -spacing.cardGap },
 });
