@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { radii, spacing } from '../constants/theme';
+import { radii } from '../constants/theme';
 import AppText from './AppText';
 import Card from './Card';
 import Icon from './Icon';
