@@ -122,6 +122,6 @@ test('forms', async ({ emptyPage: page, t, captureScreen }) => {
   await page.getByRole('button', { name: 'Prefers vanilla' }).click();
   await captureScreen(page, 'interaction-edit');
 
-  await getButton(page, t('delete')).click();
+  await getButton(page, t('contacts:interaction.delete')).click();
   await captureScreen(page, 'interaction-delete');
 });

@@ -1,3 +1,4 @@
+import { normalizeDecimal } from '../utils/decimal';
 import { buildSaveEdits, buildUpdate } from './edits';
 import { buildPartnerPointsEdits } from './partnerPoints';
 
@@ -9,9 +10,10 @@ import { buildPartnerPointsEdits } from './partnerPoints';
  *   `month` has no record yet.
  */
 export function buildContactEdits(records, submission, initialPoints) {
-  const { monthlyPoints: points = initialPoints.points, ...fields } = submission.fields;
+  const unchangedPoints = initialPoints.points && normalizeDecimal(initialPoints.points);
+  const { monthlyPoints: points = unchangedPoints, ...fields } = submission.fields;
   const contactEdits = buildSaveEdits('contact', { ...submission, fields });
-  if (points === initialPoints.points) {
+  if (points === unchangedPoints) {
     return contactEdits;
   }
   const pointsEdits = buildPartnerPointsEdits(records, {

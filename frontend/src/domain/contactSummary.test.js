@@ -1,11 +1,12 @@
 import {
   buildAppointment,
+  buildContact,
   buildInteraction,
   buildPartnerPoints,
   buildRecords,
   buildSale,
 } from '../../test/factories';
-import { getContactSummary } from './contactSummary';
+import { getContactSummary, getCurrentRank } from './contactSummary';
 
 const TODAY = '2027-03-10';
 const contactId = 'ana';
@@ -47,4 +48,12 @@ test('counts 0 days since an appointment that was completed ahead of its date', 
   const appointment = [buildAppointment({ contactId, status: 'done', startsAt: '2027-03-12T09:00:00.000Z' })];
 
   expect(getContactSummary(buildRecords({ appointment }), contactId, TODAY).daysSinceContact).toBe(0);
+});
+
+test.each([
+  ['partner', 'Silver', 'Silver'],
+  ['partner', undefined, null],
+  ['client', 'Silver', null],
+])('the current rank of a %s with rank %s is %s', (type, rank, expected) => {
+  expect(getCurrentRank(buildContact({ type, rank }))).toBe(expected);
 });

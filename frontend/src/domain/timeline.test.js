@@ -6,7 +6,7 @@ import {
   buildReminder,
   buildSale,
 } from '../../test/factories';
-import { listTimeline } from './timeline';
+import { groupTimelineByMonth, listTimeline } from './timeline';
 
 const contactId = 'ana';
 
@@ -42,5 +42,14 @@ test('orders the entries of one local date by time', () => {
   expect(entries).toEqual([
     ['sale', '2027-01-31'],
     ['interaction', '2027-01-31'],
+  ]);
+});
+
+test('groups the same month of two years separately', () => {
+  const entries = [{ date: '2027-02-16' }, { date: '2027-02-09' }, { date: '2026-02-20' }];
+
+  expect(groupTimelineByMonth(entries)).toEqual([
+    { month: '2027-02', entries: [{ date: '2027-02-16' }, { date: '2027-02-09' }] },
+    { month: '2026-02', entries: [{ date: '2026-02-20' }] },
   ]);
 });

@@ -37,7 +37,9 @@ export default function InteractionFormScreen({ route }) {
       form={form}
       title={t(original ? 'interaction.editTitle' : 'actions.logInteraction')}
       submitLabel={t('interaction.save')}
-      actions={original ? [{ icon: 'trash-outline', label: t('common:delete'), onPress: handleDelete }] : []}
+      actions={
+        original ? [{ icon: 'trash-outline', label: t('interaction.delete'), onPress: handleDelete }] : []
+      }
     >
       <FormInput as={ContactField} control={control} name="contactId" label={t('interaction.contact')} />
       <FormInput

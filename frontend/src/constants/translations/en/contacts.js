@@ -120,6 +120,7 @@ export default {
     textPlaceholder: 'What do you want to remember?',
     save: 'Save interaction',
     saved: 'Interaction saved',
+    delete: 'Delete interaction',
     deleteTitle: 'Delete this interaction?',
     deleteMessage: 'It will leave the contact’s history.',
     deleted: 'Interaction deleted',

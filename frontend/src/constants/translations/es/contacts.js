@@ -126,6 +126,7 @@ export default {
     textPlaceholder: '¿Qué quieres recordar?',
     save: 'Guardar interacción',
     saved: 'Interacción guardada',
+    delete: 'Eliminar interacción',
     deleteTitle: '¿Eliminar esta interacción?',
     deleteMessage: 'Se quitará del historial del contacto.',
     deleted: 'Interacción eliminada',
