@@ -7,6 +7,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import AppNavigator from './src/navigation/AppNavigator';
 import FeedbackProvider from './src/providers/FeedbackProvider';
 import FormattersProvider from './src/providers/FormattersProvider';
+import NotificationsProvider from './src/providers/NotificationsProvider';
 import PreferencesProvider from './src/providers/PreferencesProvider';
 import ServicesProvider from './src/providers/ServicesProvider';
 import SessionProvider from './src/providers/SessionProvider';
@@ -27,7 +28,9 @@ export default function App({ services }) {
                   <TodayProvider>
                     <FormattersProvider>
                       <FeedbackProvider>
-                        <AppNavigator />
+                        <NotificationsProvider>
+                          <AppNavigator />
+                        </NotificationsProvider>
                       </FeedbackProvider>
                     </FormattersProvider>
                   </TodayProvider>

@@ -19,7 +19,6 @@ function buildPlatformProject(platform) {
 
 module.exports = {
   testTimeout: 120_000,
-  workerIdleMemoryLimit: '2GB',
   projects: [
     {
       ...sharedConfig,

@@ -40,6 +40,7 @@ export { default as PressableScale } from './PressableScale';
 export { default as ProgressBar } from './ProgressBar';
 export { default as RowGroup } from './RowGroup';
 export { default as Screen } from './Screen';
+export { default as ScreenFooter } from './ScreenFooter';
 export { default as ScreenHeader } from './ScreenHeader';
 export { default as ScreenList } from './ScreenList';
 export { default as ScreenScrollView } from './ScreenScrollView';

@@ -12,6 +12,11 @@ export function compareChronologically(left, right) {
   );
 }
 
+/** Two offline devices can each create a record for one subject. The greatest by this order wins. */
+export function compareByLastEdit(left, right) {
+  return compareValues(left.editedAt, right.editedAt) || compareValues(left.id, right.id);
+}
+
 export function sortNewestFirst(datedRecords) {
   return [...datedRecords].sort((left, right) => compareChronologically(right, left));
 }

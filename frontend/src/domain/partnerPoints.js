@@ -1,8 +1,9 @@
-import { compareValues, findMax } from '../utils/collections';
+import { findMax } from '../utils/collections';
 import { listMonthsEndingAt } from '../utils/dates';
 import { compareDecimals } from '../utils/decimal';
 import { CHART_MONTH_COUNT } from './dashboard';
 import { buildCreate, buildDelete, buildUpdate } from './edits';
+import { compareByLastEdit } from './ordering';
 import { listRecordsBy } from './records';
 
 function listMonthRecords(records, contactId, month) {
@@ -11,14 +12,9 @@ function listMonthRecords(records, contactId, month) {
   );
 }
 
-/** Two offline devices can each create a record for one month; the later edit wins. */
-function compareEdits(left, right) {
-  return compareValues(left.editedAt, right.editedAt) || compareValues(left.id, right.id);
-}
-
 /** Returns the partner's points for `month`, or null when none are recorded. */
 export function findPartnerPoints(records, contactId, month) {
-  return findMax(listMonthRecords(records, contactId, month), compareEdits)?.points ?? null;
+  return findMax(listMonthRecords(records, contactId, month), compareByLastEdit)?.points ?? null;
 }
 
 /** @returns {{month: string, points: string}[]} The six months that end at `lastMonth`, oldest first. */
@@ -40,7 +36,7 @@ export function buildPartnerPointsEdits(records, { id, contactId, month, points 
   if (points === null) {
     return monthRecords.map((record) => buildDelete('partnerPoints', record.id));
   }
-  const current = findMax(monthRecords, compareEdits);
+  const current = findMax(monthRecords, compareByLastEdit);
   if (!current) {
     return [buildCreate('partnerPoints', { id, contactId, month, points })];
   }

@@ -1,3 +1,4 @@
+import ContactActionsProvider from '../screens/contactActions/ContactActionsProvider';
 import { calendarScreens } from './groups/calendarScreens';
 import { consumptionScreens } from './groups/consumptionScreens';
 import { contactScreens } from './groups/contactScreens';
@@ -16,19 +17,21 @@ import StackNavigator from './StackNavigator';
 /** Every screen of an open business. */
 export default function BusinessNavigator() {
   return (
-    <StackNavigator>
-      <Stack.Screen name="Main" component={MainTabs} />
-      {calendarScreens}
-      {consumptionScreens}
-      {contactScreens}
-      {dashboardScreens}
-      {importExportScreens}
-      {inventoryScreens}
-      {messageScreens}
-      {paymentScreens}
-      {saleScreens}
-      {settingsScreens}
-      {teamScreens}
-    </StackNavigator>
+    <ContactActionsProvider>
+      <StackNavigator>
+        <Stack.Screen name="Main" component={MainTabs} />
+        {calendarScreens}
+        {consumptionScreens}
+        {contactScreens}
+        {dashboardScreens}
+        {importExportScreens}
+        {inventoryScreens}
+        {messageScreens}
+        {paymentScreens}
+        {saleScreens}
+        {settingsScreens}
+        {teamScreens}
+      </StackNavigator>
+    </ContactActionsProvider>
   );
 }

@@ -5,10 +5,13 @@ import ContactsScreen from '../screens/contacts/ContactsScreen';
 import MoreScreen from '../screens/more/MoreScreen';
 import MyDayScreen from '../screens/myDay/MyDayScreen';
 import MainTabBar from './MainTabBar';
+import { useNotificationTaps } from './useNotificationTaps';
 
 const Tab = createBottomTabNavigator();
 
 export default function MainTabs() {
+  useNotificationTaps();
+
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <MainTabBar {...props} />}>
       <Tab.Screen name="MyDay" component={MyDayScreen} />

@@ -40,7 +40,7 @@ export default function AgendaRow({ item }) {
   return (
     <View style={styles.row}>
       <AppText variant="captionStrong" color="textSecondary" style={styles.time}>
-        {formatTime(toLocalTime(at))}
+        {isOverdue ? formatShortDate(toLocalDate(at)) : formatTime(toLocalTime(at))}
       </AppText>
       <Card isPadded={false} style={styles.card}>
         <ListRow
@@ -54,7 +54,7 @@ export default function AgendaRow({ item }) {
         >
           {isOverdue && (
             <AppText variant="captionStrong" color="error">
-              {t('overdueSince', { date: formatShortDate(toLocalDate(at)) })}
+              {t('overdue')}
             </AppText>
           )}
           {isCancelled && (
@@ -70,7 +70,7 @@ export default function AgendaRow({ item }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  time: { minWidth: 66 },
+  time: { width: 68 },
   card: { flex: 1 },
   closedTitle: { textDecorationLine: 'line-through' },
   checkbox: { alignItems: 'center' },

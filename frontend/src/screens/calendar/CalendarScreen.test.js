@@ -36,7 +36,7 @@ describe('agenda', () => {
   test('keeps an overdue reminder on today', async () => {
     await openCalendar({ records: { reminder: [buildReminder({ dueAt: '2027-03-02T12:00:00.000Z' })] } });
 
-    expect(screen.getByText('Overdue since Mar 2')).toBeOnTheScreen();
+    expect(screen.getByText('Overdue')).toBeOnTheScreen();
   });
 
   test('opens a marked day of the next week', async () => {

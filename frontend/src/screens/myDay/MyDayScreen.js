@@ -1,9 +1,81 @@
-import { Screen, ScreenHeader } from '../../components';
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, ListSkeleton, Screen, SectionHeader } from '../../components';
+import { spacing } from '../../constants/theme';
+import { getMyDay } from '../../domain/myDay';
+import { useRecords } from '../../hooks/useRecords';
+import { useSyncStatus } from '../../hooks/useSyncStatus';
+import { useToday } from '../../hooks/useToday';
+import { joinDetails } from '../../utils/text';
+import NotificationBanner from '../shared/NotificationBanner';
+import SyncedList from '../shared/SyncedList';
+import AgendaSummaryRow from './AgendaSummaryRow';
+import MyDayCard from './MyDayCard';
+import MyDayEmptyState from './MyDayEmptyState';
+import MyDayHeader from './MyDayHeader';
+
+// Part of a business would rank people wrongly, so nothing is listed until the first sync completes.
+const LOADING_CONTENT = { rows: [], cardCount: 0, doneCount: 0, agendaItems: [] };
 
 export default function MyDayScreen() {
+  const { t } = useTranslation('myDay');
+  const records = useRecords();
+  const today = useToday();
+  const hasCompletedFirstSync = useSyncStatus((status) => status.hasCompletedFirstSync);
+  const [expandedReasons, setExpandedReasons] = useState([]);
+  const { rows, cardCount, doneCount, agendaItems } = hasCompletedFirstSync
+    ? getMyDay(records, today, expandedReasons)
+    : LOADING_CONTENT;
+
+  const renderRow = useCallback(
+    ({ item: row }) => {
+      if (row.type === 'card') {
+        return <MyDayCard card={row} />;
+      }
+      const label = t('showAll', { cardCount: row.cardCount });
+      return (
+        <Button
+          variant="text"
+          icon="chevron-down"
+          label={label}
+          accessibilityLabel={joinDetails([label, t(`reasons.${row.reason}`)])}
+          onPress={() => setExpandedReasons((reasons) => [...reasons, row.reason])}
+        />
+      );
+    },
+    [t],
+  );
+
   return (
     <Screen>
-      <ScreenHeader title="MyDay" />
+      <MyDayHeader isLoading={!hasCompletedFirstSync} />
+      <SyncedList
+        hasCardGap
+        data={rows}
+        keyExtractor={(row) => row.key}
+        getItemType={(row) => row.type}
+        renderItem={renderRow}
+        header={
+          <View style={styles.header}>
+            <NotificationBanner />
+            {agendaItems.length > 0 && <AgendaSummaryRow items={agendaItems} />}
+            {cardCount > 0 && (
+              <SectionHeader
+                title={t('toContact', { cardCount })}
+                detail={doneCount > 0 && t('doneCount', { count: doneCount })}
+              />
+            )}
+          </View>
+        }
+        skeleton={<ListSkeleton variant="cards" rowCount={5} />}
+        emptyState={<MyDayEmptyState doneCount={doneCount} />}
+      />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.cardGap, marginBottom: spacing.sm },
+});

@@ -9,7 +9,7 @@ export default {
   emptyMessage: 'Appointments and reminders for this day show up here.',
   emptyAction: 'Plan something',
   completeItem: 'Done: {{title}}',
-  overdueSince: 'Overdue since {{date}}',
+  overdue: 'Overdue',
   cancelled: 'Cancelled',
   contact: 'Contact',
   doneNotice: 'This is done.',

@@ -1,1 +1,35 @@
-export default {};
+export default {
+  title: 'Messages',
+  channel: 'Send messages with',
+  sms: 'Text message',
+  channelQuestion: 'How do you message people?',
+  channelHint: 'You can change this in Settings.',
+  neverAutomatic: 'HolaDía only writes the draft. You always press Send yourself.',
+  templates: 'Drafts',
+  templateLabel: 'Your message',
+  placeholdersLabel: 'Filled in for each person',
+  placeholders: { name: '{name}', product: '{product}', amount: '{amount}', time: '{time}' },
+  preview: 'Preview',
+  exampleProduct: 'Vanilla Shake',
+  restoreDefault: 'Use the original text',
+  save: 'Save message',
+  saved: 'Message saved',
+  missingPhone: {
+    title: 'Add a phone number',
+    message: '{{name}} doesn’t have a complete phone number yet.',
+    confirm: 'Add number',
+  },
+  openFailed: { call: 'The call wasn’t started.', message: 'Couldn’t open your messaging app.' },
+  defaultTemplates: {
+    greeting: 'Hi {name}! ',
+    appointmentToday: 'Hi {name}! Are we still on for {time} today? Looking forward to it.',
+    restockOverdue: 'Hi {name}! You may have run out of {product} by now. Shall I bring you more?',
+    restockDue:
+      'Hi {name}! How is it going with your {product}? It should be running low, so shall I set more aside for you?',
+    prospectFollowUp:
+      'Hi {name}! I was thinking of you. Would you like to try something, or can I answer any questions?',
+    partnerCheckIn: 'Hi {name}! How is your month going? Tell me if I can help with anything.',
+    coldClient: 'Hi {name}! It’s been a while. How have you been?',
+    unpaidBalance: 'Hi {name}! A friendly reminder that {amount} is still open on your order. Thank you!',
+  },
+};

@@ -9,7 +9,7 @@ export default {
   emptyMessage: 'Aquí aparecen las citas y los recordatorios de este día.',
   emptyAction: 'Planear algo',
   completeItem: 'Listo: {{title}}',
-  overdueSince: 'Atrasado desde el {{date}}',
+  overdue: 'Atrasado',
   cancelled: 'Cancelada',
   contact: 'Contacto',
   doneNotice: 'Esto ya está listo.',

@@ -13,5 +13,6 @@ export default {
   futureDate: 'Elige hoy o un día anterior.',
   pastDate: 'Elige hoy o un día posterior.',
   invalidPhone: 'Escribe el número completo. Si es de otro país, empieza con + y su código.',
+  unknownPlaceholder: 'Entre { y }, usa solo las palabras que aparecen abajo.',
   invalidEmail: 'Escribe un correo como rosa@example.com.',
 };

@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+
+import {
+  Card,
+  ChoiceField,
+  GroupLabel,
+  IconTile,
+  ListRow,
+  RowGroup,
+  Screen,
+  ScreenHeader,
+} from '../../components';
+import { MESSAGE_REASONS } from '../../domain/messageTemplates';
+import { usePreference } from '../../hooks/usePreference';
+import { useRecords } from '../../hooks/useRecords';
+import { REASON_STYLES } from '../shared/reasonStyles';
+import SyncedScrollView from '../shared/SyncedScrollView';
+import { getTemplateText } from './drafts';
+import { useChannelOptions } from './useChannelOptions';
+
+export default function MessageSettingsScreen({ navigation }) {
+  const { t } = useTranslation('messages');
+  const records = useRecords();
+  const channelOptions = useChannelOptions();
+  const [channel, setChannel] = usePreference('messageChannel');
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('title')} onBack={navigation.goBack} />
+      <SyncedScrollView>
+        <Card>
+          <ChoiceField
+            label={t('channel')}
+            hint={t('neverAutomatic')}
+            options={channelOptions}
+            value={channel}
+            onChange={setChannel}
+          />
+        </Card>
+        <GroupLabel label={t('templates')} />
+        <RowGroup>
+          {MESSAGE_REASONS.map((reason) => (
+            <ListRow
+              key={reason}
+              leading={
+                <IconTile icon={`${REASON_STYLES[reason].icon}-outline`} tone={REASON_STYLES[reason].tone} />
+              }
+              title={t(`myDay:reasons.${reason}`)}
+              subtitle={getTemplateText(records, reason, t)}
+              chevron="forward"
+              onPress={() => navigation.navigate('MessageTemplateForm', { reason })}
+            />
+          ))}
+        </RowGroup>
+      </SyncedScrollView>
+    </Screen>
+  );
+}

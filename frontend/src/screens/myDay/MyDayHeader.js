@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import { useSyncExternalStore } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { HeaderTitle, ScreenHeader, Skeleton, SkeletonBlock } from '../../components';
+import { radii } from '../../constants/theme';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useServices } from '../../hooks/useServices';
+import { useToday } from '../../hooks/useToday';
+import { toLocalTime } from '../../utils/dates';
+import MonthFigures from './MonthFigures';
+
+const FIGURES_HEIGHT = 82;
+
+function getDayPeriod(time) {
+  if (time < '05:00' || time >= '19:00') {
+    return 'evening';
+  }
+  return time < '12:00' ? 'morning' : 'afternoon';
+}
+
+export default function MyDayHeader({ isLoading }) {
+  const { t } = useTranslation('myDay');
+  const { formatFullDate } = useFormatters();
+  const { appState, clock } = useServices();
+  const navigation = useNavigation();
+  const today = useToday();
+  const dayPeriod = useSyncExternalStore(appState.subscribeToForeground, () =>
+    getDayPeriod(toLocalTime(clock.getTime())),
+  );
+
+  const calendarAction = {
+    icon: 'calendar-outline',
+    variant: 'headerFilled',
+    label: t('openCalendar'),
+    onPress: () => navigation.navigate('Calendar'),
+  };
+
+  return (
+    <ScreenHeader
+      isLarge
+      titleContent={<HeaderTitle title={t(`greeting.${dayPeriod}`)} subtitle={formatFullDate(today)} />}
+      actions={[calendarAction]}
+    >
+      {isLoading ? (
+        <Skeleton>
+          <SkeletonBlock color="headerTile" height={FIGURES_HEIGHT} borderRadius={radii.tile} />
+        </Skeleton>
+      ) : (
+        <MonthFigures />
+      )}
+    </ScreenHeader>
+  );
+}
