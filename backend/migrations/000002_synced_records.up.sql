@@ -5,6 +5,10 @@
 --   deleted_at       set on a tombstone
 -- Sync never removes a row. The cascades run when a business is deleted, and reach a table with a
 -- required parent through that parent.
+--
+-- With missing or old statistics, the planner treats all indexes that start with business_id alike,
+-- and a foreign key check through the wrong one reads the whole business. So each revision index has
+-- an always-true predicate that only the pull query repeats, and no other index starts with business_id.
 
 -- photo_id has no foreign key, here or in products: a record can sync before its photo is uploaded.
 CREATE TABLE contacts (
@@ -28,8 +32,8 @@ CREATE TABLE contacts (
     PRIMARY KEY (business_id, id),
     FOREIGN KEY (business_id, sponsor_id) REFERENCES contacts ON DELETE CASCADE
 );
-CREATE INDEX ON contacts (business_id, revision);
-CREATE INDEX ON contacts (sponsor_id);
+CREATE INDEX ON contacts (business_id, revision) WHERE revision > 0;
+CREATE INDEX ON contacts (sponsor_id, business_id);
 
 CREATE TABLE products (
     business_id uuid NOT NULL REFERENCES businesses ON DELETE CASCADE,
@@ -50,7 +54,7 @@ CREATE TABLE products (
     deleted_at timestamptz,
     PRIMARY KEY (business_id, id)
 );
-CREATE INDEX ON products (business_id, revision);
+CREATE INDEX ON products (business_id, revision) WHERE revision > 0;
 
 CREATE TABLE stock_lots (
     business_id uuid NOT NULL,
@@ -68,8 +72,8 @@ CREATE TABLE stock_lots (
     PRIMARY KEY (business_id, id),
     FOREIGN KEY (business_id, product_id) REFERENCES products ON DELETE CASCADE
 );
-CREATE INDEX ON stock_lots (business_id, revision);
-CREATE INDEX ON stock_lots (product_id);
+CREATE INDEX ON stock_lots (business_id, revision) WHERE revision > 0;
+CREATE INDEX ON stock_lots (product_id, business_id);
 
 CREATE TABLE stock_adjustments (
     business_id uuid NOT NULL,
@@ -87,8 +91,8 @@ CREATE TABLE stock_adjustments (
     PRIMARY KEY (business_id, id),
     FOREIGN KEY (business_id, lot_id) REFERENCES stock_lots ON DELETE CASCADE
 );
-CREATE INDEX ON stock_adjustments (business_id, revision);
-CREATE INDEX ON stock_adjustments (lot_id);
+CREATE INDEX ON stock_adjustments (business_id, revision) WHERE revision > 0;
+CREATE INDEX ON stock_adjustments (lot_id, business_id);
 
 -- created_by has no foreign key: a sale stays when the user who recorded it is deleted.
 CREATE TABLE sales (
@@ -109,8 +113,8 @@ CREATE TABLE sales (
     PRIMARY KEY (business_id, id),
     FOREIGN KEY (business_id, contact_id) REFERENCES contacts ON DELETE CASCADE
 );
-CREATE INDEX ON sales (business_id, revision);
-CREATE INDEX ON sales (contact_id);
+CREATE INDEX ON sales (business_id, revision) WHERE revision > 0;
+CREATE INDEX ON sales (contact_id, business_id);
 
 CREATE TABLE sale_lines (
     business_id uuid NOT NULL,
@@ -126,7 +130,7 @@ CREATE TABLE sale_lines (
     FOREIGN KEY (business_id, sale_id) REFERENCES sales ON DELETE CASCADE,
     FOREIGN KEY (business_id, product_id) REFERENCES products ON DELETE CASCADE
 );
-CREATE INDEX ON sale_lines (product_id);
+CREATE INDEX ON sale_lines (product_id, business_id);
 
 CREATE TABLE payments (
     business_id uuid NOT NULL,
@@ -143,8 +147,8 @@ CREATE TABLE payments (
     PRIMARY KEY (business_id, id),
     FOREIGN KEY (business_id, contact_id) REFERENCES contacts ON DELETE CASCADE
 );
-CREATE INDEX ON payments (business_id, revision);
-CREATE INDEX ON payments (contact_id);
+CREATE INDEX ON payments (business_id, revision) WHERE revision > 0;
+CREATE INDEX ON payments (contact_id, business_id);
 
 CREATE TABLE consumptions (
     business_id uuid NOT NULL,
@@ -161,8 +165,8 @@ CREATE TABLE consumptions (
     PRIMARY KEY (business_id, id),
     FOREIGN KEY (business_id, product_id) REFERENCES products ON DELETE CASCADE
 );
-CREATE INDEX ON consumptions (business_id, revision);
-CREATE INDEX ON consumptions (product_id);
+CREATE INDEX ON consumptions (business_id, revision) WHERE revision > 0;
+CREATE INDEX ON consumptions (product_id, business_id);
 
 CREATE TABLE interactions (
     business_id uuid NOT NULL,
@@ -180,8 +184,8 @@ CREATE TABLE interactions (
     PRIMARY KEY (business_id, id),
     FOREIGN KEY (business_id, contact_id) REFERENCES contacts ON DELETE CASCADE
 );
-CREATE INDEX ON interactions (business_id, revision);
-CREATE INDEX ON interactions (contact_id);
+CREATE INDEX ON interactions (business_id, revision) WHERE revision > 0;
+CREATE INDEX ON interactions (contact_id, business_id);
 
 CREATE TABLE appointments (
     business_id uuid NOT NULL REFERENCES businesses ON DELETE CASCADE,
@@ -199,8 +203,8 @@ CREATE TABLE appointments (
     PRIMARY KEY (business_id, id),
     FOREIGN KEY (business_id, contact_id) REFERENCES contacts ON DELETE CASCADE
 );
-CREATE INDEX ON appointments (business_id, revision);
-CREATE INDEX ON appointments (contact_id);
+CREATE INDEX ON appointments (business_id, revision) WHERE revision > 0;
+CREATE INDEX ON appointments (contact_id, business_id);
 
 CREATE TABLE reminders (
     business_id uuid NOT NULL REFERENCES businesses ON DELETE CASCADE,
@@ -218,8 +222,8 @@ CREATE TABLE reminders (
     PRIMARY KEY (business_id, id),
     FOREIGN KEY (business_id, contact_id) REFERENCES contacts ON DELETE CASCADE
 );
-CREATE INDEX ON reminders (business_id, revision);
-CREATE INDEX ON reminders (contact_id);
+CREATE INDEX ON reminders (business_id, revision) WHERE revision > 0;
+CREATE INDEX ON reminders (contact_id, business_id);
 
 CREATE TABLE partner_points (
     business_id uuid NOT NULL,
@@ -236,8 +240,8 @@ CREATE TABLE partner_points (
     PRIMARY KEY (business_id, id),
     FOREIGN KEY (business_id, contact_id) REFERENCES contacts ON DELETE CASCADE
 );
-CREATE INDEX ON partner_points (business_id, revision);
-CREATE INDEX ON partner_points (contact_id);
+CREATE INDEX ON partner_points (business_id, revision) WHERE revision > 0;
+CREATE INDEX ON partner_points (contact_id, business_id);
 
 CREATE TABLE message_templates (
     business_id uuid NOT NULL REFERENCES businesses ON DELETE CASCADE,
@@ -255,7 +259,7 @@ CREATE TABLE message_templates (
     deleted_at timestamptz,
     PRIMARY KEY (business_id, id)
 );
-CREATE INDEX ON message_templates (business_id, revision);
+CREATE INDEX ON message_templates (business_id, revision) WHERE revision > 0;
 
 -- proposed_action and query are json, not jsonb, which would expand or overflow on a number like 1e999999.
 CREATE TABLE chat_messages (
@@ -276,7 +280,7 @@ CREATE TABLE chat_messages (
     deleted_at timestamptz,
     PRIMARY KEY (business_id, id)
 );
-CREATE INDEX ON chat_messages (business_id, revision);
+CREATE INDEX ON chat_messages (business_id, revision) WHERE revision > 0;
 CREATE INDEX ON chat_messages (user_id);
 
 -- The idempotency keys of POST /sync/push.

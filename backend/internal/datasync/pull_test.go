@@ -2,6 +2,7 @@ package datasync_test
 
 import (
 	"encoding/json"
+	"net/http"
 	"slices"
 	"strings"
 	"testing"

@@ -38,8 +38,7 @@ func TestCursorAheadOfRestoredDatabaseIsStale(t *testing.T) {
 
 	response := owner.SendPull(t, cursor)
 
-	require.Equal(t, http.StatusConflict, response.StatusCode)
-	require.Equal(t, "stale_cursor", response.ErrorCode(t))
+	response.RequireError(t, http.StatusConflict, "stale_cursor")
 }
 
 func TestCursorStaysStaleAfterNewWritesPassItsRevision(t *testing.T) {

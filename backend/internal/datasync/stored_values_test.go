@@ -2,9 +2,11 @@ package datasync_test
 
 import (
 	"fmt"
+	"net/http"
 	"strings"
 	"testing"
 
+	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/stretchr/testify/require"
 
 	"holadia/backend/internal/datasync/datasynctest"
@@ -65,6 +67,28 @@ func TestBoundaryValuesAreStoredAndPulledUnchanged(t *testing.T) {
 	}
 }
 
+func TestTablesAcceptEveryEnumMemberOfOpenAPI(t *testing.T) {
+	t.Parallel()
+	owner := newFixture(t).owner
+	createReferenceTargets(t, owner)
+	document, err := openapi3.NewLoader().LoadFromFile("../../openapi.yaml")
+	require.NoError(t, err)
+	var changes []datasynctest.Change
+	for _, create := range buildBoundaryCreates() {
+		component := document.Components.Schemas[strings.ToUpper(create.Entity[:1])+create.Entity[1:]]
+		for name, property := range component.Value.Properties {
+			for _, member := range property.Value.Enum {
+				changes = append(changes, buildCreate(create.Entity, payload{name: member}))
+			}
+		}
+	}
+
+	response := owner.SendPush(t, changes...)
+
+	require.NotEmpty(t, changes)
+	response.RequireStatus(t, http.StatusOK)
+}
+
 func TestSaleTakesDefaults(t *testing.T) {
 	t.Parallel()
 	owner := newFixture(t).owner
@@ -122,6 +146,6 @@ func TestDeletingBusinessRemovesAllItsRows(t *testing.T) {
 		"SELECT array_agg(table_name::text) FROM information_schema.columns WHERE column_name = 'business_id'")
 	require.Contains(t, tables, "sale_lines")
 	for _, table := range tables {
-		require.Zero(t, queryValue[int](t, fixture, "SELECT count(*) FROM "+table), table)
+		require.Zero(t, fixture.server.CountRows(t, table), table)
 	}
 }

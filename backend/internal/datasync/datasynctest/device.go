@@ -54,8 +54,7 @@ func (d Device) SendPush(t testing.TB, changes ...Change) servertest.Response {
 func (d Device) Push(t testing.TB, changes ...Change) {
 	t.Helper()
 	for batch := range slices.Chunk(changes, MaxPushSize) {
-		response := d.SendPush(t, batch...)
-		require.Equal(t, http.StatusOK, response.StatusCode, "%.2000s", response.Body)
+		d.SendPush(t, batch...).RequireStatus(t, http.StatusOK)
 	}
 }
 
@@ -63,7 +62,7 @@ func (d Device) Push(t testing.TB, changes ...Change) {
 func (d Device) PushRejected(t testing.TB, change Change) Result {
 	t.Helper()
 	response := d.SendPush(t, change)
-	require.Equal(t, http.StatusUnprocessableEntity, response.StatusCode, "%s", response.Body)
+	response.RequireStatus(t, http.StatusUnprocessableEntity)
 	return DecodeResults(t, response)[0]
 }
 
@@ -88,7 +87,7 @@ func (d Device) SendPull(t testing.TB, cursor string) servertest.Response {
 func (d Device) PullPage(t testing.TB, cursor string) Page {
 	t.Helper()
 	response := d.SendPull(t, cursor)
-	require.Equal(t, http.StatusOK, response.StatusCode, "%s", response.Body)
+	response.RequireStatus(t, http.StatusOK)
 	var page Page
 	response.Decode(t, &page)
 	return page

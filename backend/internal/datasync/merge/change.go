@@ -1,9 +1,11 @@
 package merge
 
 import (
-	"encoding/json"
 	"slices"
 	"time"
+
+	"github.com/go-json-experiment/json"
+	"github.com/go-json-experiment/json/jsontext"
 
 	"holadia/backend/internal/api"
 	"holadia/backend/internal/datasync/schema"
@@ -27,57 +29,70 @@ func (c Change) RecordKey() schema.Key {
 	return schema.Key{EntityName: c.Entity.Name, ID: c.RecordID}
 }
 
-// envelope is a change as the client sent it.
-type envelope struct {
-	ID       string        `json:"id"`
-	Entity   string        `json:"entity"`
-	Op       schema.Op     `json:"op"`
-	Payload  schema.Values `json:"payload"`
-	EditedAt string        `json:"editedAt"`
-}
-
 // DecodeChange decodes one item of a push and runs the checks that need no stored data.
 // sentID is the change's id as the client wrote it, also when the change is rejected.
 func DecodeChange(encodedChange []byte) (sentID string, change Change, rejection *Rejection) {
-	var sent envelope
-	if err := json.Unmarshal(encodedChange, &sent); err != nil {
-		return sent.ID, Change{}, newMalformedRejection("change is malformed: %.200v", err)
+	var sent schema.Values
+	// Half of a surrogate pair, as left by a truncated emoji, becomes U+FFFD instead of failing the change.
+	if err := json.Unmarshal(encodedChange, &sent, jsontext.AllowInvalidUTF8(true)); err != nil {
+		return getString(sent, "id"), Change{}, newMalformedRejection("change is malformed: %.200v", err)
 	}
-	change, rejection = parseEnvelope(sent)
-	if rejection != nil || change.Op == schema.OpDelete {
-		return sent.ID, change, rejection
-	}
-	values, fieldError := change.Entity.Fields.Parse(sent.Payload)
-	if fieldError != nil {
-		return sent.ID, Change{}, newFieldRejection(fieldError)
-	}
-	change.Values = values
-	change.References = change.Entity.Fields.ListReferences(values)
-	return sent.ID, change, nil
+	change, rejection = parseChange(sent)
+	return getString(sent, "id"), change, rejection
 }
 
-func parseEnvelope(sent envelope) (Change, *Rejection) {
-	id, err := schema.ParseID(sent.ID)
+func parseChange(sent schema.Values) (Change, *Rejection) {
+	entity, op, rejection := parseOperation(getString(sent, "entity"), getString(sent, "op"))
+	if rejection != nil {
+		return Change{}, rejection
+	}
+	id, err := schema.ParseID(sent["id"])
 	if err != nil {
 		return Change{}, newMalformedRejection("id %v", err)
 	}
-	recordID, err := schema.ParseID(sent.Payload["id"])
-	if err != nil {
-		return Change{}, newMalformedRejection("payload.id %v", err)
-	}
-	editedAt, err := schema.ParseDateTime(sent.EditedAt)
+	editedAt, err := schema.ParseDateTime(sent["editedAt"])
 	if err != nil {
 		return Change{}, newMalformedRejection("editedAt %v", err)
 	}
-	entity, isKnown := schema.FindEntity(sent.Entity)
+	payload, isObject := sent["payload"].(schema.Values)
+	if !isObject {
+		return Change{}, newMalformedRejection("payload must be an object")
+	}
+	recordID, err := schema.ParseID(payload["id"])
+	if err != nil {
+		return Change{}, newMalformedRejection("payload.id %v", err)
+	}
+
+	change := Change{ID: id, Entity: entity, Op: op, RecordID: recordID, EditedAt: editedAt}
+	if op == schema.OpDelete {
+		return change, nil
+	}
+	values, fieldError := entity.Fields.Parse(payload)
+	if fieldError != nil {
+		return Change{}, newFieldRejection(fieldError)
+	}
+	change.Values = values
+	change.References = entity.Fields.ListReferences(values)
+	return change, nil
+}
+
+func parseOperation(entityName, opName string) (*schema.Entity, schema.Op, *Rejection) {
+	entity, isKnown := schema.FindEntity(entityName)
 	if !isKnown {
-		return Change{}, newMalformedRejection("entity must be a synced entity, got %.40q", sent.Entity)
+		return nil, "", newMalformedRejection("entity must be a synced entity, got %.40q", entityName)
 	}
-	if sent.Op != schema.OpCreate && sent.Op != schema.OpUpdate && sent.Op != schema.OpDelete {
-		return Change{}, newMalformedRejection("op must be create, update or delete, got %.40q", sent.Op)
+	op := schema.Op(opName)
+	if op != schema.OpCreate && op != schema.OpUpdate && op != schema.OpDelete {
+		return nil, "", newMalformedRejection("op must be create, update or delete, got %.40q", op)
 	}
-	if slices.Contains(entity.ForbiddenOps, sent.Op) {
-		return Change{}, newRejection(api.ChangeErrorCodeForbidden, "op %s is not allowed for entity %s", sent.Op, entity.Name)
+	if slices.Contains(entity.ForbiddenOps, op) {
+		return nil, "", newRejection(api.ChangeErrorCodeForbidden, "op %s is not allowed for entity %s", op, entity.Name)
 	}
-	return Change{ID: id, Entity: entity, Op: sent.Op, RecordID: recordID, EditedAt: editedAt}, nil
+	return entity, op, nil
+}
+
+// getString returns "" when the property is missing or is not a string.
+func getString(object schema.Values, name string) string {
+	text, _ := object[name].(string)
+	return text
 }

@@ -80,3 +80,13 @@ func TestDecodeChangeIgnoresFieldsOfDelete(t *testing.T) {
 
 	require.Nil(t, rejection)
 }
+
+func TestDecodeChangeReplacesUnpairedSurrogate(t *testing.T) {
+	t.Parallel()
+	encodedChange := encodeChange(t, schema.Values{"payload": schema.Values{"id": validID, "notes": json.RawMessage(`"tea \ud83c"`)}})
+
+	_, change, rejection := merge.DecodeChange(encodedChange)
+
+	require.Nil(t, rejection)
+	require.Equal(t, "tea \ufffd", change.Values["notes"])
+}

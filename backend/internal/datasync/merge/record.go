@@ -7,21 +7,21 @@ import (
 	"holadia/backend/internal/datasync/schema"
 )
 
-// Record is a synced record with the metadata that merging needs.
+// Record is a synced record with the metadata that merging needs. Its JSON form is sent to PostgreSQL.
 type Record struct {
-	Values    schema.Values
-	CreatedAt time.Time
+	Values    schema.Values `json:"payload"`
+	CreatedAt time.Time     `json:"created_at"`
 	// EditedAt and EditedBy describe the edit with the latest time, which need not be the last to arrive.
-	EditedAt time.Time
-	EditedBy string
+	EditedAt time.Time `json:"edited_at"`
+	EditedBy string    `json:"edited_by"`
 	// FieldEditedAt holds the edit time of each field written after creation. Other fields date from CreatedAt.
-	FieldEditedAt map[string]time.Time
+	FieldEditedAt map[string]time.Time `json:"field_edited_at,omitzero"`
 	// DeletedAt is set on a tombstone.
-	DeletedAt *time.Time
+	DeletedAt *time.Time `json:"deleted_at,omitzero"`
 	// Revision is zero until the current push changes the record.
-	Revision int64
+	Revision int64 `json:"revision"`
 	// IsNew reports whether the current push created the record.
-	IsNew bool
+	IsNew bool `json:"-"`
 }
 
 // selectWinningValues returns the values whose field has no edit later than editedAt.

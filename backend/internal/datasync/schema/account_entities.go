@@ -26,7 +26,7 @@ var member = &Entity{
 	Fields: Fields{
 		idField,
 		{Name: "userId", Column: "user_id", Type: idType, IsOptional: true},
-		{Name: "email", Column: "email", Type: nonEmptyTextType},
+		{Name: "email", Column: "email", Type: longTextType},
 		{Name: "role", Column: "role", Type: newEnumType("owner", "coowner")},
 		{Name: "status", Column: "status", Type: newEnumType("invited", "active")},
 	},

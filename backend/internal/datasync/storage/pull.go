@@ -28,7 +28,7 @@ type Page struct {
 	HasMore bool
 }
 
-var snapshotOptions = pgx.TxOptions{IsoLevel: pgx.RepeatableRead, AccessMode: pgx.ReadOnly}
+var snapshotOptions = pgx.TxOptions{BeginQuery: "BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY; " + useGenericPlans}
 
 // ListChangesSince returns the next page of the changes that caller may read. cursor is empty on a first pull.
 func (s *Store) ListChangesSince(ctx context.Context, caller identity.Caller, cursor string) (Page, error) {

@@ -35,7 +35,11 @@ func (s *Store) UpdateState(ctx context.Context, businessID uuid.UUID, changes [
 
 	update(state)
 
-	if err := connection.SendBatch(ctx, s.buildWriteBatch(businessID, state)).Close(); err != nil {
+	writeBatch, err := s.buildWriteBatch(businessID, state)
+	if err != nil {
+		return err
+	}
+	if err := connection.SendBatch(ctx, writeBatch).Close(); err != nil {
 		return fmt.Errorf("store records: %w", err)
 	}
 	return nil

@@ -10,10 +10,9 @@ import (
 	"holadia/backend/internal/datasync/schema"
 )
 
-const (
-	lockBusiness           = `SELECT last_revision FROM businesses WHERE id = $1 FOR NO KEY UPDATE`
-	selectAppliedChangeIDs = `SELECT id FROM applied_changes WHERE business_id = $1 AND id = ANY($2)`
-)
+const lockBusiness = `SELECT last_revision FROM businesses WHERE id = $1 FOR NO KEY UPDATE`
+
+var selectAppliedChangeIDs = buildSelectByIDs("id", "applied_changes", "business_id")
 
 // buildReadBatch returns a batch that begins a transaction, locks the business and fills state.
 func (s *Store) buildReadBatch(businessID uuid.UUID, changes []merge.Change, state *merge.State) *pgx.Batch {
@@ -32,6 +31,7 @@ func (s *Store) buildReadBatch(businessID uuid.UUID, changes []merge.Change, sta
 	batch := &pgx.Batch{}
 	// At this level, the queries after the lock see what its previous holder committed.
 	batch.Queue("BEGIN ISOLATION LEVEL READ COMMITTED")
+	batch.Queue(useGenericPlans)
 	batch.Queue(lockBusiness, businessID).QueryRow(func(row pgx.Row) error { return row.Scan(&state.LastRevision) })
 	forEachID(batch.Queue(selectAppliedChangeIDs, businessID, changeIDs), func(id string) {
 		state.IsChangeApplied[id] = true

@@ -9,29 +9,36 @@ import (
 
 // buildSelectIDs returns a query for those of the ids in $2 that exist.
 func buildSelectIDs(entity *schema.Entity) string {
-	return buildSelectByIDs(entity, "id")
+	return buildSelectByIDs("id", entity.Table, getBusinessIDColumn(entity))
 }
 
 // buildSelectRecords returns a query for the records whose ids are in $2, in the form that scanRecord reads.
 func buildSelectRecords(entity *schema.Entity) string {
-	return buildSelectByIDs(entity, fmt.Sprintf(
+	selectList := fmt.Sprintf(
 		`id, %s, date_trunc('milliseconds', created_at), date_trunc('milliseconds', edited_at),
 		edited_by, field_edited_at, %s`,
-		buildPayloadExpression(entity), getDeletedAtExpression(entity)))
+		buildPayloadExpression(entity), getDeletedAtExpression(entity))
+	return buildSelectByIDs(selectList, entity.Table, getBusinessIDColumn(entity))
 }
 
-func buildSelectByIDs(entity *schema.Entity, selectList string) string {
-	return fmt.Sprintf(`SELECT %s FROM %s WHERE %s = $1 AND id = ANY($2)`, selectList, entity.Table, getBusinessIDColumn(entity))
+// buildSelectByIDs looks up each id in $2 separately; LIMIT keeps the planner from flattening that into
+// a join. For a join or "id = ANY($2)" it may read all the rows of the business instead.
+func buildSelectByIDs(selectList, table, businessIDColumn string) string {
+	return fmt.Sprintf(`
+		SELECT found.* FROM unnest($2::text[]) AS requested_id,
+		LATERAL (SELECT %s FROM %s WHERE %s = $1 AND id = requested_id::uuid LIMIT 1) AS found`,
+		selectList, table, businessIDColumn)
 }
 
 // buildSelectChanges returns a query for the records with $2 < revision <= $3 that the user $4 may read.
+// "revision > 0" is the predicate of the revision indexes.
 func buildSelectChanges() string {
 	branches := make([]string, len(schema.Entities))
 	for index, entity := range schema.Entities {
 		branches[index] = fmt.Sprintf(`
 			SELECT revision, '%[1]s', %[2]s IS NOT NULL, edited_at, edited_by,
 				CASE WHEN %[2]s IS NULL THEN %[3]s ELSE json_build_object('id', id) END
-			FROM %[4]s WHERE %[5]s = $1 AND revision > $2 AND revision <= $3`,
+			FROM %[4]s WHERE %[5]s = $1 AND revision > 0 AND revision > $2 AND revision <= $3`,
 			entity.Name, getDeletedAtExpression(entity), buildPayloadExpression(entity), entity.Table, getBusinessIDColumn(entity))
 		if creatorField, hasCreator := entity.Fields.Find(entity.CreatorField); hasCreator && entity.IsPrivate {
 			branches[index] += " AND " + creatorField.Column + " = $4"

@@ -3,53 +3,56 @@ package storage
 import (
 	"fmt"
 
+	"github.com/go-json-experiment/json"
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
+	"holadia/backend/internal/database"
 	"holadia/backend/internal/datasync/merge"
 	"holadia/backend/internal/datasync/schema"
 )
 
 const (
-	deleteSaleLines        = `DELETE FROM sale_lines WHERE business_id = $1 AND sale_id = ANY($2)`
-	insertAppliedChangeIDs = `INSERT INTO applied_changes (business_id, id) SELECT $1, unnest($2::uuid[])`
+	deleteSaleLines        = `DELETE FROM sale_lines WHERE business_id = $1 AND sale_id = $2`
+	insertAppliedChangeIDs = `INSERT INTO applied_changes (business_id, id) SELECT $1, unnest($2::text[])::uuid`
 	updateLastRevision     = `UPDATE businesses SET last_revision = $2 WHERE id = $1`
-	notifyListeners        = `SELECT pg_notify('business_changes', $1)`
 )
 
 // buildWriteBatch returns a batch that stores the changes in state, commits, and notifies the listeners.
-func (s *Store) buildWriteBatch(businessID uuid.UUID, state *merge.State) *pgx.Batch {
+func (s *Store) buildWriteBatch(businessID uuid.UUID, state *merge.State) (*pgx.Batch, error) {
 	batch := &pgx.Batch{}
 	batch.Queue(insertAppliedChangeIDs, businessID, state.NewChangeIDs)
 	if len(state.ChangedRecords) == 0 {
 		batch.Queue("COMMIT")
-		return batch
+		return batch, nil
 	}
-	for _, entity := range schema.Entities {
-		if records := state.ChangedRecords[entity]; len(records) > 0 {
-			batch.Queue(s.statementsByEntity[entity].upsertRecords, businessID, records)
-		}
+	if err := s.queueRecordWrites(batch, businessID, state.ChangedRecords); err != nil {
+		return nil, err
 	}
-	s.queueSaleLineWrites(batch, businessID, state.ChangedRecords[schema.Sale])
 	batch.Queue(updateLastRevision, businessID, state.LastRevision)
 	batch.Queue("COMMIT")
 	// A transaction that notifies holds a cluster-wide lock until its commit is on disk, so notifying
 	// before COMMIT would make the pushes of all businesses wait for each other.
-	batch.Queue(notifyListeners, fmt.Sprintf("%s:%d", businessID, state.LastRevision))
-	return batch
+	database.QueueBusinessChange(batch, businessID, state.LastRevision)
+	return batch, nil
 }
 
-func (s *Store) queueSaleLineWrites(batch *pgx.Batch, businessID uuid.UUID, sales []*merge.Record) {
-	var storedSaleIDs []any
-	for _, sale := range sales {
+func (s *Store) queueRecordWrites(batch *pgx.Batch, businessID uuid.UUID, recordsByEntity map[*schema.Entity][]*merge.Record) error {
+	for _, sale := range recordsByEntity[schema.Sale] {
 		if !sale.IsNew {
-			storedSaleIDs = append(storedSaleIDs, sale.Values["id"])
+			batch.Queue(deleteSaleLines, businessID, sale.Values["id"])
 		}
 	}
-	if len(storedSaleIDs) > 0 {
-		batch.Queue(deleteSaleLines, businessID, storedSaleIDs)
+	for _, entity := range schema.Entities {
+		records, hasRecords := recordsByEntity[entity]
+		if !hasRecords {
+			continue
+		}
+		encodedRecords, err := json.Marshal(records)
+		if err != nil {
+			return fmt.Errorf("encode %s records: %w", entity.Name, err)
+		}
+		batch.Queue(s.statementsByEntity[entity].upsertRecords, businessID, encodedRecords)
 	}
-	if len(sales) > 0 {
-		batch.Queue(s.insertSaleLines, businessID, sales)
-	}
+	return nil
 }
