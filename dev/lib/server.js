@@ -7,6 +7,9 @@ import { hasExited, startProcess, waitForSuccess } from './processes';
 import { SetupError } from './SetupError';
 import { waitUntil } from './waitUntil';
 
+// Several servers run at once in tests, and PostgreSQL allows 100 connections by default.
+const DEFAULT_POOL_SIZE = 5;
+
 /** Compiles the Go server into `outputDirectory` and returns the path of the executable. */
 export async function buildServer(outputDirectory) {
   const args = ['build', '-o', `${outputDirectory}${path.sep}`, './cmd/server'];
@@ -28,6 +31,7 @@ export async function startServer({ executablePath, logPath, host = '', port, ..
   const child = startProcess(executablePath, [], {
     stdio: ['ignore', logFile.fd, logFile.fd],
     env: {
+      DATABASE_POOL_SIZE: DEFAULT_POOL_SIZE,
       ...process.env,
       HTTP_ADDRESS: `${host}:${port}`,
       DATABASE_URL: settings.databaseUrl,

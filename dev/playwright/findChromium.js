@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import { SetupError } from '../lib/SetupError';
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+const EXECUTABLE_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
 /** Returns CHROMIUM_PATH, or else the first Chromium on PATH. Playwright's own browsers are never downloaded. */
 export function findChromium() {
