@@ -49,10 +49,30 @@ export function getBalance(records, contactId) {
   return memoizeBalance(sales, [payments], () => computeBalance(sales, payments));
 }
 
+/**
+ * Returns the balance of `payment.contactId` without `payment` and with it. A stored payment with the same
+ * id counts in neither.
+ *
+ * @returns {{before: Balance, after: Balance}}
+ */
+export function previewPayment(records, payment) {
+  const sales = listRecordsBy(records, 'sale', 'contactId', payment.contactId);
+  const payments = listRecordsBy(records, 'payment', 'contactId', payment.contactId);
+  const otherPayments = payments.filter(({ id }) => id !== payment.id);
+  return {
+    before: computeBalance(sales, otherPayments),
+    after: computeBalance(sales, [...otherPayments, payment]),
+  };
+}
+
+/** Returns the part of `balance` that is owed for `sale`. */
+export function findOwedAmount(balance, sale) {
+  return balance.unpaidSales.find((entry) => entry.sale.id === sale.id)?.owedAmount ?? '0';
+}
+
 /** Returns what is still owed for `sale` after its contact's payments. */
 export function getSaleOwedAmount(records, sale) {
-  const { unpaidSales } = getBalance(records, sale.contactId);
-  return unpaidSales.find((entry) => entry.sale.id === sale.id)?.owedAmount ?? '0';
+  return findOwedAmount(getBalance(records, sale.contactId), sale);
 }
 
 /**

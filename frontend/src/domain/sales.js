@@ -24,6 +24,15 @@ export function findLatestSale(records, contactId) {
   return findMax(listRecordsBy(records, 'sale', 'contactId', contactId), compareChronologically);
 }
 
+/** Returns draft lines that repeat the contact's latest sale at today's prices, without archived products. */
+export function listLastOrderLines(records, contactId) {
+  const lines = findLatestSale(records, contactId)?.lines ?? [];
+  const isActive = (product) => Boolean(product) && !product.archivedAt;
+  return lines
+    .filter((line) => isActive(getRecord(records, 'product', line.productId)))
+    .map(({ productId, qty }) => ({ productId, qty }));
+}
+
 function getSearchText(records, sale) {
   const contact = getRecord(records, 'contact', sale.contactId);
   const products = sale.lines.map((line) => getRecord(records, 'product', line.productId));

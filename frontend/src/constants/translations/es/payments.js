@@ -1,1 +1,35 @@
-export default {};
+export default {
+  recordPayment: 'Registrar pago',
+  validation: { contactRequired: 'Elige quién pagó.' },
+  receivables: {
+    title: 'Te deben',
+    debtorCount_one: '{{count}} persona',
+    debtorCount_other: 'Entre {{count}} personas',
+    since: 'Desde el {{date}}',
+    emptyTitle: 'Nadie te debe',
+    emptyMessage:
+      'Si una venta queda sin pagar o con pago parcial, esa persona aparece aquí hasta que pague.',
+  },
+  form: {
+    editTitle: 'Editar pago',
+    save: 'Guardar pago',
+    saved: 'Pago guardado',
+    contact: 'Quién pagó',
+    chooseContact: 'Elige un contacto',
+    amount: 'Monto',
+    fullAmount: 'Todo: {{amount}}',
+    owes: 'Debe {{amount}}',
+    owesNothing: 'No debe nada',
+    willOwe: 'Aún deberá {{amount}}.',
+    willHaveCredit: 'Tendrá {{amount}} a favor para su próxima compra sin pagar.',
+    willBeSettled: 'Con esto paga todo lo que debe.',
+    unpaidSales: 'Se aplica a',
+    oldestFirst: 'La más antigua primero',
+    moreSales_one: 'Y {{count}} venta más',
+    moreSales_other: 'Y {{count}} ventas más',
+    delete: 'Eliminar pago',
+    deleteTitle: '¿Eliminar este pago?',
+    deleteMessage: 'El pago de {{amount}} dejará de contar.',
+    deleted: 'Pago eliminado',
+  },
+};
