@@ -16,6 +16,10 @@ export function createSessionController(services) {
     if (!token) {
       throw new ApiError({ code: 'unauthorized', message: 'session has no token' });
     }
+    if (store.getState().isRemoved) {
+      // The token can belong to another business by now.
+      throw new ApiError({ code: 'not_a_member', message: 'session has lost its membership' });
+    }
     try {
       return await sendRequest(api, token);
     } catch (error) {

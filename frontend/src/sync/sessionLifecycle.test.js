@@ -105,6 +105,13 @@ describe('removed member', () => {
     expect(device.getBusinessStore().listQueuedChanges()).toMatchObject([{ record: { name: 'Unsent' } }]);
   });
 
+  test('sends no further authenticated request', async () => {
+    const { device } = await startRemoved();
+    await reconnectDevice(device);
+
+    await expect(device.callApi(async () => 'sent')).rejects.toMatchObject({ code: 'not_a_member' });
+  });
+
   test('loses the local copy and the queue on sign-out', async () => {
     const { device } = await startRemoved();
     await reconnectDevice(device);

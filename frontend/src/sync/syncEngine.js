@@ -22,6 +22,7 @@ export function startSyncEngine({ api, appState, clock, network }, { token, busi
   let isStopped = false;
   let isCycleRequested = false;
   let activeSync = null;
+  let announcedCursor = null;
 
   function setStatus(status) {
     if (!isStopped) {
@@ -84,8 +85,11 @@ export function startSyncEngine({ api, appState, clock, network }, { token, busi
     return activeSync;
   }
 
-  function handleCursor(cursor) {
-    if (cursor !== businessStore.getCursor()) {
+  /** The sync in progress often pulls up to the announced cursor, as it does for this device's own push. */
+  async function handleCursor(cursor) {
+    announcedCursor = cursor;
+    await activeSync;
+    if (!isStopped && cursor === announcedCursor && cursor !== businessStore.getCursor()) {
       syncNow();
     }
   }

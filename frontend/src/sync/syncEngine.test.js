@@ -26,6 +26,16 @@ describe('triggers', () => {
     });
   });
 
+  test('pulls once for its own push', async () => {
+    const { device } = await startSyncScenario({ records });
+    const pullSpy = jest.spyOn(device.services.api, 'pullChanges');
+
+    await updateAna(device, { notes: 'Prefers vanilla' });
+    await flushSync();
+
+    expect(pullSpy).toHaveBeenCalledTimes(1);
+  });
+
   test('keeps a change pending while the device is offline', async () => {
     const { device } = await startSyncScenario({ records });
     device.services.network.setConnected(false);
