@@ -99,10 +99,10 @@ func (s *Service) loadCatalog(ctx context.Context, businessID uuid.UUID) (catalo
 
 	entries := catalog.Catalog{Contacts: make([]catalog.Entry, len(contacts)), Products: make([]catalog.Entry, len(products))}
 	for index, contact := range contacts {
-		entries.Contacts[index] = catalog.Entry{ID: contact.ID, Name: contact.Name}
+		entries.Contacts[index] = catalog.Entry{ID: contact.ID.Bytes, Name: contact.Name}
 	}
 	for index, product := range products {
-		entries.Products[index] = catalog.Entry{ID: product.ID, Name: product.Name, SKU: product.Sku, ListPrice: product.ListPrice}
+		entries.Products[index] = catalog.Entry{ID: product.ID.Bytes, Name: product.Name, SKU: product.Sku, ListPrice: product.ListPrice}
 	}
 	return entries, nil
 }

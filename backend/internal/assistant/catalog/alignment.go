@@ -18,7 +18,7 @@ var unitTags = []vocabulary.Tag{
 
 // alignment pairs consecutive tokens with the words of one name, in any order.
 type alignment struct {
-	name   name
+	name   *name
 	rules  matchRules
 	isName func(word string) bool
 

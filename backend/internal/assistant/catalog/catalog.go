@@ -102,8 +102,8 @@ func (matcher *Matcher) listMatches(sentence *token.Sentence, index nameIndex, m
 // matchName returns the entries that align best with the tokens from start, or the zero Match.
 func (matcher *Matcher) matchName(sentence *token.Sentence, start int, index nameIndex) Match {
 	var match Match
-	var best alignment
-	for _, name := range index.names {
+	best := alignment{name: &name{}}
+	for _, name := range index.listCandidates(sentence, start) {
 		candidate := alignment{name: name, rules: index.rules, isName: matcher.IsName}
 		if !candidate.alignTokens(sentence, start) {
 			continue
@@ -124,8 +124,8 @@ func (matcher *Matcher) matchName(sentence *token.Sentence, start int, index nam
 // FilterProducts returns the products whose name has word, in the singular or the plural.
 func FilterProducts(products []Entry, word string) []Entry {
 	return slices.DeleteFunc(slices.Clone(products), func(product Entry) bool {
-		return !slices.ContainsFunc(splitName(product).words, func(nameWord string) bool {
-			return compareProductWords(word, nameWord) == identical
+		return !slices.ContainsFunc(slices.Collect(token.Scan(product.Name)), func(nameWord token.Token) bool {
+			return compareProductWords(word, nameWord.Text) == identical
 		})
 	})
 }

@@ -1,6 +1,7 @@
 package catalog
 
 import (
+	"slices"
 	"strings"
 
 	"holadia/backend/internal/assistant/token"
@@ -14,56 +15,116 @@ type name struct {
 	entry      Entry
 	words      []string
 	connectors []string
+	// typedWords are the words of the message that resemble one of words.
+	typedWords []string
+}
+
+// nameField is a space-delimited part of a name. Many names share one: "María", "Ruiz-Alcalá".
+type nameField struct {
+	words      []string
+	typedWords []string
 }
 
 // nameIndex holds the contacts or the products that one message could refer to.
 type nameIndex struct {
 	rules        matchRules
-	names        []name
+	names        []*name
 	entriesBySKU map[string][]Entry
 	// exactWords are the words of the message that occur in some name.
 	exactWords map[string]bool
 }
 
-// buildNameIndex visits every entry of the business, so it compares each distinct word only once.
+// buildNameIndex visits every entry of the business, so it compares each distinct field only once.
 func buildNameIndex(entries []Entry, message []token.Token, rules matchRules) nameIndex {
 	index := nameIndex{rules: rules, entriesBySKU: indexSKUs(entries, message), exactWords: map[string]bool{}}
-	relevanceByField := map[string]bool{}
+	messageWords := listDistinctWords(message)
+	fieldsByText := make(map[string]*nameField, len(entries)/2)
+	var fields []*nameField
 	for _, entry := range entries {
-		isEntryRelevant := false
-		for field := range strings.FieldsSeq(entry.Name) {
-			isRelevant, isCached := relevanceByField[field]
+		fields = fields[:0]
+		for text := range strings.SplitSeq(entry.Name, " ") {
+			field, isCached := fieldsByText[text]
 			if !isCached {
-				isRelevant = index.compareField(field, message)
-				relevanceByField[field] = isRelevant
+				field = index.analyzeField(text, messageWords)
+				fieldsByText[text] = field
 			}
-			isEntryRelevant = isEntryRelevant || isRelevant
+			fields = append(fields, field)
 		}
-		if isEntryRelevant {
-			index.names = append(index.names, splitName(entry))
+		if slices.ContainsFunc(fields, func(field *nameField) bool { return field.typedWords != nil }) {
+			index.names = append(index.names, buildName(entry, fields))
 		}
 	}
 	return index
 }
 
-// compareField records the words of message that occur in field, a space-delimited part of a name,
-// and reports whether any word of message resembles it.
-func (index nameIndex) compareField(field string, message []token.Token) bool {
-	isRelevant := false
-	for word := range token.Scan(field) {
-		if !word.IsWord() || isConnector(word) {
-			continue
-		}
-		for _, typed := range message {
-			similarity := index.rules.compareWords(typed.Text, word.Text)
-			if similarity == identical {
-				index.exactWords[typed.Text] = true
+func buildName(entry Entry, fields []*nameField) *name {
+	result := &name{entry: entry, words: make([]string, 0, len(fields))}
+	for _, field := range fields {
+		result.typedWords = append(result.typedWords, field.typedWords...)
+		for _, word := range field.words {
+			if isConnector(word) {
+				result.connectors = append(result.connectors, word)
+			} else {
+				result.words = append(result.words, word)
 			}
-			isRelevant = isRelevant || similarity >= probableTypo ||
-				startsCompound(typed.Text, word.Text) || startsCompound(word.Text, typed.Text)
 		}
 	}
-	return isRelevant
+	return result
+}
+
+// listCandidates returns the names that could begin at start. A name can begin with a number or a
+// garbled word, so the word that resembles it may come a little later: "7-day", "gren tea".
+func (index nameIndex) listCandidates(sentence *token.Sentence, start int) []*name {
+	next := start + 1
+	if sentence.At(next).IsSymbol() || sentence.At(next).Has(vocabulary.NameConnector) {
+		next++
+	}
+	firstWord, nextWord := sentence.At(start).Text, sentence.At(next).Text
+
+	var candidates []*name
+	for _, name := range index.names {
+		if slices.Contains(name.typedWords, firstWord) || slices.Contains(name.typedWords, nextWord) {
+			candidates = append(candidates, name)
+		}
+	}
+	return candidates
+}
+
+func listDistinctWords(message []token.Token) []string {
+	var words []string
+	for _, typed := range message {
+		if typed.IsWord() && !isConnector(typed.Text) && !slices.Contains(words, typed.Text) {
+			words = append(words, typed.Text)
+		}
+	}
+	return words
+}
+
+// analyzeField compares the words of text with messageWords, and records the exact matches.
+func (index nameIndex) analyzeField(text string, messageWords []string) *nameField {
+	field := &nameField{}
+	for word := range token.Scan(text) {
+		field.words = append(field.words, word.Text)
+		for _, typed := range messageWords {
+			if !hasSimilarStart(typed, word.Text) {
+				continue
+			}
+			similarity := index.rules.compareWords(typed, word.Text)
+			if similarity == identical {
+				index.exactWords[typed] = true
+			}
+			if similarity >= probableTypo || startsCompound(typed, word.Text) || startsCompound(word.Text, typed) {
+				field.typedWords = append(field.typedWords, typed)
+			}
+		}
+	}
+	return field
+}
+
+// hasSimilarStart is a fast precondition of every similarity: a typo, an ending or a joined word leaves
+// one of the first two letters among the first two.
+func hasSimilarStart(a, b string) bool {
+	return a[0] == b[0] || len(a) > 1 && len(b) > 1 && (a[1] == b[1] || a[0] == b[1] || a[1] == b[0])
 }
 
 // startsCompound reports whether compound could be part joined to another word: "lip", "lipstick".
@@ -72,18 +133,6 @@ func startsCompound(part, compound string) bool {
 		strings.HasPrefix(compound, part)
 }
 
-func splitName(entry Entry) name {
-	result := name{entry: entry}
-	for word := range token.Scan(entry.Name) {
-		if isConnector(word) {
-			result.connectors = append(result.connectors, word.Text)
-		} else {
-			result.words = append(result.words, word.Text)
-		}
-	}
-	return result
-}
-
-func isConnector(word token.Token) bool {
-	return word.IsSymbol() || vocabulary.HasTag(word.Text, vocabulary.NameConnector)
+func isConnector(word string) bool {
+	return token.Token{Text: word}.IsSymbol() || vocabulary.HasTag(word, vocabulary.NameConnector)
 }

@@ -71,14 +71,14 @@ func ClassifyAction(sentence *token.Sentence, facts Facts) Action {
 // classifyWithoutCue recognizes a request by its parts alone: "2 shakes to Ana", "Ana tomorrow at 3",
 // "yoga with Ana tomorrow" and "surprise Ana tomorrow".
 func classifyWithoutCue(sentence *token.Sentence, facts Facts) Action {
-	if !facts.HasPerson || isQuestion(sentence) && !sentence.Contains(vocabulary.PoliteRequest) {
+	if !facts.HasPerson || isQuestioned(sentence, len(sentence.Tokens)-1) {
 		return NoAction
 	}
 	if facts.IsListOnly && facts.HasQuantity && !facts.IsFuture && (facts.HasContact || facts.HasKnownProduct) {
 		return Sale
 	}
 	if facts.IsPast || sentence.Contains(vocabulary.SaleVerbs...) || sentence.Contains(vocabulary.Negation,
-		vocabulary.Hypothetical, vocabulary.Condition, vocabulary.Cancellation, vocabulary.Past, vocabulary.LookupVerb) {
+		vocabulary.Hypothetical, vocabulary.Condition, vocabulary.Cancellation, vocabulary.Past) {
 		return NoAction
 	}
 

@@ -30,7 +30,8 @@ func isNewSale(sentence *token.Sentence, cue token.Phrase, facts Facts) bool {
 	clause := sentence.GetClause(cue.Start)
 	isSummary := facts.HasVagueDate && !facts.HasPerson
 	return !facts.IsFuture && !isSummary && !isCancelledAfter(sentence, cue.Start) && hasSaleableObject(sentence, cue) &&
-		!sentence.ContainsBetween(clause.Start, clause.End, vocabulary.OtherPurchase)
+		!sentence.ContainsBetween(clause.Start, clause.End, vocabulary.OtherPurchase) &&
+		!sentence.ContainsBetween(clause.Start, cue.Start, vocabulary.Deferral)
 }
 
 // hasSaleableObject rules out "sold Ana nothing", "bought a new car" and "took a tea sample".

@@ -23,7 +23,7 @@ var weakMarkers = []vocabulary.Tag{
 	vocabulary.ObjectMarker, vocabulary.Beneficiary, vocabulary.Topic, vocabulary.Conjunction,
 	vocabulary.DeliveryVerb, vocabulary.SellVerb, vocabulary.CreateVerb, vocabulary.RemindVerb,
 	vocabulary.AppointmentNoun, vocabulary.ActivityNoun, vocabulary.ReminderNoun,
-	vocabulary.QuestionWord, vocabulary.PurchaseSubject, vocabulary.DebtSubject,
+	vocabulary.QuestionWord, vocabulary.DebtSubject,
 }
 
 func rateContext(sentence *token.Sentence, span token.Span) contextStrength {

@@ -108,7 +108,7 @@ func rateMatch(sentence *token.Sentence, match catalog.Match) confidence {
 		return certain
 	case context == strongContext:
 		return probable
-	case context == weakContext, isOnlyAName && sentence.IsProperNoun(match.Start):
+	case context == weakContext && (match.HasFirstWord || isOnlyAName), isOnlyAName && sentence.IsProperNoun(match.Start):
 		return possible
 	default:
 		return rejected
@@ -137,8 +137,8 @@ func areCoordinated(sentence *token.Sentence, subject, other mention) bool {
 // correctSpelling gives each word of a name its stored spelling, or else an initial capital.
 func correctSpelling(sentence *token.Sentence, name mention) {
 	storedWords := map[string]string{}
-	for _, contact := range slices.Backward(name.contacts) {
-		for word := range token.Scan(contact.Name) {
+	if len(name.contacts) > 0 {
+		for word := range token.Scan(name.contacts[0].Name) {
 			storedWords[word.Text] = word.Source
 		}
 	}

@@ -6,8 +6,6 @@ import (
 	"strings"
 	"unicode"
 	"unicode/utf8"
-
-	"golang.org/x/text/unicode/norm"
 )
 
 const (
@@ -95,27 +93,12 @@ func measureRun(text string, isMember func(rune) bool, joiners string) int {
 	return len(text)
 }
 
-func foldText(text string) string {
-	return strings.Map(func(character rune) rune {
-		switch {
-		case unicode.IsLetter(character):
-			return unicode.ToLower(character)
-		case isAccent(character) || isApostrophe(character):
-			return -1
-		case character == '–':
-			return '-'
-		default:
-			return character
-		}
-	}, norm.NFD.String(text))
-}
-
 func isLetterOrAccent(character rune) bool {
 	return unicode.IsLetter(character) || isAccent(character)
 }
 
 func isAccent(character rune) bool {
-	return unicode.Is(unicode.Mn, character)
+	return character > unicode.MaxLatin1 && unicode.Is(unicode.Mn, character)
 }
 
 func isApostrophe(character rune) bool {

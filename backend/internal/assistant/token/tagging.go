@@ -36,7 +36,7 @@ func Tokenize(text string, preferred *vocabulary.Language, isName func(word stri
 		start = sentence.addPhrases(start, findPhrases(start, words, standardWords, languages))
 	}
 	for index, token := range tokens {
-		if token.IsUnknownWord() && !token.IsCapitalized() && !isName(token.Text) {
+		if token.IsUnknownWord() && !token.IsCapitalized() && !isName(token.Text) && !vocabulary.IsSurname(token.Text) {
 			sentence.tagVerbForm(index)
 		}
 	}

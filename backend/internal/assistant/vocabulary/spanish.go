@@ -28,7 +28,8 @@ var Spanish = indexLanguage(
 		},
 		VerbEndings: map[string]Tag{
 			"ó": PastForm, "é": PastForm, "í": PastForm, "aron": PastForm, "eron": PastForm, "aba": PastForm,
-			"rle": DeliveryVerb, "rse": CommonWord, "rme": CommonWord, "ísima": CommonWord, "ísimo": CommonWord,
+			"rle": DeliveryVerb, "ar": CommonWord, "ir": CommonWord, "rse": CommonWord,
+			"rme": CommonWord, "ísima": CommonWord, "ísimo": CommonWord,
 		},
 		Inflections: []Inflection{
 			{"", "s"}, {"", "es"}, {"z", "ces"}, {"o", "ito"}, {"o", "itos"}, {"a", "ita"}, {"a", "itas"},
@@ -92,7 +93,8 @@ var spanishGrammar = phraseTable{
 		pagos, factura, facturas, recibo, renta, alquiler, precios, pedido, pedidos, producto,
 		productos, mercancia, catalogo, catalogos, folletos, lista, fotos, resultados, negocio, entrega,
 		cumpleanos, cumple, telefono, correo, mensaje, persona, promo, promocion, oferta, campana,
-		domicilio, cosa, cosas, nota, vendia, manzana, recuerdo, contesto, llevas`,
+		domicilio, cosa, cosas, nota, vendia, manzana, recuerdo, contesto, llevas, lavar, correr, leer,
+		nadar, dejar, traer, sacar, rezar, votar, orar`,
 	Greeting: `hola, holi, buenas, buen dia, buenos dias, buenas tardes|noches, que tal|onda,
 		como estas`,
 	Thanks: `gracias, muchas|mil gracias, adios, chao, chau`,

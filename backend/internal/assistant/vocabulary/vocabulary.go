@@ -55,11 +55,14 @@ func (language *Language) HasWord(word string) bool {
 	return language.words[word]
 }
 
-// HasTag reports whether phrase has tag in any language.
+// HasTag reports whether phrase has tag, which carries no value, in any language.
 func HasTag(phrase string, tag Tag) bool {
-	return slices.ContainsFunc(ListLanguages(), func(language *Language) bool {
-		return slices.ContainsFunc(language.meanings[phrase], func(meaning Meaning) bool { return meaning.Tag == tag })
-	})
+	for _, language := range ListLanguages() {
+		if slices.Contains(language.meanings[phrase], Meaning{Tag: tag}) {
+			return true
+		}
+	}
+	return false
 }
 
 // ListLanguages returns the supported languages.

@@ -1,0 +1,40 @@
+package token
+
+import (
+	"strings"
+	"unicode"
+
+	"golang.org/x/text/unicode/norm"
+)
+
+// foldedLatin1 caches foldRune, because every request folds the names of a whole business.
+var foldedLatin1 = func() (table [unicode.MaxLatin1 + 1]rune) {
+	for character := range rune(len(table)) {
+		table[character] = foldRune(character)
+	}
+	return table
+}()
+
+// foldText returns text in lower case, without accents or apostrophes.
+func foldText(text string) string {
+	return strings.Map(func(character rune) rune {
+		if character <= unicode.MaxLatin1 {
+			return foldedLatin1[character]
+		}
+		return foldRune(character)
+	}, text)
+}
+
+// foldRune returns -1 for a character that is dropped.
+func foldRune(character rune) rune {
+	switch {
+	case isAccent(character) || isApostrophe(character):
+		return -1
+	case character == '–':
+		return '-'
+	case unicode.Is(unicode.Latin, character):
+		return unicode.ToLower(getFirstRune(norm.NFD.String(string(character))))
+	default:
+		return unicode.ToLower(character)
+	}
+}
