@@ -7,3 +7,5 @@ export const MAX_COLUMN_COUNT = 500;
 export const MAX_CELL_COUNT = 5_000_000;
 /** The header is one of the first non-empty rows. */
 export const HEADER_SEARCH_ROW_COUNT = 25;
+/** Rows read, or edits saved, between two progress updates. */
+export const IMPORT_BATCH_SIZE = 1000;

@@ -27,12 +27,26 @@ const isPhoneCell = (cell) => PHONE_LIKE_PATTERN.test(getCellText(cell));
 const isWordCell = (cell) => !isBlankCell(cell) && !isNumberCell(cell) && !isPhoneCell(cell);
 const findWidestRow = (rows) => findMax(rows, (left, right) => left.cells.length - right.cells.length);
 
+const listFilledCells = (row) => row.cells.filter((cell) => !isBlankCell(cell));
+
+function countMatchedFields(kind, row) {
+  return listMappedFields(kind, matchColumns(kind, row.cells.map(getCellText))).length;
+}
+
+/** One match is weak evidence: "Clients" is also a title, and "Client" a value in a type column. */
+function isTitleOrData(kind, row, nextRow = { cells: [] }) {
+  const filledCells = listFilledCells(row);
+  const isAboveTable = listFilledCells(nextRow).length > 1 || countMatchedFields(kind, nextRow) > 0;
+  return (filledCells.length === 1 && isAboveTable) || !filledCells.every(isWordCell);
+}
+
 /** Returns the first of the top rows that names the most fields of `kind`. `rowIndex` is -1 when none names any. */
 export function findHeader(kind, rows) {
   let header = { rowIndex: -1, matchedFieldCount: 0 };
   for (const [rowIndex, row] of rows.slice(0, HEADER_SEARCH_ROW_COUNT).entries()) {
-    const matchedFieldCount = listMappedFields(kind, matchColumns(kind, row.cells.map(getCellText))).length;
-    if (matchedFieldCount > header.matchedFieldCount) {
+    const matchedFieldCount = countMatchedFields(kind, row);
+    const isFalseMatch = matchedFieldCount === 1 && isTitleOrData(kind, row, rows[rowIndex + 1]);
+    if (matchedFieldCount > header.matchedFieldCount && !isFalseMatch) {
       header = { rowIndex, matchedFieldCount };
     }
   }
@@ -58,10 +72,12 @@ function guessMapping(kind, cells) {
 
 function buildTableWithoutHeader(kind, sheet) {
   const widestRow = findWidestRow(sheet.rows);
+  const [firstRow] = sheet.rows;
+  const hasTitle = listFilledCells(firstRow).length === 1 && countMatchedFields(kind, firstRow) === 1;
   return {
     sheetName: sheet.name,
     headers: widestRow.cells.map(() => ''),
-    rows: sheet.rows,
+    rows: sheet.rows.slice(hasTitle ? 1 : 0),
     titleMonth: null,
     matchedFieldCount: 0,
     suggestedMapping: guessMapping(kind, widestRow.cells),

@@ -5,11 +5,10 @@ import { useServices } from '../../hooks/useServices';
 import StepScreen from './StepScreen';
 
 /** What the user sees until the address book can be read. `addressBook` comes from useAddressBook. */
-export default function AddressBookAccessStep({ flow, addressBook, onUseFile }) {
+export default function AddressBookAccessStep({ flow, addressBook, fileAction }) {
   const { status, reload, requestAccess } = addressBook;
   const { t } = useTranslation('importExport');
   const { linking } = useServices();
-  const fileAction = { label: t('addressBook.useFile'), onPress: onUseFile };
 
   return (
     <StepScreen flow={flow} step="select">

@@ -23,6 +23,10 @@ export default function AddressBookImportScreen({ navigation }) {
     [addressBook.entries, countryCode],
   );
   const flow = { kind: 'contacts', title: t('addressBook.title'), steps: STEPS, hasRowNumbers: false };
+  const fileAction = {
+    label: t('addressBook.useFile'),
+    onPress: () => navigation.replace('FileImport', { kind: 'contacts' }),
+  };
 
   if (selectedRows) {
     return (
@@ -35,13 +39,7 @@ export default function AddressBookImportScreen({ navigation }) {
     );
   }
   if (!addressBook.isReadable) {
-    return (
-      <AddressBookAccessStep
-        flow={flow}
-        addressBook={addressBook}
-        onUseFile={() => navigation.replace('FileImport', { kind: 'contacts' })}
-      />
-    );
+    return <AddressBookAccessStep flow={flow} addressBook={addressBook} fileAction={fileAction} />;
   }
   return (
     <AddressBookSelectStep
@@ -49,6 +47,7 @@ export default function AddressBookImportScreen({ navigation }) {
       addressBook={addressBook}
       rows={rows}
       selection={selection}
+      fileAction={fileAction}
       contactType={contactType}
       onContactTypeChange={setContactType}
       onContinue={() => setSelectedRows(rows.filter(({ entryId }) => selection.selectedKeys.has(entryId)))}

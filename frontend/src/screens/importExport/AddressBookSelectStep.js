@@ -25,6 +25,7 @@ export default function AddressBookSelectStep({
   addressBook,
   rows,
   selection,
+  fileAction,
   contactType,
   onContactTypeChange,
   onContinue,
@@ -76,13 +77,7 @@ export default function AddressBookSelectStep({
       )}
     </View>
   );
-  const emptyState = (
-    <EmptyState
-      icon="people-outline"
-      title={t('addressBook.empty.title')}
-      message={t('addressBook.empty.message')}
-    />
-  );
+  const emptyState = <EmptyState icon="people-outline" title={t('addressBook.empty')} action={fileAction} />;
 
   return (
     <StepScreen

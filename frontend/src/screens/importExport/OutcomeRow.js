@@ -59,13 +59,13 @@ export default function OutcomeRow({ flow, outcome }) {
       leading={<IconTile {...APPEARANCE_BY_STATUS[status]} />}
       overline={flow.hasRowNumbers && t('preview.rowNumber', { rowNumber })}
       title={name ?? t('preview.noName')}
-      subtitle={
-        error
-          ? describeError(error, t, formatters)
-          : joinDetails(listValueDetails(flow.kind, values, t, formatters))
-      }
-      subtitleColor={error ? 'error' : 'textSecondary'}
+      subtitle={!error && joinDetails(listValueDetails(flow.kind, values, t, formatters))}
     >
+      {error && (
+        <AppText variant="caption" color="error">
+          {describeError(error, t, formatters)}
+        </AppText>
+      )}
       {hasOtherName && (
         <AppText variant="caption" color="textSecondary">
           {t('preview.savedAs', { name: matchName })}

@@ -1,12 +1,15 @@
+import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '../../components';
 import ScreenFooter from '../../components/ScreenFooter';
 import { planImport } from '../../domain/import/importPlan';
 import { useRecords } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
 import { useToday } from '../../hooks/useToday';
 import FirstSyncButton from './FirstSyncButton';
+import HintRow from './HintRow';
 import MatchQuestionSheet from './MatchQuestionSheet';
 import PreviewList from './PreviewList';
 import StepScreen from './StepScreen';
@@ -24,6 +27,7 @@ export default function PreviewStep({
   const { kind } = flow;
   const { t } = useTranslation('importExport');
   const getCountText = useCountText();
+  const navigation = useNavigation();
   const { generateId } = useServices();
   const records = useRecords();
   const today = useToday();
@@ -55,11 +59,14 @@ export default function PreviewStep({
         {children}
       </PreviewList>
       <ScreenFooter>
-        <FirstSyncButton
-          label={rowCount > 0 ? importLabel : t('preview.nothingToImport')}
-          isDisabled={rowCount === 0}
-          onPress={() => onImport(plan, records)}
-        />
+        {rowCount > 0 ? (
+          <FirstSyncButton label={importLabel} onPress={() => onImport(plan, records)} />
+        ) : (
+          <>
+            <HintRow icon="information-circle-outline" text={t('preview.nothingToImport')} />
+            <Button variant="secondary" label={t('done')} onPress={() => navigation.popTo('ImportExport')} />
+          </>
+        )}
       </ScreenFooter>
       {sheet && <MatchQuestionSheet {...sheet} onAnswer={answerQuestion} onClose={closeSheet} />}
     </StepScreen>

@@ -31,10 +31,15 @@ export default function StatusTiles({ outcomesByStatus, selectedStatus, onSelect
         onPress={() => onSelect(status)}
         style={[styles.tile, { borderColor: isSelected ? colors[tone] : colors.surface }]}
       >
-        <AppText variant="figure" color={rowCount > 0 ? tone : 'textSecondary'}>
+        <AppText
+          variant="figure"
+          color={rowCount > 0 ? tone : 'textSecondary'}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
           {formatNumber(rowCount)}
         </AppText>
-        <AppText variant="caption" color="textSecondary">
+        <AppText variant="caption" color="textSecondary" numberOfLines={1} adjustsFontSizeToFit>
           {label}
         </AppText>
       </Card>
@@ -49,12 +54,11 @@ export default function StatusTiles({ outcomesByStatus, selectedStatus, onSelect
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  row: { flexDirection: 'row', gap: spacing.sm },
   tile: {
-    flexGrow: 1,
-    minWidth: 72,
+    flex: 1,
     alignItems: 'center',
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: 0,
     paddingVertical: spacing.md,
     borderWidth: 2,
     borderRadius: radii.tile,

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
 import { splitIntoBatches } from '../../domain/import/batches';
+import { IMPORT_BATCH_SIZE } from '../../domain/import/importLimits';
 
-const BATCH_SIZE = 1000;
 const NO_PROGRESS = { doneCount: 0, totalCount: 0 };
 
 /** Lets React draw pending state before the next stretch of synchronous work. */
@@ -16,7 +16,7 @@ export function useBatchProgress() {
 
   async function processInBatches(items, processBatch) {
     let doneCount = 0;
-    for (const batch of splitIntoBatches(items, BATCH_SIZE)) {
+    for (const batch of splitIntoBatches(items, IMPORT_BATCH_SIZE)) {
       setProgress({ doneCount, totalCount: items.length });
       await yieldToEventLoop();
       await processBatch(batch);

@@ -19,7 +19,9 @@ function chooseDelimiter(kind, text) {
     const { data } = Papa.parse(text.slice(0, SAMPLE_LENGTH), { delimiter, skipEmptyLines: 'greedy' });
     const rows = data.slice(0, HEADER_SEARCH_ROW_COUNT).map((cells) => ({ cells }));
     const splitRowCount = rows.filter(({ cells }) => cells.length > 1).length;
-    return { delimiter, splitRowCount, ...findHeader(kind, rows) };
+    const { matchedFieldCount } = findHeader(kind, rows);
+    // A whole line can match one field whatever the delimiter is.
+    return { delimiter, splitRowCount, matchedFieldCount: matchedFieldCount > 1 ? matchedFieldCount : 0 };
   });
   candidates.sort(
     (left, right) =>

@@ -97,7 +97,7 @@ export default {
     choose: 'Choose a file',
     opening: 'Opening…',
     exampleLabel: 'Example with the columns {{headers}}',
-    formatsHint: 'Excel (.xlsx) or CSV, up to {{megabytes}} MB and {{rowCount}} rows.',
+    formatsHint: 'Excel or CSV, up to {{megabytes}} MB and {{rowCount}} rows.',
     columnsHint: 'Columns in any order, in English or Spanish.',
     safetyHint: 'You review everything before it’s saved.',
     productsFirst: 'Import your products first, so that each sale can find its product.',
@@ -136,7 +136,7 @@ export default {
     duplicate: { title: 'Duplicates', hint: 'Already saved or repeated, so they’ll be skipped.' },
     invalid: {
       title: 'Invalid rows',
-      hint: 'These will be skipped. Fix them in the file and import it again.',
+      hint: 'Skipped for now. Fix the file and import it again.',
     },
     questions: {
       title: 'Is it the same person?',
@@ -157,7 +157,7 @@ export default {
     importContacts_other: 'Import {{countText}} contacts',
     importRows_one: 'Import {{countText}} row',
     importRows_other: 'Import {{countText}} rows',
-    nothingToImport: 'Nothing new to import',
+    nothingToImport: 'There’s nothing new to import.',
   },
   questions: {
     banner_one: '{{countText}} person may already be a contact',
@@ -247,7 +247,7 @@ export default {
       message: 'Allow access to Contacts in your phone’s settings, then come back.',
       action: 'Open settings',
     },
-    empty: { title: 'No contacts to show', message: 'Go back to import them from a file instead.' },
+    empty: 'No contacts to show',
   },
   export: {
     title: 'Export my data',

@@ -96,7 +96,7 @@ export default {
     choose: 'Elegir un archivo',
     opening: 'Abriendo…',
     exampleLabel: 'Ejemplo con las columnas {{headers}}',
-    formatsHint: 'Excel (.xlsx) o CSV, hasta {{megabytes}} MB y {{rowCount}} filas.',
+    formatsHint: 'Excel o CSV, hasta {{megabytes}} MB y {{rowCount}} filas.',
     columnsHint: 'Columnas en cualquier orden, en español o inglés.',
     safetyHint: 'Lo revisas todo antes de guardar.',
     productsFirst: 'Importa primero tus productos, para que cada venta encuentre el suyo.',
@@ -157,7 +157,7 @@ export default {
     importContacts_other: 'Importar {{countText}} contactos',
     importRows_one: 'Importar {{countText}} fila',
     importRows_other: 'Importar {{countText}} filas',
-    nothingToImport: 'Nada nuevo que importar',
+    nothingToImport: 'No hay nada nuevo que importar.',
   },
   questions: {
     banner_one: 'Puede que {{countText}} persona ya sea tu contacto',
@@ -247,10 +247,7 @@ export default {
       message: 'Permite el acceso a Contactos en los ajustes del teléfono y vuelve aquí.',
       action: 'Abrir ajustes',
     },
-    empty: {
-      title: 'No hay contactos que mostrar',
-      message: 'Vuelve atrás para importarlos desde un archivo.',
-    },
+    empty: 'No hay contactos que mostrar',
   },
   export: {
     title: 'Exportar mis datos',

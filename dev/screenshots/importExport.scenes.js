@@ -1,0 +1,152 @@
+import { createImportActions } from '../playwright/importActions';
+import { expect, test } from '../playwright/sceneFixtures';
+
+const SALES_CSV = `Date,Customer,Item,Qty,Unit Price
+11/05/2025,Lorena Vidal,Green Juice,2,$42.00
+12/03/2025,Paul Mercer,Green Juice,1,28
+12/09/2025,María de los Ángeles Fernández de Córdoba y Villanueva,Green Juice,1,"$123,456,789.00"
+12/10/2025,Paul Mercer,Green Juice,1.5,28
+12/11/2025,Paul Mercer,Night Cream,1,35`;
+
+const PRODUCTS_CSV = `Product,Price,Cost,Points,Stock,Expiry date
+Green Juice,42,25.20,23.95,14,2035-12-31
+Starter Kit,"1,100.00",700,500,,`;
+
+const DOWNLINE_CSV = `December 2025
+Name,Phone,Sponsor,Rank,PPV
+Lorena Vidal,202 555 0181,Rosa Marín,Silver,640
+Paul Mercer,202 555 0182,Lorena Vidal,Bronze,215.5
+Irene Soto,,Lorena Vidal,Bronze,90`;
+
+const CONTACTS_CSV = `First Name,Last Name,Mobile Phone,Notes
+Lorena,Vidal,202 555 0191,
+Julia,Mercer,202 555 0182,
+Irene,Soto,202 555 0183,Likes vanilla
+Omar,Haddad,555-0184,`;
+
+const LARGE_CSV = ['Name', ...Array.from({ length: 6000 }, (_, index) => `Contact ${index}`)].join('\n');
+
+test('products and sales', async ({ emptyPage: page, t: translate, captureScreen }) => {
+  const { t, ...actions } = createImportActions(page, translate);
+  await actions.openHub();
+  await captureScreen(page, 'hub');
+  await actions.openKind('sales');
+  await captureScreen(page, 'sales-file');
+
+  await actions.pressButton(t('file.productsFirst'));
+  await actions.pickFile('catalog.pdf', '%PDF-1.7');
+  await expect(page.getByText(t('fileErrors.unsupported'))).toBeVisible();
+  await captureScreen(page, 'products-file-error');
+  await actions.pickFile('prices.csv', PRODUCTS_CSV);
+  await actions.pressButton(t('continue'));
+  await expect(page.getByText(t('sections.new.hint'))).toBeVisible();
+  await captureScreen(page, 'products-preview');
+  await actions.startImport();
+  await actions.pressButton(t('done'));
+
+  await actions.pickFile('Sales 2025.csv', SALES_CSV);
+  await captureScreen(page, 'sales-columns');
+  await actions.pressButton(t('fields.unitCost'));
+  await captureScreen(page, 'column-picker');
+  await actions.pressButton(t('columns.skipField'));
+  await captureScreen(page, 'sales-columns-end');
+  await actions.pressButton(t('continue'));
+  await expect(page.getByText(t('sections.invalid.hint'))).toBeVisible();
+  await captureScreen(page, 'sales-preview');
+  await actions.startImport();
+  await expect(page.getByText(t('summary.saved'))).toBeVisible();
+  await captureScreen(page, 'summary');
+  await actions.pressButton(t('summary.undo'));
+  await captureScreen(page, 'undo-dialog');
+  await page.getByRole('button', { name: translate('undo'), exact: true }).click();
+  await expect(page.getByText(t('summary.undone'))).toBeVisible();
+  await captureScreen(page, 'undone');
+});
+
+test('partners and contacts', async ({ emptyPage: page, t: translate, captureScreen }) => {
+  const { t, ...actions } = createImportActions(page, translate);
+  await actions.openHub();
+  await actions.openKind('partners');
+  await captureScreen(page, 'partners-file');
+  await actions.pickFile('report.csv', 'Who,Rank\nLorena Vidal,Silver');
+  await captureScreen(page, 'columns-missing');
+  await actions.goBack();
+  await actions.pickFile('downline.csv', DOWNLINE_CSV);
+  await actions.pressButton(t('columns.month'));
+  await captureScreen(page, 'month-picker');
+  await page.getByRole('radio').first().click();
+  await actions.pressButton(t('continue'));
+  await expect(page.getByText(t('sections.new.hint'))).toBeVisible();
+  await captureScreen(page, 'partners-preview');
+  await actions.startImport();
+  await actions.pressButton(t('done'));
+
+  await actions.openKind('contacts');
+  await captureScreen(page, 'contacts-file');
+  await actions.pickFile('list.csv', 'Omar Haddad;202 555 0184');
+  await captureScreen(page, 'columns-without-header');
+  await actions.goBack();
+  await actions.pickFile('contacts.csv', CONTACTS_CSV);
+  await actions.pressButton(t('continue'));
+  await expect(page.getByText(t('sections.questions.hint'))).toBeVisible();
+  await captureScreen(page, 'questions');
+  await actions.pressButton('Julia Mercer');
+  await captureScreen(page, 'question-sheet');
+});
+
+test('progress and full storage', async ({ emptyPage: page, t: translate, captureScreen }) => {
+  const { t, ...actions } = createImportActions(page, translate);
+  await actions.openHub();
+  await actions.openKind('contacts');
+  await actions.pickFile('contacts.csv', LARGE_CSV);
+  await actions.pressButton(t('continue'));
+  await expect(page.getByRole('button', { name: /^Import(ar)? \d/ })).toBeEnabled();
+  await page.context().setOffline(true);
+  await page.clock.pauseAt(Date.now() + 5000);
+
+  await actions.startImport();
+  await page.clock.runFor(2);
+  await captureScreen(page, 'progress');
+  await page.evaluate(() => {
+    const failWrite = () => {
+      throw new DOMException('storage is full', 'QuotaExceededError');
+    };
+    Storage.prototype.setItem = failWrite;
+    IDBObjectStore.prototype.put = failWrite;
+  });
+  await page.clock.resume();
+  await expect(page.getByText(t('summary.stopped'))).toBeVisible();
+  await captureScreen(page, 'stopped');
+});
+
+test('address book', async ({ emptyPage: page, t: translate, captureScreen }) => {
+  const { t, ...actions } = createImportActions(page, translate);
+  async function openWithAccess(access) {
+    await page.evaluate((value) => localStorage.setItem('standIn.addressBookAccess', value), access);
+    await actions.pressButton(t('hub.addressBookHint'));
+    await captureScreen(page, `address-book-${access}`);
+  }
+  await actions.openHub();
+  await actions.pressButton(t('export.title'));
+  await captureScreen(page, 'export-empty');
+  for (const access of ['requestable', 'blocked', 'limited']) {
+    await actions.goBack();
+    await openWithAccess(access);
+  }
+
+  await actions.pressButton(t('addressBook.shareMore'));
+  await page.getByRole('checkbox', { name: 'Adriana' }).click();
+  await page.getByRole('checkbox', { name: 'Beatriz' }).click();
+  await captureScreen(page, 'address-book');
+  await page.getByRole('searchbox').fill('zzz');
+  await captureScreen(page, 'address-book-no-results');
+});
+
+test('export', async ({ demoPage: page, t: translate, captureScreen }) => {
+  const { t, ...actions } = createImportActions(page, translate);
+  await actions.openHub();
+  await actions.pressButton(t('export.title'));
+
+  await expect(page.getByRole('button', { name: t('export.share') })).toBeEnabled();
+  await captureScreen(page, 'export');
+});

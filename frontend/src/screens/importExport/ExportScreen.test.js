@@ -1,0 +1,42 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildContact, buildProduct, buildReminder } from '../../../test/factories';
+import { renderApp } from '../../../test/renderApp';
+import { openMoreScreen, pressButton, pressElement } from '../../../test/screenActions';
+import { readXlsx } from '../../services/spreadsheets/readXlsx';
+
+const RECORDS = { contact: [buildContact()], product: [buildProduct()], reminder: [buildReminder()] };
+
+async function openExport(records) {
+  const phone = await renderApp({ records });
+  await openMoreScreen('Import and export');
+  await pressButton('Export my data');
+  return phone;
+}
+
+test('shares a workbook with a sheet for each selected list', async () => {
+  const phone = await openExport(RECORDS);
+
+  await pressElement(screen.getByRole('checkbox', { name: 'Calendar' }));
+  await pressButton('Share Excel file');
+
+  const [{ fileName, bytes }] = phone.services.fileSharing.sharedWorkbooks;
+  expect(fileName).toBe('holadia-2027-03-10.xlsx');
+  expect(await readXlsx(bytes)).toMatchObject([{ name: 'Contacts' }, { name: 'Products and lots' }]);
+});
+
+test('says when the file cannot be shared', async () => {
+  const phone = await openExport(RECORDS);
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
+  jest.spyOn(phone.services.fileSharing, 'shareWorkbook').mockRejectedValue(new Error('disk is full'));
+
+  await pressButton('Share Excel file');
+
+  expect(screen.getByText(/Couldn’t create the file/)).toBeOnTheScreen();
+});
+
+test('has nothing to export in a new business', async () => {
+  await openExport();
+
+  expect(screen.getByText('Nothing to export yet')).toBeOnTheScreen();
+});
