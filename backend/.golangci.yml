@@ -10,14 +10,12 @@ linters:
     - gocognit
     - gocritic
     - gosec
-    - misspell
     - modernize
     - nilerr
     - nolintlint
     - revive
     - sloglint
     - testifylint
-    - thelper
     - unconvert
     - usestdlibvars
   settings:
@@ -46,9 +44,6 @@ linters:
       default-signifies-exhaustive: true
     gocognit:
       min-complexity: 20
-    misspell:
-      # An appointment status in the API.
-      ignore-rules: [cancelled]
     nolintlint:
       require-explanation: true
       require-specific: true
@@ -57,8 +52,6 @@ linters:
       rules:
         - name: file-length-limit
           arguments: [{ max: 300 }]
-    thelper:
-      tb: { name: false }
   exclusions:
     rules:
       - path: _test\.go

@@ -42,7 +42,7 @@ func (h *Handler) saveUpload(w http.ResponseWriter, r *http.Request, photoID uui
 	if err := httpjson.LimitBody(w, r, maxPhotoBytes+maxFormOverheadBytes); err != nil {
 		return err
 	}
-	if err := r.ParseMultipartForm(maxFormMemoryBytes); err != nil {
+	if err := r.ParseMultipartForm(maxFormMemoryBytes); err != nil { //nolint:gosec // LimitBody bounds the form.
 		return httpjson.ConvertBodyError(err)
 	}
 	defer func() { err = errors.Join(err, r.MultipartForm.RemoveAll()) }()

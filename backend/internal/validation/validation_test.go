@@ -54,7 +54,7 @@ func TestIsName(t *testing.T) {
 		strings.Repeat("🌿", 80): true,
 		strings.Repeat("a", 81): false,
 		"":                      false,
-		" \t":                   false,
+		"\t\n":                  false,
 		"Ana\x00":               false,
 	})
 }
