@@ -1,8 +1,15 @@
 import { compareValues } from '../utils/collections';
-import { fromFixedPoint, isZeroDecimal, toFixedPoint } from '../utils/decimal';
+import {
+  compareDecimals,
+  fromFixedPoint,
+  isZeroDecimal,
+  subtractDecimals,
+  toFixedPoint,
+} from '../utils/decimal';
 import { createMemoCache } from '../utils/memoCache';
 import { compareChronologically } from './ordering';
 import { listRecords, listRecordsBy } from './records';
+import { computeTotals } from './saleTotals';
 
 /**
  * @typedef {object} Balance At least one of the two amounts is '0'.
@@ -73,6 +80,18 @@ export function findOwedAmount(balance, sale) {
 /** Returns what is still owed for `sale` after its contact's payments. */
 export function getSaleOwedAmount(records, sale) {
   return findOwedAmount(getBalance(records, sale.contactId), sale);
+}
+
+/** Splits the total of `sale` into what has been paid, then or later, and what is still owed. */
+export function getSaleBalance(records, sale) {
+  const { amount } = computeTotals(sale.lines);
+  const owedAmount = getSaleOwedAmount(records, sale);
+  return { amount, paidAmount: subtractDecimals(amount, owedAmount), owedAmount };
+}
+
+/** Returns whether the contact's payments cover any of what `sale` left unpaid. */
+export function hasAppliedPayments(records, sale) {
+  return compareDecimals(getSaleOwedAmount(records, sale), sale.unpaidAmount) < 0;
 }
 
 /**

@@ -1,4 +1,6 @@
 /** A sale stores `unpaidAmount`. Its form shows that as a `paymentStatus` and, when partial, a `paidAmount`. */
+import isEqual from 'fast-deep-equal';
+
 import { roundToCurrency } from '../utils/currency';
 import { isPositiveDecimal, isZeroDecimal, subtractDecimals } from '../utils/decimal';
 import { computeTotals } from './saleTotals';
@@ -33,6 +35,14 @@ export function getSalePayment(sale, currency) {
   return isPositiveDecimal(paidAmount)
     ? { paymentStatus: 'partial', paidAmount }
     : { paymentStatus: 'unpaid' };
+}
+
+/** Returns whether an edit changed the total of `original` without changing what was paid. */
+export function isPaymentOutdated(original, edited, currency) {
+  return (
+    computeAmountDue(original.lines, currency) !== computeAmountDue(edited.lines, currency) &&
+    isEqual(getSalePayment(original, currency), getSalePayment(edited, currency))
+  );
 }
 
 /**

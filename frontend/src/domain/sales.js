@@ -1,6 +1,6 @@
 import { weakMapMemoize } from 'reselect';
 
-import { findMax } from '../utils/collections';
+import { findMax, groupBy } from '../utils/collections';
 import { createSearchMatcher } from '../utils/searchText';
 import { compareChronologically, getNormalizedName, sortNewestFirst } from './ordering';
 import { getRecord, listRecordsBy } from './records';
@@ -50,4 +50,12 @@ export function searchSales(records, { month, query = '' }) {
   }
   const isMatch = createSearchMatcher(query);
   return sales.filter((sale) => isMatch(getSearchText(records, sale)));
+}
+
+/** Keeps the order of `sales`. */
+export function groupSalesByDate(sales) {
+  return Array.from(
+    groupBy(sales, (sale) => sale.date),
+    ([date, dateSales]) => ({ date, sales: dateSales }),
+  );
 }

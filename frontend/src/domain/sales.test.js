@@ -1,5 +1,12 @@
-import { buildContact, buildProduct, buildProductSale, buildRecords } from '../../test/factories';
-import { createSaleLine, searchSales } from './sales';
+import {
+  buildContact,
+  buildProduct,
+  buildProductSale,
+  buildRecords,
+  buildSale,
+  buildSaleLine,
+} from '../../test/factories';
+import { createSaleLine, listLastOrderLines, searchSales } from './sales';
 
 const shake = buildProduct({ id: 'shake', name: 'Shake', price: '20', cost: '12', points: '5' });
 const tea = buildProduct({ name: 'Té' });
@@ -37,4 +44,12 @@ test.each([
   });
 
   expect(searchSales(records, { month: '2027-03', query }).map((sale) => sale.id)).toEqual(expected);
+});
+
+test('the last order leaves out an archived product', () => {
+  const cocoa = buildProduct({ archivedAt: '2027-03-01T00:00:00.000Z' });
+  const lines = [buildSaleLine({ productId: 'shake', qty: 2 }), buildSaleLine({ productId: cocoa.id })];
+  const records = buildRecords({ product: [shake, cocoa], sale: [buildSale({ contactId: 'ana', lines })] });
+
+  expect(listLastOrderLines(records, 'ana')).toEqual([{ productId: 'shake', qty: 2 }]);
 });

@@ -16,6 +16,8 @@ export default {
   summary_other: '{{qty}} {{name}}, {{count}} more',
   saved: 'Sale saved',
   view: 'View',
+  previousMonth: 'Previous month',
+  nextMonth: 'Next month',
   validation: {
     clientRequired: 'Choose who bought.',
     linesRequired: 'Add at least one product.',
@@ -51,6 +53,8 @@ export default {
   },
   detail: {
     title: 'Sale',
+    notFromStock: 'Not from your stock',
+    notFromStockHint: 'Shipped by your company, or imported',
     stillOwed: '{{amount}} still owed',
     paidSoFar: '{{amount}} paid so far',
     writtenOff: 'No longer counted as owed to you',

@@ -16,6 +16,8 @@ export default {
   summary_other: '{{qty}} {{name}} y {{count}} más',
   saved: 'Venta guardada',
   view: 'Ver',
+  previousMonth: 'Mes anterior',
+  nextMonth: 'Mes siguiente',
   validation: {
     clientRequired: 'Elige quién compró.',
     linesRequired: 'Agrega al menos un producto.',
@@ -51,6 +53,8 @@ export default {
   },
   detail: {
     title: 'Venta',
+    notFromStock: 'No usó tus existencias',
+    notFromStockHint: 'La envió tu empresa, o se importó',
     stillOwed: 'Aún debe {{amount}}',
     paidSoFar: 'Ha pagado {{amount}}',
     writtenOff: 'Ya no cuenta entre lo que te deben',

@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Card, Divider, Field, ListRow } from '../../components';
+import { computeTotals } from '../../domain/saleTotals';
+import { useFormatters } from '../../hooks/useFormatters';
+import ProductTile from '../shared/ProductTile';
+import LineInputs from './LineInputs';
+
+/**
+ * The line at `index` of the sale form.
+ * @param {object} [props.line] The parsed line; absent while one of its fields is invalid.
+ * @param {?{availableCount: number, hasShortage: boolean}} props.stockStatus Null when the sale uses no stock.
+ */
+export default function LineCard({ control, index, product, line, stockStatus, onRemove }) {
+  const { t } = useTranslation('sales');
+  const { formatCurrency, formatNumber } = useFormatters();
+  const navigation = useNavigation();
+  const hasShortage = Boolean(stockStatus?.hasShortage);
+  const unitCount = stockStatus && formatNumber(stockStatus.availableCount);
+
+  return (
+    <Card isPadded={false} hasError={hasShortage}>
+      <ListRow
+        leading={<ProductTile product={product} />}
+        title={product.name}
+        trailing={line && formatCurrency(computeTotals([line]).amount)}
+      >
+        {stockStatus && (
+          <Field
+            hint={t('common:inStock', { unitCount })}
+            error={hasShortage && t('validation.onlyInStock', { limit: unitCount })}
+          />
+        )}
+      </ListRow>
+      <LineInputs control={control} index={index} productName={product.name} onRemove={onRemove} />
+      {hasShortage && (
+        <>
+          <Divider />
+          <Button
+            variant="text"
+            icon="add-circle-outline"
+            label={t('form.addStock')}
+            onPress={() => navigation.push('LotForm', { draft: { productId: product.id } })}
+          />
+        </>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,285 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import {
+  buildBusiness,
+  buildContact,
+  buildProduct,
+  buildProductSale,
+  buildStockLot,
+} from '../../../test/factories';
+import {
+  addSaleLine,
+  deleteSale,
+  fillSaleForm,
+  openNewSaleForm,
+  recordSale,
+  saveSale,
+  selectClient,
+} from '../../../test/flows/sales';
+import { renderApp } from '../../../test/renderApp';
+import {
+  enterDateTime,
+  enterText,
+  pressButton,
+  pressElement,
+  runAndFlush,
+  selectChip,
+} from '../../../test/screenActions';
+
+const ana = buildContact({ name: 'Ana Robles' });
+const shake = buildProduct({ name: 'Vanilla Shake', price: '20', cost: '12', points: '5', daysPerUnit: 10 });
+const tea = buildProduct({ name: 'Herbal Tea', price: '8' });
+const buildShakeLot = (overrides) => buildStockLot({ productId: shake.id, quantity: 10, ...overrides });
+
+function renderStockedApp({ records, ...options } = {}) {
+  const stockLot = [buildShakeLot(), buildStockLot({ productId: tea.id })];
+  return renderApp({ ...options, records: { contact: [ana], product: [shake, tea], stockLot, ...records } });
+}
+
+describe('a new sale', () => {
+  test('is dated today, paid in full and taken from stock by default', async () => {
+    const phone = await renderStockedApp();
+
+    await recordSale({ qty: 3 });
+
+    expect(phone.listServerRecords('sale')).toMatchObject([
+      {
+        contactId: ana.id,
+        date: '2027-03-10',
+        source: 'manual',
+        lines: [{ productId: shake.id, qty: 3, unitPrice: '20', unitCost: '12', points: '5' }],
+        deductsStock: true,
+        unpaidAmount: '0',
+      },
+    ]);
+  });
+
+  test('updates its totals while the price is typed', async () => {
+    await renderStockedApp();
+    await fillSaleForm({ qty: 3 });
+
+    await enterText('Price of Vanilla Shake', '10');
+
+    expect(screen.getByLabelText('Total, $30.00')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Points, 15')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Profit, -$6.00')).toBeOnTheScreen();
+  });
+
+  test('needs a client and a product', async () => {
+    await renderStockedApp();
+    await openNewSaleForm();
+
+    await saveSale();
+
+    expect(screen.getByText('Choose who bought.')).toBeOnTheScreen();
+    expect(screen.getByText('Add at least one product.')).toBeOnTheScreen();
+  });
+
+  test('refuses a quantity of 0', async () => {
+    await renderStockedApp();
+
+    await recordSale({ qty: 0 });
+
+    expect(screen.getByText('Enter 1 or more.')).toBeOnTheScreen();
+  });
+
+  test('keeps the second line when the first is removed', async () => {
+    const phone = await renderStockedApp();
+    await fillSaleForm({ qty: 3 });
+    await addSaleLine('Herbal Tea');
+
+    await pressButton('Remove Vanilla Shake');
+    await saveSale();
+
+    expect(phone.listServerRecords('sale')[0].lines).toMatchObject([
+      { productId: tea.id, qty: 1, unitPrice: '8' },
+    ]);
+  });
+
+  test('can be dated earlier', async () => {
+    const phone = await renderStockedApp();
+    await fillSaleForm();
+
+    await enterDateTime('Date', '2027-02-27');
+    await saveSale();
+
+    expect(phone.listServerRecords('sale')).toMatchObject([{ date: '2027-02-27' }]);
+  });
+
+  test('is saved once on a double tap', async () => {
+    const phone = await renderStockedApp();
+    await fillSaleForm();
+    const saveButton = screen.getByRole('button', { name: 'Save sale' });
+
+    await runAndFlush(() => {
+      fireEvent.press(saveButton);
+      fireEvent.press(saveButton);
+    });
+
+    expect(phone.services.haptics.notifySuccess).toHaveBeenCalledTimes(1);
+  });
+
+  test('repeats the last order at today’s price', async () => {
+    const sale = buildProductSale({ ...shake, price: '15' }, { contactId: ana.id, qty: 2 });
+    await renderStockedApp({ records: { sale: [sale] } });
+    await openNewSaleForm();
+    await selectClient('Ana Robles');
+
+    await pressButton('Repeat last order');
+
+    expect(screen.getByLabelText('Total, $40.00')).toBeOnTheScreen();
+  });
+});
+
+describe('the client', () => {
+  test('can be created without losing the items', async () => {
+    await renderStockedApp();
+    await fillSaleForm({ qty: 2 });
+
+    await selectClient('Create new contact');
+    await enterText('Name', 'Nora Vidal');
+    await pressButton('Save contact');
+
+    expect(screen.getByRole('button', { name: 'Client, Nora Vidal' })).toBeOnTheScreen();
+    expect(screen.getByLabelText('Total, $40.00')).toBeOnTheScreen();
+  });
+
+  test('is no longer snoozed after a sale', async () => {
+    const phone = await renderStockedApp({ records: { contact: [{ ...ana, snoozedUntil: '2027-04-01' }] } });
+
+    await recordSale();
+
+    expect(phone.listServerRecords('contact')).toMatchObject([{ snoozedUntil: null }]);
+  });
+
+  test('can be converted from a prospect after a sale', async () => {
+    const phone = await renderStockedApp({ records: { contact: [{ ...ana, type: 'prospect' }] } });
+    await recordSale();
+
+    await pressButton('Convert to client');
+
+    expect(phone.listServerRecords('contact')).toMatchObject([{ type: 'client' }]);
+  });
+});
+
+describe('payment', () => {
+  async function recordPartPaidSale(paidText) {
+    await fillSaleForm({ qty: 2 });
+    await selectChip('Part paid');
+    await enterText('Amount paid', paidText);
+    await saveSale();
+  }
+
+  test('an unpaid sale leaves its total owed', async () => {
+    const phone = await renderStockedApp();
+    await fillSaleForm({ qty: 2 });
+
+    await selectChip('Unpaid');
+    await saveSale();
+
+    expect(phone.listServerRecords('sale')).toMatchObject([{ unpaidAmount: '40' }]);
+  });
+
+  test('a part paid sale leaves the rest owed', async () => {
+    const phone = await renderStockedApp();
+
+    await recordPartPaidSale('15.50');
+
+    expect(phone.listServerRecords('sale')).toMatchObject([{ unpaidAmount: '24.5' }]);
+  });
+
+  test('refuses a paid amount above the total', async () => {
+    await renderStockedApp();
+
+    await recordPartPaidSale('41');
+
+    expect(screen.getByText('That’s more than the total.')).toBeOnTheScreen();
+  });
+});
+
+describe('stock', () => {
+  test.each([
+    ['2027-06-15', 'Only 2 in stock.'],
+    ['2027-06-16', 'Only 0 in stock.'],
+  ])('on %s, expired lots do not count: %s', async (today, expected) => {
+    const stockLot = [
+      buildShakeLot({ quantity: 2, expiresOn: '2027-06-15' }),
+      buildShakeLot({ quantity: 4, expiresOn: '2027-06-14' }),
+    ];
+    const phone = await renderStockedApp({ now: `${today}T09:00:00Z`, records: { stockLot } });
+
+    await recordSale({ qty: 3 });
+
+    expect(screen.getByText(expected)).toBeOnTheScreen();
+    expect(phone.listServerRecords('sale')).toEqual([]);
+  });
+
+  test('a sale shipped by the company needs no stock', async () => {
+    const phone = await renderStockedApp({ records: { stockLot: [] } });
+    await recordSale();
+
+    await pressElement(screen.getByRole('switch', { name: 'Shipped by my company' }));
+    await saveSale();
+
+    expect(phone.listServerRecords('sale')).toMatchObject([{ deductsStock: false }]);
+  });
+
+  test('a sale lowers the stock that the next one sees', async () => {
+    await renderStockedApp();
+    await recordSale({ qty: 3 });
+
+    await fillSaleForm();
+
+    expect(screen.getByText('7 in stock')).toBeOnTheScreen();
+  });
+
+  test('deleting a sale returns its units', async () => {
+    await renderStockedApp({ records: { sale: [buildProductSale(shake, { contactId: ana.id, qty: 3 })] } });
+    await deleteSale('Ana Robles');
+
+    await fillSaleForm();
+
+    expect(screen.getByText('10 in stock')).toBeOnTheScreen();
+  });
+});
+
+describe('region', () => {
+  test('an evening sale in Mexico City has the local date', async () => {
+    setTimeZone('America/Mexico_City');
+    const phone = await renderStockedApp({ now: '2027-02-01T03:30:00Z' });
+
+    await recordSale({ qty: 2 });
+
+    expect(phone.listServerRecords('sale')).toMatchObject([{ date: '2027-01-31' }]);
+  });
+
+  test('es-ES reads 18,75 as a decimal', async () => {
+    const records = {
+      business: [buildBusiness({ currency: 'EUR' })],
+      product: [{ ...shake, cost: '11.2' }, tea],
+    };
+    await renderStockedApp({ localeTag: 'es-ES', records });
+    await fillSaleForm({ qty: 3 });
+
+    await enterText('Precio de Vanilla Shake', '18,75');
+
+    expect(screen.getByLabelText('Total, 56,25 €')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Ganancia, 22,65 €')).toBeOnTheScreen();
+  });
+
+  test('es-CL reads 32.990 as thousands, also after the sale is reopened and saved', async () => {
+    await renderStockedApp({
+      localeTag: 'es-CL',
+      records: { business: [buildBusiness({ currency: 'CLP' })] },
+    });
+    await fillSaleForm({ qty: 2 });
+    await enterText('Precio de Vanilla Shake', '32.990');
+    await saveSale();
+    await pressButton('Ver');
+
+    await pressButton('Editar venta');
+    await saveSale();
+
+    expect(screen.getByLabelText('$65.980, Miércoles, 10 de marzo')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { HeaderTile, HeaderTileRow, ScreenHeader } from '../../components';
+import { getRecord } from '../../domain/records';
+import { computeTotals } from '../../domain/saleTotals';
+import { useConfirmedDelete } from '../../hooks/useConfirmedDelete';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useRecords } from '../../hooks/useRecords';
+import HeaderAmount from '../shared/HeaderAmount';
+
+/** The header of Sale detail: the totals, Edit and Delete. */
+export default function SaleHeader({ sale }) {
+  const { t } = useTranslation('sales');
+  const { formatCurrency, formatFullDate, formatNumber } = useFormatters();
+  const navigation = useNavigation();
+  const deleteRecord = useConfirmedDelete();
+  const { amount, points, profit } = computeTotals(sale.lines);
+  // During a long first sync, a sale can arrive on an earlier page than its products.
+  const hasProducts = useRecords((records) =>
+    sale.lines.every((line) => getRecord(records, 'product', line.productId)),
+  );
+
+  async function handleDelete() {
+    const isDeleted = await deleteRecord({
+      entity: 'sale',
+      id: sale.id,
+      title: t('detail.deleteTitle'),
+      message: t(sale.deductsStock ? 'detail.deleteMessageWithStock' : 'detail.deleteMessage'),
+      deletedMessage: t('detail.deleted'),
+    });
+    if (isDeleted) {
+      navigation.goBack();
+    }
+  }
+
+  const actions = [
+    {
+      icon: 'pencil-outline',
+      label: t('form.editTitle'),
+      isDisabled: !hasProducts,
+      onPress: () => navigation.navigate('SaleForm', { id: sale.id }),
+    },
+    { icon: 'trash-outline', label: t('detail.delete'), onPress: handleDelete },
+  ];
+  return (
+    <ScreenHeader title={t('detail.title')} onBack={navigation.goBack} actions={actions}>
+      <HeaderAmount amount={amount} caption={formatFullDate(sale.date)} />
+      <HeaderTileRow>
+        <HeaderTile label={t('points')} value={formatNumber(points)} />
+        <HeaderTile label={t('profit')} value={formatCurrency(profit)} />
+      </HeaderTileRow>
+    </ScreenHeader>
+  );
+}

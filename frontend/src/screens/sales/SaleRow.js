@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Badge, ListRow } from '../../components';
+import { computeTotals } from '../../domain/saleTotals';
+import { useFormatters } from '../../hooks/useFormatters';
+import { isPositiveDecimal } from '../../utils/decimal';
+import ContactAvatar from '../shared/ContactAvatar';
+import { useSaleSummary } from '../shared/useSaleSummary';
+
+/** `contact` is undefined for a deleted contact. */
+function SaleRow({ sale, contact, owedAmount }) {
+  const { t } = useTranslation('sales');
+  const { formatCurrency, formatShortCurrency } = useFormatters();
+  const navigation = useNavigation();
+  const describeSale = useSaleSummary();
+
+  return (
+    <ListRow
+      leading={<ContactAvatar contact={contact} />}
+      title={contact?.name ?? t('common:deletedContact')}
+      titleColor={contact ? 'text' : 'textSecondary'}
+      subtitle={describeSale(sale)}
+      trailing={formatCurrency(computeTotals(sale.lines).amount)}
+      onPress={() => navigation.navigate('SaleDetail', { id: sale.id })}
+    >
+      {isPositiveDecimal(owedAmount) && (
+        <Badge tone="amber" label={t('unpaidAmount', { amount: formatShortCurrency(owedAmount) })} />
+      )}
+    </ListRow>
+  );
+}
+
+export default memo(SaleRow);

@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText, IconButton } from '../../components';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useToday } from '../../hooks/useToday';
+import { addMonths, getMonth } from '../../utils/dates';
+import { capitalizeText } from '../../utils/text';
+
+/**
+ * Steps through the months up to the current one, on a ScreenHeader.
+ * @param {string} props.month 'YYYY-MM'
+ * @param {(month: string) => void} props.onChange
+ */
+export default function MonthSelector({ month, onChange, style }) {
+  const { t } = useTranslation('sales');
+  const { formatMonth } = useFormatters();
+  const today = useToday();
+
+  return (
+    <View style={[styles.row, style]}>
+      <IconButton
+        variant="header"
+        icon="chevron-back"
+        size={20}
+        label={t('previousMonth')}
+        onPress={() => onChange(addMonths(month, -1))}
+      />
+      <AppText aria-live="polite" variant="cardTitle" color="onPrimary" align="center" style={styles.month}>
+        {capitalizeText(formatMonth(month))}
+      </AppText>
+      <IconButton
+        variant="header"
+        icon="chevron-forward"
+        size={20}
+        label={t('nextMonth')}
+        isDisabled={month >= getMonth(today)}
+        onPress={() => onChange(addMonths(month, 1))}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  month: { flexGrow: 1, flexShrink: 1 },
+});
