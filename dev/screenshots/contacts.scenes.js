@@ -1,6 +1,6 @@
 import { buildContact, buildPayment } from 'frontend/test/factories';
 
-import { pushRecords } from '../lib/accounts';
+import { getSession, pushRecords } from '../lib/accounts';
 import { expect, test } from '../playwright/sceneFixtures';
 
 const getButton = (page, name) => page.getByRole('button', { name, exact: true });
@@ -38,22 +38,36 @@ test('list', async ({ demoPage: page, t, captureScreen }) => {
   await captureScreen(page, 'list-search-offline');
 });
 
+test('loading', async ({ openApp, emptyAccount, t, captureScreen }) => {
+  const page = await openApp();
+  // The handler leaves the first pull pending.
+  await page.route('**/sync/pull*', () => {});
+  await page.goto(`/?${new URLSearchParams({ session: JSON.stringify(getSession(emptyAccount)) })}`);
+
+  await openContacts(page, t);
+  await captureScreen(page, 'loading');
+});
+
 test('new business', async ({ emptyPage: page, emptyAccount, t, captureScreen }) => {
   await openContacts(page, t);
   await expect(page.getByText(t('contacts:list.emptyTitle'))).toBeVisible();
   await captureScreen(page, 'empty');
 
-  await page.getByRole('radio', { name: t('contactType.prospect') }).click();
-  await captureScreen(page, 'empty-prospects');
-
   const contact = buildContact({ name: 'Nora Vidal', type: 'prospect' });
   await pushRecords(emptyAccount, { contact: [contact] });
+  await page.getByRole('radio', { name: t('contactType.partner') }).click();
+  await captureScreen(page, 'empty-partners');
+
+  await page.getByRole('radio', { name: t('all') }).click();
   await openContactDetail(page, t, contact.name);
   await captureScreen(page, 'prospect');
 
   await pushRecords(emptyAccount, { payment: [buildPayment({ contactId: contact.id })] });
   await expect(page.getByText(t('contacts:balance.creditHint'))).toBeVisible();
-  await captureScreen(page, 'prospect-credit');
+  await getButton(page, t('moreActions')).click();
+  await page.getByRole('button', { name: t('contacts:snooze.oneMonth') }).click();
+  await expect(page.getByText(t('contacts:snooze.end'))).toBeVisible();
+  await captureScreen(page, 'prospect-snoozed-with-credit');
 });
 
 test('client', async ({ demoPage: page, t, captureScreen }) => {

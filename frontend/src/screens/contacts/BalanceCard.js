@@ -7,6 +7,7 @@ import { getBalance } from '../../domain/balances';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useRecords } from '../../hooks/useRecords';
 import { isZeroDecimal } from '../../utils/decimal';
+import { useContactActions } from '../shared/useContactActions';
 
 /** What `contact` owes or has overpaid. A settled balance has no card. */
 export default function BalanceCard({ contact }) {
@@ -14,6 +15,7 @@ export default function BalanceCard({ contact }) {
   const { formatCurrency, formatShortDate } = useFormatters();
   const navigation = useNavigation();
   const records = useRecords();
+  const { messageContact } = useContactActions();
   const { owedAmount, creditAmount, unpaidSales } = getBalance(records, contact.id);
   const hasDebt = unpaidSales.length > 0;
 
@@ -45,6 +47,15 @@ export default function BalanceCard({ contact }) {
           onPress={() => navigation.navigate('PaymentForm', { draft: { contactId: contact.id } })}
           style={styles.action}
         />
+        {hasDebt && (
+          <Button
+            variant="text"
+            color="textSecondary"
+            label={t('balance.sendReminder')}
+            onPress={() => messageContact(contact, { reason: 'unpaidBalance', amount: owedAmount })}
+            style={styles.action}
+          />
+        )}
       </View>
     </RowGroup>
   );

@@ -18,11 +18,11 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useRecords } from '../../hooks/useRecords';
 import DeletedRecordScreen from '../shared/DeletedRecordScreen';
 import EditedBy from '../shared/EditedBy';
+import SectionedList from '../shared/SectionedList';
 import ContactFigures from './ContactFigures';
 import ContactHeader from './ContactHeader';
 import ContactMenu from './ContactMenu';
 import ContactOverview from './ContactOverview';
-import SectionedList from './SectionedList';
 import TimelineRow from './timeline/TimelineRow';
 
 // In a shorter window the figures scroll with the content, so that the header leaves room for it.

@@ -4,15 +4,16 @@ import { getContactSummary } from '../../domain/contactSummary';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useRecords } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
+import { getMonth } from '../../utils/dates';
 import { isPositiveDecimal } from '../../utils/decimal';
 
 /**
- * A contact's total bought, balance and last contact, as the children of a tile row.
+ * A contact's three key figures, as the children of a tile row.
  * @param {ElementType} props.as HeaderTile or StatTile.
  */
 export default function ContactFigures({ as: Tile, contact }) {
   const { t } = useTranslation('contacts');
-  const { formatShortCurrency } = useFormatters();
+  const { formatNumber, formatShortCurrency, formatShortMonthName } = useFormatters();
   const records = useRecords();
   const today = useToday();
   const summary = getContactSummary(records, contact.id, today);
@@ -24,15 +25,32 @@ export default function ContactFigures({ as: Tile, contact }) {
     return dayCount === 0 ? t('common:today') : t('common:dayCount', { count: dayCount });
   }
 
+  const boughtTile = <Tile label={t('figures.bought')} value={formatShortCurrency(summary.boughtAmount)} />;
+  const lastContactTile = (
+    <Tile label={t('figures.lastContact')} value={describeLastContact(summary.daysSinceContact)} />
+  );
+
+  if (contact.type === 'partner') {
+    return (
+      <>
+        <Tile
+          label={t('figures.points', { month: formatShortMonthName(getMonth(today)) })}
+          value={formatNumber(summary.monthlyPoints ?? 0)}
+        />
+        {boughtTile}
+        {lastContactTile}
+      </>
+    );
+  }
   return (
     <>
-      <Tile label={t('figures.bought')} value={formatShortCurrency(summary.boughtAmount)} />
+      {boughtTile}
       {isPositiveDecimal(summary.creditAmount) ? (
         <Tile label={t('figures.credit')} value={formatShortCurrency(summary.creditAmount)} />
       ) : (
         <Tile label={t('figures.owes')} value={formatShortCurrency(summary.owedAmount)} />
       )}
-      <Tile label={t('figures.lastContact')} value={describeLastContact(summary.daysSinceContact)} />
+      {lastContactTile}
     </>
   );
 }

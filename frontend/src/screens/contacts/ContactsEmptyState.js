@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { EmptyState, NoResultsState } from '../../components';
+import { spacing } from '../../constants/theme';
 
 const ILLUSTRATIONS_BY_TYPE = {
   client: { icon: 'bag-handle-outline', tone: 'amber' },
@@ -21,7 +23,12 @@ export default function ContactsEmptyState({ query, type }) {
   }
 
   if (name) {
-    return <NoResultsState secondaryAction={buildAddAction(t('common:contactPicker.create'))} />;
+    return (
+      <NoResultsState
+        secondaryAction={buildAddAction(t('common:contactPicker.create'))}
+        style={styles.container}
+      />
+    );
   }
   if (type) {
     return (
@@ -30,6 +37,7 @@ export default function ContactsEmptyState({ query, type }) {
         title={t(`list.emptyType.${type}.title`)}
         message={t(`list.emptyType.${type}.message`)}
         action={buildAddAction(t(`list.emptyType.${type}.action`))}
+        style={styles.container}
       />
     );
   }
@@ -44,6 +52,11 @@ export default function ContactsEmptyState({ query, type }) {
         label: t('list.import'),
         onPress: () => navigation.navigate('ImportExport'),
       }}
+      style={styles.container}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  container: { marginTop: spacing.xl },
+});

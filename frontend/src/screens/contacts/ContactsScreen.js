@@ -10,9 +10,9 @@ import { listRecords } from '../../domain/records';
 import { CONTACT_TYPES } from '../../domain/validation/contactSchema';
 import { useRecords } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
+import SectionedList from '../shared/SectionedList';
 import ContactRow from './ContactRow';
 import ContactsEmptyState from './ContactsEmptyState';
-import SectionedList from './SectionedList';
 
 export default function ContactsScreen({ navigation }) {
   const { t } = useTranslation('contacts');

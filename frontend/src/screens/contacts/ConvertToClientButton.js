@@ -1,19 +1,18 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components';
-import { buildConvertToClientEdits } from '../../domain/contactEdits';
-import { useSaveWithFeedback } from '../../hooks/useSaveWithFeedback';
+import { useConvertToClient } from '../shared/useConvertToClient';
 
 export default function ConvertToClientButton({ contact }) {
   const { t } = useTranslation('contacts');
-  const saveWithFeedback = useSaveWithFeedback();
-
-  function handlePress() {
-    const { edits, undoEdits } = buildConvertToClientEdits(contact);
-    return saveWithFeedback(edits, { message: t('convert.saved', { name: contact.name }), undoEdits });
-  }
+  const convertToClient = useConvertToClient();
 
   return (
-    <Button variant="secondary" icon="swap-horizontal" label={t('convert.action')} onPress={handlePress} />
+    <Button
+      variant="secondary"
+      icon="swap-horizontal"
+      label={t('convert.action')}
+      onPress={() => convertToClient(contact)}
+    />
   );
 }

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { DetailRow, ListRow, RowGroup } from '../../components';
 import { spacing } from '../../constants/theme';
+import { PARTNER_CHECK_IN_DAYS } from '../../domain/lastContact';
 import { useRecord } from '../../hooks/useRecord';
 import { formatPhone } from '../../utils/phone';
 import ContactAvatar from '../shared/ContactAvatar';
@@ -14,6 +15,7 @@ export default function DetailsCard({ contact }) {
   const { t } = useTranslation('contacts');
   const navigation = useNavigation();
   const sponsor = useRecord('contact', contact.sponsorId);
+  const followUpDays = contact.type === 'partner' ? PARTNER_CHECK_IN_DAYS : contact.followUpDays;
 
   return (
     <RowGroup dividerInset="none">
@@ -25,7 +27,7 @@ export default function DetailsCard({ contact }) {
         />
         <DetailRow
           label={t('details.followUp')}
-          value={t('details.followUpInterval', { count: contact.followUpDays })}
+          value={t('details.followUpInterval', { count: followUpDays })}
         />
       </View>
       {contact.notes ? <ContactNotes notes={contact.notes} /> : null}

@@ -9,7 +9,7 @@ import { useToday } from '../../hooks/useToday';
 /** Shows an active snooze, and ends it when pressed. */
 export default function SnoozeBanner({ contact }) {
   const { t } = useTranslation('contacts');
-  const { formatLongDate } = useFormatters();
+  const { formatShortDate } = useFormatters();
   const today = useToday();
   const saveWithFeedback = useSaveWithFeedback();
 
@@ -20,7 +20,7 @@ export default function SnoozeBanner({ contact }) {
     <Banner
       tone="blue"
       icon="alarm-outline"
-      text={t('snooze.active', { date: formatLongDate(contact.snoozedUntil) })}
+      text={t('snooze.active', { date: formatShortDate(contact.snoozedUntil) })}
       actionLabel={t('snooze.end')}
       onPress={() => saveWithFeedback(buildEndSnoozeEdits(contact, today), { message: t('snooze.ended') })}
     />

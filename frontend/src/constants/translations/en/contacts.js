@@ -35,7 +35,14 @@ export default {
     contacted_one: 'contacted yesterday',
     contacted_other: 'contacted {{count}} days ago',
   },
-  figures: { bought: 'Bought', owes: 'Owes', credit: 'Credit', lastContact: 'Last contact', never: 'Never' },
+  figures: {
+    points: '{{month}} points',
+    bought: 'Bought',
+    owes: 'Owes',
+    credit: 'Credit',
+    lastContact: 'Last contact',
+    never: 'Never',
+  },
   actions: {
     call: 'Call',
     message: 'Message',

@@ -4,7 +4,7 @@ export default {
   list: {
     typeFilter: 'Tipo de contacto',
     emptyTitle: 'Tu gente, en un solo lugar',
-    emptyMessage: 'Agrega clientes, prospectos y socios, y Mi día te dirá cuándo contactarlos.',
+    emptyMessage: 'Agrega clientes, prospectos y socios, y te diremos cuándo contactarlos.',
     import: 'Importar contactos',
     emptyType: {
       client: {
@@ -36,6 +36,7 @@ export default {
     contacted_other: 'hablaron hace {{count}} días',
   },
   figures: {
+    points: 'Puntos {{month}}',
     bought: 'Compró',
     owes: 'Debe',
     credit: 'A favor',
@@ -65,7 +66,7 @@ export default {
     unpaidSales_one: 'De la venta del {{date}}',
     unpaidSales_other: 'De {{count}} ventas desde el {{date}}',
     credit: '{{amount}} a favor',
-    creditHint: 'Se aplicará a su próxima compra sin pagar',
+    creditHint: 'Cubre su próxima deuda',
     recordPayment: 'Registrar pago',
     sendReminder: 'Recordar pago',
   },

@@ -8,11 +8,13 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import { useRecords } from '../../../hooks/useRecords';
 import { isPositiveDecimal } from '../../../utils/decimal';
 import { joinDetails } from '../../../utils/text';
+import { useSaleSummary } from '../../shared/useSaleSummary';
 
 export default function SaleRow({ record: sale }) {
   const { t } = useTranslation('contacts');
   const { formatCurrency, formatShortDate } = useFormatters();
   const navigation = useNavigation();
+  const describeSale = useSaleSummary();
   const owedAmount = useRecords((records) => getSaleOwedAmount(records, sale));
   const unpaidText =
     isPositiveDecimal(owedAmount) && t('timeline.unpaidAmount', { amount: formatCurrency(owedAmount) });
@@ -20,7 +22,7 @@ export default function SaleRow({ record: sale }) {
   return (
     <ListRow
       leading={<IconTile icon="bag-handle-outline" tone="teal" />}
-      title={t('common:tabs.sale')}
+      title={describeSale(sale)}
       subtitle={joinDetails([formatShortDate(sale.date), unpaidText])}
       trailing={formatCurrency(computeTotals(sale.lines).amount)}
       onPress={() => navigation.navigate('SaleDetail', { id: sale.id })}
