@@ -44,6 +44,14 @@ func readDayAndMonth(cursor *token.Cursor) fields {
 	return appendYear(cursor, fields{monthField: month, dayField: day})
 }
 
+// readHoliday reads "Christmas Eve".
+func readHoliday(cursor *token.Cursor) fields {
+	if monthAndDay, ok := cursor.ReadValue(vocabulary.Holiday); ok {
+		return fields{monthField: monthAndDay / 100, dayField: monthAndDay % 100}
+	}
+	return nil
+}
+
 // readDayNumber reads the day in "the 27th", "el 15" or "viernes 12".
 func readDayNumber(cursor *token.Cursor) fields {
 	isNumeric, hasPrefix := cursor.Peek().IsNumeric(), isIntroduced(cursor)

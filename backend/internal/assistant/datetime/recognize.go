@@ -66,7 +66,7 @@ func Recognize(sentence *token.Sentence, isMonthFirst bool) Expressions {
 	result := Expressions{sentence: sentence.Clone()}
 	rules := []rule{
 		readRelativeDay, readWeekday, readOrdinalWeekday, readRelativeUnit, readMonthEnd,
-		readMonthAndDay, readDayAndMonth, readDayNumber, readOffset,
+		readMonthAndDay, readDayAndMonth, readDayNumber, readHoliday, readOffset,
 		func(cursor *token.Cursor) fields { return readNumericDate(cursor, isMonthFirst) },
 		readTime, readTimeRange, readNamedHour, readDayPeriod,
 	}

@@ -87,7 +87,7 @@ func classifyWithoutCue(sentence *token.Sentence, facts Facts) Action {
 	case !isUpcoming && sentence.Contains(vocabulary.PastForm):
 		return NoAction
 	case facts.HasClockTime && (facts.HasDate || sentence.Contains(vocabulary.CreateVerb)),
-		isUpcoming && sentence.Contains(vocabulary.With):
+		(isUpcoming || facts.HasDate && facts.HasTime) && sentence.Contains(vocabulary.With):
 		return Appointment
 	case isUpcoming && facts.HasContact && opensWithUnknownVerb(sentence):
 		return Reminder

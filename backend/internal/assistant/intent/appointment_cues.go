@@ -70,7 +70,8 @@ func isOver(sentence *token.Sentence, index int, facts Facts) bool {
 // It is not in "she is in a meeting" or "nervous about the demo".
 func isAnnounced(sentence *token.Sentence, index int) bool {
 	opening := findOpening(sentence, index)
-	return sentence.ContainsBetween(opening, index, vocabulary.HaveVerb, vocabulary.Future) ||
+	return sentence.At(index-1).Has(vocabulary.Copula) || // they are meeting
+		sentence.ContainsBetween(opening, index, vocabulary.HaveVerb, vocabulary.Future) ||
 		!sentence.ContainsBetween(opening, index, vocabulary.Preposition, vocabulary.Topic, vocabulary.Copula,
 			vocabulary.Beneficiary, vocabulary.Pronoun)
 }

@@ -42,14 +42,6 @@ func isCommandNegated(sentence *token.Sentence, index int) bool {
 	return false
 }
 
-// deniesObject matches what follows the verb in "sold nothing" and "sold Ana nothing".
-func deniesObject(sentence *token.Sentence, index int) bool {
-	for sentence.At(index).Role == token.PersonRole {
-		index++
-	}
-	return sentence.At(index).Has(vocabulary.Negation)
-}
-
 // isCancelledAfter matches "the demo on Friday is off" and "bought 2 but returned them".
 func isCancelledAfter(sentence *token.Sentence, index int) bool {
 	return sentence.ContainsBetween(index, len(sentence.Tokens), vocabulary.Cancellation)

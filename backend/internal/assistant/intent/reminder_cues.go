@@ -61,7 +61,7 @@ func isImperativeTask(cursor *token.Cursor, facts Facts) bool {
 	isSale := facts.IsListOnly && facts.HasQuantity && !facts.HasDate                                           // sell 2 shakes to Ana
 	isWish := cursor.PeekPrevious().Has(vocabulary.Wish) && (!facts.hasMoment() || facts.HasKnownProduct)
 	switch {
-	case !ok || isNoun || isSale || isWish:
+	case !ok || isNoun || isSale || isWish || cursor.IsAt(vocabulary.Cancellation) && !facts.hasMoment():
 		return false
 	case cursor.IsAt(vocabulary.LookupVerb) && verb.Tag != vocabulary.ContactVerb: // check the stock on Friday
 		return facts.HasDate && !cursor.Sentence.Contains(vocabulary.AgendaSubject, vocabulary.TotalsSubject)

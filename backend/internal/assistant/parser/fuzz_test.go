@@ -1,7 +1,10 @@
 package parser_test
 
 import (
+	"math/rand/v2"
+	"reflect"
 	"slices"
+	"strings"
 	"testing"
 	"time"
 
@@ -15,7 +18,7 @@ import (
 
 func FuzzParse(f *testing.F) {
 	entries := readBusiness(f, businessPath).catalog
-	for _, current := range readCases(f, "testdata/nutrition-bilingual/cases.jsonl") {
+	for _, current := range readCases(f, casesPath) {
 		f.Add(current.Text, current.Locale, "Día & Noche 2 en 1")
 	}
 
@@ -28,17 +31,33 @@ func FuzzParse(f *testing.F) {
 			Catalog: catalog.Catalog{Contacts: slices.Concat(entries.Contacts, extra), Products: slices.Concat(entries.Products, extra)},
 		})
 
-		require.NotEmpty(t, response.Reply)
-		if response.ProposedAction != nil {
-			require.Nil(t, response.Query)
-			requireSaveableAction(t, *response.ProposedAction)
-		}
+		requireValidResponse(t, response)
 	})
 }
 
-func requireSaveableAction(t *testing.T, action api.ProposedAction) {
+func TestShuffledAndTruncatedSentencesGetAValidResponse(t *testing.T) {
+	t.Parallel()
+	entries := readBusiness(t, businessPath).catalog
+	random := rand.New(rand.NewPCG(1, 2))
+	for _, current := range readCases(t, casesPath) {
+		words := strings.Fields(current.Text)
+		for wordCount := range len(words) + 1 {
+			random.Shuffle(len(words), reflect.Swapper(words))
+			request := parser.Request{Text: strings.Join(words[:wordCount], " "), SentAt: sentAt, Catalog: entries}
+
+			requireValidResponse(t, parser.Parse(request))
+		}
+	}
+}
+
+func requireValidResponse(t *testing.T, response api.AssistantResponse) {
 	t.Helper()
-	switch action := action.(type) {
+	require.NotEmpty(t, response.Reply)
+	if response.ProposedAction == nil {
+		return
+	}
+	require.Nil(t, response.Query)
+	switch action := (*response.ProposedAction).(type) {
 	case api.SaleAction:
 		require.LessOrEqual(t, action.Date, sentAt.Format(time.DateOnly))
 		for _, line := range action.Lines {

@@ -11,7 +11,10 @@ import (
 	"holadia/backend/internal/assistant/parser"
 )
 
-const businessPath = "testdata/nutrition-bilingual/business.json"
+const (
+	businessPath = "testdata/nutrition-bilingual/business.json"
+	casesPath    = "testdata/nutrition-bilingual/cases.jsonl"
+)
 
 var sentAt = time.Date(2027, time.March, 10, 9, 30, 0, 0, time.UTC)
 

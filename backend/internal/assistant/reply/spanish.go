@@ -1,3 +1,4 @@
+//nolint:misspell // The text is Spanish.
 package reply
 
 // Spanish holds the replies in Spanish.

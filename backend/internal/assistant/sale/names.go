@@ -18,15 +18,14 @@ func (reader itemReader) readName(cursor *token.Cursor, hasCount bool) (token.Sp
 		if name.Len() > 0 && !reader.skipToNextWord(&lookahead, matches) {
 			break
 		}
+		end := lookahead.Index + 1
 		if reader.isProductAt(lookahead.Index) {
 			match := reader.matchesByStart[lookahead.Index]
-			matches, cursor.Index = append(matches, match), match.End
-		} else if canBeProductWord(lookahead.Peek(), hasCount && name.Len() == 0) {
-			cursor.Index = lookahead.Index + 1
-		} else {
+			matches, end = append(matches, match), match.End
+		} else if !canBeProductWord(lookahead.Peek(), hasCount && name.Len() == 0) {
 			break
 		}
-		name.End = cursor.Index
+		cursor.Index, name.End = end, end
 	}
 
 	if len(matches) != 1 {

@@ -23,15 +23,18 @@ func Tokenize(text string, preferred *vocabulary.Language, isName func(word stri
 		words[index] = token.Text
 	}
 	languages := vocabulary.RankLanguages(slices.DeleteFunc(slices.Clone(words), isName), preferred)
+	sentence := &Sentence{Tokens: tokens, Language: languages[0]}
 
 	standardWords := slices.Clone(words)
 	for index, word := range words {
-		if len(word) == 1 || !isName(word) {
+		switch {
+		case len(word) > 1 && !isName(word):
 			standardWords[index] = standardizeWord(word, languages)
+		case len(word) == 1 && !sentence.At(index+1).IsNumeric(): // The "d" of "D3" is not short for "de".
+			standardWords[index] = standardizeWord(word, languages[:1])
 		}
 	}
 
-	sentence := &Sentence{Tokens: tokens, Language: languages[0]}
 	for start := 0; start < len(tokens); {
 		start = sentence.addPhrases(start, findPhrases(start, words, standardWords, languages))
 	}

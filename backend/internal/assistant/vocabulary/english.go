@@ -3,6 +3,8 @@ package vocabulary
 import "strings"
 
 // English is the vocabulary of English.
+//
+//nolint:misspell // The table lists misspellings on purpose.
 var English = indexLanguage(
 	Language{
 		Abbreviations: map[string]string{
@@ -34,7 +36,7 @@ var englishGrammar = phraseTable{
 	IndefiniteArticle: `a, an, another`,
 	Pronoun: `i, im, ive, id, ill, me, myself, we, weve, us, you, he, hes, him, she, shes, her, it,
 		they, theyre, them, someone, somebody, anyone, everyone, everybody, something, anything,
-		everything, there, here, herself, himself`,
+		everything, there, here, herself, himself, were`,
 	Clitic: `has`,
 	Copula: `is, are`,
 	Preposition: `in, on, at, by, from, into, over, under, after, before, during, until, up, out,

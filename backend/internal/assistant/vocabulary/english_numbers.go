@@ -1,5 +1,6 @@
 package vocabulary
 
+//nolint:misspell // The table lists misspellings on purpose.
 var englishNumbers = valueTable{
 	Cardinal: {
 		0: `zero`, 1: `one, a single`, 2: `two`, 3: `three`, 4: `four`, 5: `five, oh five`, 6: `six`,
@@ -53,6 +54,10 @@ var englishCalendarValues = valueTable{
 		1: `tomorrow, tomorrows, 2 morrow|moro|mrw, next|following day`, 2: `day after tomorrow`,
 	},
 	RelativeNight: {-2: `night before last`, -1: `last night`, 0: `tonight, later tonight, 2 nite`},
+	Holiday: {
+		101: `new year|years day`, 214: `valentine|valentines day`, 1224: `christmas eve`,
+		1225: `christmas day, on christmas`, 1231: `new year|years eve`,
+	},
 	Weekday: {
 		0: `monday, mon`, 1: `tuesday, tue, tues`, 2: `wednesday, wed, weds`,
 		3: `thursday, thu, thur, thurs`, 4: `friday, fri`, 5: `saturday, sat`, 6: `sunday, sun`,

@@ -1,3 +1,4 @@
+//nolint:misspell // The text is Spanish.
 package vocabulary
 
 import "strings"

@@ -1,3 +1,4 @@
+//nolint:misspell // The text is Spanish.
 package vocabulary
 
 var spanishNumbers = valueTable{
@@ -58,6 +59,10 @@ var spanishCalendarValues = valueTable{
 		2: `pasado manana`, 7: `de hoy en ocho|8`, 14: `de hoy en quince|15`,
 	},
 	RelativeNight: {-2: `anteanoche, antenoche, antes de anoche`, -1: `anoche`},
+	Holiday: {
+		101: `en ano nuevo`, 106: `dia de reyes`, 214: `dia de san valentin`, 1224: `nochebuena, en nochebuena`,
+		1225: `dia de navidad, en navidad`, 1231: `nochevieja, en nochevieja`,
+	},
 	Weekday: {
 		0: `lunes, lun`, 1: `martes`, 2: `miercoles, mie, mier`, 3: `jueves, jue`,
 		4: `viernes, vie, vier`, 5: `sabado, sab`, 6: `domingo, dom`,

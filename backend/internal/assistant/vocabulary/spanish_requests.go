@@ -1,3 +1,4 @@
+//nolint:misspell // The text is Spanish.
 package vocabulary
 
 var spanishRequests = phraseTable{
@@ -41,7 +42,7 @@ var spanishRequests = phraseTable{
 		confirmarle, recordarle, recuerdale, mensajear, textear, seguimiento,
 		dar|darle|dale|hacer|hacerle seguimiento, le|la|lo escribo|llamo|marco|hablo|pregunto|aviso,
 		que le|la|lo marque|llame|hable|escriba, que llame|escriba|hable|marque, ver si|como,
-		ver como va|sigue|esta`,
+		ver como va|sigue|esta, llamo|escribo a`,
 	DeliveryVerb: `mandar, mandarle, mandale, manda, enviar, enviarle, enviale, envia, llevar, llevarle,
 		llevale, entregar, entregarle, dar, darle, dejarle, pasarle, ofrecer, ofrecerle, mostrarle,
 		vender, venderle, cobrar, cobrarle, cobrale, pagarle, pedirle, devolverle,
@@ -91,7 +92,8 @@ var spanishRequests = phraseTable{
 		borre, elimines, eliminalo, quitala, quitalo, quitale, descarta, revierte, reagendo, reprogramo,
 		aplazo, posterga, postergo, se movio|cambio, cambio de opinion|idea, se echo atras, se rajo,
 		recorre, adelanta, retrasa, por error, fue un error, es|era broma,
-		no se hizo|hace|hara|concreto|dio, no va, no puede|podra venir|ir, no viene`,
+		no se hizo|hace|hara|concreto|dio, no va, no puede|podra venir|ir, no viene, se paso para|al,
+		saca la|el`,
 	Past: `tuve, tuvimos, tenia, fue, fui, fuimos, era, estuvo, estuve, hubo, vi, visite, salio,
 		termino, ha|han|he ido|sido|estado|tenido|hablado|visto, hable|platique|charle con, genial,
 		buena, buenisima, excelente, encanto, gusto, llamo, llame, escribio, escribi, hablo, vino,

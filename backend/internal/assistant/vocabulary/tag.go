@@ -125,6 +125,7 @@ const (
 const (
 	RelativeDay     Tag = iota + 600 // value: days from today
 	RelativeNight                    // value: days from today
+	Holiday                          // value: 100 * month + day
 	Weekday                          // value: days from Monday
 	Month                            // value: 1 to 12
 	MinuteUnit                       // value: minutes per unit
