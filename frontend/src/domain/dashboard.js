@@ -1,7 +1,7 @@
 import { weakMapMemoize } from 'reselect';
 
 import { compareValues, groupBy, sumBy } from '../utils/collections';
-import { countDaysBetween, countDaysInMonth, getMonth, listMonthsEndingAt } from '../utils/dates';
+import { addMonths, countDaysBetween, countDaysInMonth, getMonth, listMonthsEndingAt } from '../utils/dates';
 import {
   divideDecimals,
   getMaxDecimal,
@@ -20,7 +20,7 @@ import {
 } from './saleTotals';
 
 export const CHART_MONTH_COUNT = 6;
-const TOP_ENTRY_COUNT = 5;
+export const TOP_ENTRY_COUNT = 5;
 
 /**
  * @typedef {object} GoalProgress
@@ -75,16 +75,16 @@ export function getGoalProgress(records, month, today) {
 }
 
 /**
- * Returns the six months of the points chart, oldest first. They end at the current month, so that selecting a
- * bar does not move the chart, or at `selectedMonth` when it lies outside that range.
+ * Returns the six months of the points chart that contain `selectedMonth`, oldest first. The ranges count
+ * back from the current month, so that selecting a bar never moves the chart.
  *
  * @returns {{month: string, points: string}[]}
  */
 export function listChartPoints(records, selectedMonth, today) {
-  const recentMonths = listMonthsEndingAt(getMonth(today), CHART_MONTH_COUNT);
-  const months = recentMonths.includes(selectedMonth)
-    ? recentMonths
-    : listMonthsEndingAt(selectedMonth, CHART_MONTH_COUNT);
+  let months = listMonthsEndingAt(getMonth(today), CHART_MONTH_COUNT);
+  while (selectedMonth < months[0]) {
+    months = listMonthsEndingAt(addMonths(months[0], -1), CHART_MONTH_COUNT);
+  }
   return months.map((month) => ({ month, points: getMonthPoints(records, month) }));
 }
 

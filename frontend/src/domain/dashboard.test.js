@@ -83,8 +83,10 @@ describe('listChartPoints', () => {
     ]);
   });
 
-  test('ends at an earlier selected month', () => {
-    expect(listChartPoints(records, '2026-09', TODAY)[5].month).toBe('2026-09');
+  test.each(['2026-04', '2026-09'])('shows the previous six months when %s is selected', (selectedMonth) => {
+    const months = listChartPoints(records, selectedMonth, TODAY).map(({ month }) => month);
+
+    expect(months).toEqual(['2026-04', '2026-05', '2026-06', '2026-07', '2026-08', '2026-09']);
   });
 });
 

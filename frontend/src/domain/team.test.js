@@ -3,8 +3,10 @@ import {
   listMembersNeedingSupport,
   listSponsoredContacts,
   listTeam,
+  listTopPartners,
   listVisibleMembers,
-  rankMembersByPoints,
+  searchMembers,
+  sumTeamPoints,
 } from './team';
 
 const TODAY = '2027-03-20';
@@ -25,7 +27,7 @@ const listNames = (members) => members.map((member) => member.contact.name);
 describe('a team of four', () => {
   const records = buildRecords({
     contact: [
-      buildPartner('Zoe'),
+      buildPartner('Zoe', { rank: 'Rubí' }),
       buildPartner('Will', { sponsorId: 'Carmen' }),
       buildPartner('Ana', { sponsorId: 'Will' }),
       buildPartner('Carmen'),
@@ -60,8 +62,30 @@ describe('a team of four', () => {
     expect(listNames(listVisibleMembers(team, new Set([collapsedId])))).toEqual(expected);
   });
 
-  test('ranks partners by the value of their own points', () => {
-    expect(listNames(rankMembersByPoints(team))).toEqual(['Ana', 'Will', 'Carmen', 'Zoe']);
+  test('gives the figures of an earlier month', () => {
+    expect(listTeam(records, TODAY, '2027-02')[0]).toMatchObject({
+      points: '100',
+      groupPoints: '100',
+      pointsChange: '100',
+    });
+  });
+
+  test('counts each partner once in the team total', () => {
+    expect(sumTeamPoints(team)).toBe('1305.3');
+  });
+
+  test.each([
+    ['2027-03', ['Ana', 'Will', 'Carmen', 'Zoe']],
+    ['2027-02', ['Carmen', 'Ana', 'Will', 'Zoe']],
+  ])('ranks partners by their own points in %s', (month, expected) => {
+    expect(listNames(listTopPartners(records, month, TODAY))).toEqual(expected);
+  });
+
+  test.each([
+    ['CARM', ['Carmen']],
+    ['rubi', ['Zoe']],
+  ])('searching for %s finds %j', (query, expected) => {
+    expect(listNames(searchMembers(team, query))).toEqual(expected);
   });
 
   test('filters the partners who need support', () => {

@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText, Icon, PressableOpacity } from '../../components';
+import ProgressRing from '../../components/ProgressRing';
+
+const MAX_PERCENT = 999;
+// The ring has a fixed size, so its text shrinks to fit at large text sizes.
+const TEXT_PROPS = { color: 'onPrimary', align: 'center', numberOfLines: 1, adjustsFontSizeToFit: true };
+
+/** The percentage of a GoalProgress, or a link to Settings when the goal is 0. */
+export default function GoalRing({ progress: { percent, ratio } }) {
+  const { t } = useTranslation('dashboard');
+  const navigation = useNavigation();
+
+  if (percent === null) {
+    return (
+      <PressableOpacity onPress={() => navigation.navigate('Settings')}>
+        <ProgressRing progress={0}>
+          <Icon name="flag-outline" size={22} color="onPrimary" style={styles.icon} />
+          <AppText variant="captionStrong" {...TEXT_PROPS}>
+            {t('goal.set')}
+          </AppText>
+        </ProgressRing>
+      </PressableOpacity>
+    );
+  }
+  return (
+    <ProgressRing progress={ratio}>
+      <View accessible>
+        <AppText variant="figure" {...TEXT_PROPS}>
+          {percent > MAX_PERCENT
+            ? t('goal.overPercent', { percent: MAX_PERCENT })
+            : t('goal.percent', { percent })}
+        </AppText>
+        <AppText variant="caption" {...TEXT_PROPS}>
+          {t('goal.percentCaption')}
+        </AppText>
+      </View>
+    </ProgressRing>
+  );
+}
+
+const styles = StyleSheet.create({
+  icon: { alignSelf: 'center', marginBottom: 2 },
+});
