@@ -1,4 +1,3 @@
-//nolint:misspell // The text is Spanish.
 package reply
 
 // Spanish holds the replies in Spanish.

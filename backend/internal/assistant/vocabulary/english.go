@@ -3,8 +3,6 @@ package vocabulary
 import "strings"
 
 // English is the vocabulary of English.
-//
-//nolint:misspell // The table lists misspellings on purpose.
 var English = indexLanguage(
 	Language{
 		Abbreviations: map[string]string{

@@ -1,6 +1,5 @@
 package vocabulary
 
-//nolint:misspell // The table lists misspellings on purpose.
 var englishNumbers = valueTable{
 	Cardinal: {
 		0: `zero`, 1: `one, a single`, 2: `two`, 3: `three`, 4: `four`, 5: `five, oh five`, 6: `six`,

@@ -1,4 +1,3 @@
-//nolint:misspell // The text is Spanish.
 package vocabulary
 
 var spanishRequests = phraseTable{
