@@ -1,3 +1,5 @@
+import { weakMapMemoize } from 'reselect';
+
 import { countDaysInMonth, fromEpochDay, getMonth, parseDateText } from '../../utils/dates';
 import { normalizeSearchText } from '../../utils/searchText';
 import { getCellText } from './cellText';
@@ -41,6 +43,13 @@ function parseInEitherLanguage(text, formats) {
   return parseDateText(text, formats, 'en') ?? parseDateText(text, formats, 'es');
 }
 
+// A column of timestamps has a different text in every row, but few different dates.
+const parseDateTokens = weakMapMemoize((tokens, order) =>
+  /[a-z]/.test(tokens)
+    ? parseInEitherLanguage(tokens, NAMED_MONTH_FORMATS)
+    : parseDateText(tokens, NUMERIC_FORMATS_BY_ORDER[order], 'en'),
+);
+
 /**
  * Returns the cell as a date, or null when it is not a date in this `order`. A time of day is ignored.
  *
@@ -52,10 +61,7 @@ export function parseDateCell(cell, order) {
   if (serialMatch) {
     return fromEpochDay(Number(serialMatch[1]) - EXCEL_SERIAL_OF_UNIX_EPOCH);
   }
-  const tokens = simplifyDateText(text);
-  return /[a-z]/.test(tokens)
-    ? parseInEitherLanguage(tokens, NAMED_MONTH_FORMATS)
-    : parseDateText(tokens, NUMERIC_FORMATS_BY_ORDER[order], 'en');
+  return parseDateTokens(simplifyDateText(text), order);
 }
 
 function parseMonthText(text) {

@@ -8,10 +8,10 @@ import {
   EmptyState,
   GroupLabel,
   NoResultsState,
+  ScreenFooter,
   ScreenList,
   SearchField,
 } from '../../components';
-import ScreenFooter from '../../components/ScreenFooter';
 import { spacing } from '../../constants/theme';
 import { createSearchMatcher } from '../../utils/searchText';
 import AddressBookRow from './AddressBookRow';

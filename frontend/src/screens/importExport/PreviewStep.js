@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components';
-import ScreenFooter from '../../components/ScreenFooter';
+import { Button, ScreenFooter } from '../../components';
 import { planImport } from '../../domain/import/importPlan';
 import { useRecords } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';

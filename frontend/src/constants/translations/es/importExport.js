@@ -136,7 +136,7 @@ export default {
     duplicate: { title: 'Repetidos', hint: 'Ya están guardados o se repiten, así que se omitirán.' },
     invalid: {
       title: 'Filas con errores',
-      hint: 'Se omitirán. Corrígelas en el archivo e impórtalo otra vez.',
+      hint: 'Se omitirán. Corrige el archivo y repite.',
     },
     questions: {
       title: '¿Es la misma persona?',
