@@ -33,7 +33,7 @@ export function makeOptional(schema) {
   return blankAsNull.pipe(schema.nullable());
 }
 
-function buildTextField(maxLength) {
+export function buildTextField(maxLength) {
   return requiredText.refine((text) => Array.from(text).length <= maxLength, `tooLong:${maxLength}`);
 }
 
