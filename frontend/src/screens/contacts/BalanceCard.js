@@ -50,7 +50,6 @@ export default function BalanceCard({ contact }) {
         {hasDebt && (
           <Button
             variant="text"
-            color="textSecondary"
             label={t('balance.sendReminder')}
             onPress={() => messageContact(contact, { reason: 'unpaidBalance', amount: owedAmount })}
             style={styles.action}

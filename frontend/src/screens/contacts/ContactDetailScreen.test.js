@@ -78,6 +78,14 @@ describe('data', () => {
 
     expect(screen.getByRole('heading', { name: 'Will Dorsey' })).toBeOnTheScreen();
   });
+
+  test('lists the people whom a partner sponsors', async () => {
+    const sponsored = buildContact({ name: 'Will Dorsey', type: 'partner', sponsorId: contactId });
+
+    await openDetail({ contact: [{ ...ana, type: 'partner' }, sponsored] });
+
+    expect(screen.getByText('Will Dorsey')).toBeOnTheScreen();
+  });
 });
 
 describe('actions', () => {

@@ -7,7 +7,7 @@ import { PARTNER_CHECK_IN_DAYS } from '../../domain/lastContact';
 import { CONTACT_TYPES } from '../../domain/validation/contactSchema';
 import ContactField from '../shared/ContactField';
 import FormScreen from '../shared/FormScreen';
-import PartnerFields from './PartnerFields';
+import PartnerFields from '../shared/PartnerFields';
 import { useContactForm } from './useContactForm';
 
 /** Route params: those of useRecordForm, `draft: {name, type, sponsorId}` and `shouldFocusPhone`. */

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
+import PartnerSection from '../shared/PartnerSection';
 import BalanceCard from './BalanceCard';
 import ConvertToClientButton from './ConvertToClientButton';
 import DetailsCard from './DetailsCard';
@@ -19,6 +20,7 @@ export default function ContactOverview({ contact, children }) {
       <BalanceCard contact={contact} />
       <SupplyCard contact={contact} />
       <DetailsCard contact={contact} />
+      {contact.type === 'partner' && <PartnerSection contact={contact} />}
     </View>
   );
 }

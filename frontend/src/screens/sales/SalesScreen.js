@@ -11,8 +11,8 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useRecords } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
 import { getMonth } from '../../utils/dates';
-import SectionedList from '../contacts/SectionedList';
 import MonthSelector from '../shared/MonthSelector';
+import SectionedList from '../shared/SectionedList';
 import MonthSummary from './MonthSummary';
 import SaleRow from './SaleRow';
 

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { ListRow, RowGroup } from '../../components';
 import { useFormatters } from '../../hooks/useFormatters';
 import { capitalizeText } from '../../utils/text';
-import PartnerFields from '../contacts/PartnerFields';
 import ContactAvatar from '../shared/ContactAvatar';
 import FormScreen from '../shared/FormScreen';
+import PartnerFields from '../shared/PartnerFields';
 import { usePartnerPointsForm } from './usePartnerPointsForm';
 
 /** Route params: `contactId`, and `month`, which defaults to the current one. */

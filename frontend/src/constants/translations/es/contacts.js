@@ -68,7 +68,7 @@ export default {
     credit: '{{amount}} a favor',
     creditHint: 'Cubre su próxima deuda',
     recordPayment: 'Registrar pago',
-    sendReminder: 'Recordar pago',
+    sendReminder: 'Enviar aviso',
   },
   details: {
     phone: 'Teléfono',

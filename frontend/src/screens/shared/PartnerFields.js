@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import FormInput from '../../components/form/FormInput';
 import { useFormatters } from '../../hooks/useFormatters';
 
-/** The fields of the contact form that only a partner has. `form` is the result of useContactForm. */
+/** The inputs of `form` for a partner's `rank`, and for `monthlyPoints` in `form.pointsMonth`. */
 export default function PartnerFields({ form }) {
   const { t } = useTranslation('contacts');
   const { formatMonthName } = useFormatters();
