@@ -3,11 +3,10 @@
  * two offline devices each overwrote the same quantity.
  */
 import { compareValues, sumBy } from '../utils/collections';
-import { compareChronologically } from './ordering';
 
 const NO_EXPIRY_DATE = '9999-12-31';
 
-/** @typedef {{lot: object, remainingCount: number, hasDeductions: boolean}} LotBalance */
+/** @typedef {{lot: object, remainingCount: number, isReceived: boolean, hasDeductions: boolean}} LotBalance */
 
 /**
  * @typedef {object} StockMovement
@@ -27,28 +26,29 @@ export function countProductUnits(lines, productId) {
   return sumBy(lines, (line) => (line.productId === productId ? line.qty : 0));
 }
 
+function compareByCreation(left, right) {
+  return compareValues(left.createdAt, right.createdAt) || compareValues(left.id, right.id);
+}
+
 function compareLotsByExpiry(left, right) {
   return (
     compareValues(left.expiresOn ?? NO_EXPIRY_DATE, right.expiresOn ?? NO_EXPIRY_DATE) ||
     compareValues(left.receivedOn, right.receivedOn) ||
-    compareValues(left.createdAt, right.createdAt) ||
-    compareValues(left.id, right.id)
+    compareByCreation(left, right)
   );
 }
 
-/** Lots are received at the start of their day, earliest expiry first. */
+/** Within a day, lots that start it come first, earliest expiry first. Other events follow in order of creation. */
 function compareEvents(left, right) {
   if (left.date !== right.date) {
     return left.date < right.date ? -1 : 1;
   }
-  const isLeftLot = left.entity === 'stockLot';
-  const isRightLot = right.entity === 'stockLot';
-  if (isLeftLot !== isRightLot) {
-    return isLeftLot ? -1 : 1;
+  if (left.isAtDayStart !== right.isAtDayStart) {
+    return left.isAtDayStart ? -1 : 1;
   }
-  return isLeftLot
+  return left.isAtDayStart
     ? compareLotsByExpiry(left.record, right.record)
-    : compareChronologically(left.record, right.record);
+    : compareByCreation(left.record, right.record);
 }
 
 /** Returns the number of units deducted, which is less than `qty` when the lot runs out. */
@@ -64,7 +64,7 @@ function deductFromLot(balance, qty) {
 function deductFromSellableLots(ledger, qty, date) {
   let deductedCount = 0;
   for (const balance of ledger.balances) {
-    if (deductedCount < qty && isSellableOn(balance.lot, date)) {
+    if (deductedCount < qty && balance.isReceived && isSellableOn(balance.lot, date)) {
       deductedCount += deductFromLot(balance, qty - deductedCount);
     }
   }
@@ -76,7 +76,9 @@ function findBalance(ledger, lotId) {
 }
 
 function applyLot(ledger, lot) {
-  ledger.shortfallCount -= deductFromLot(findBalance(ledger, lot.id), ledger.shortfallCount);
+  const balance = findBalance(ledger, lot.id);
+  balance.isReceived = true;
+  ledger.shortfallCount -= deductFromLot(balance, ledger.shortfallCount);
   return lot.quantity;
 }
 
@@ -113,13 +115,25 @@ const HANDLERS_BY_ENTITY = {
   stockAdjustment: applyAdjustment,
 };
 
+/**
+ * A lot is received at the start of its day, unless it was entered after a count of that day. The count has
+ * settled the sales before it, and they must not be deducted again from the new lot.
+ */
+function createLotEvent(lot, adjustments) {
+  const isAfterCount = adjustments.some(
+    ({ reason, date, createdAt }) =>
+      reason === 'count' && date === lot.receivedOn && createdAt < lot.createdAt,
+  );
+  return { entity: 'stockLot', record: lot, date: lot.receivedOn, isAtDayStart: !isAfterCount };
+}
+
 function listEvents({ lots, sales, consumptions, adjustments }) {
-  const deductingSales = sales.filter((sale) => sale.deductsStock);
+  const createEvent = (entity, record) => ({ entity, record, date: record.date, isAtDayStart: false });
   return [
-    ...lots.map((record) => ({ entity: 'stockLot', record, date: record.receivedOn })),
-    ...deductingSales.map((record) => ({ entity: 'sale', record, date: record.date })),
-    ...consumptions.map((record) => ({ entity: 'consumption', record, date: record.date })),
-    ...adjustments.map((record) => ({ entity: 'stockAdjustment', record, date: record.date })),
+    ...lots.map((lot) => createLotEvent(lot, adjustments)),
+    ...sales.filter((sale) => sale.deductsStock).map((sale) => createEvent('sale', sale)),
+    ...consumptions.map((consumption) => createEvent('consumption', consumption)),
+    ...adjustments.map((adjustment) => createEvent('stockAdjustment', adjustment)),
   ].sort(compareEvents);
 }
 
@@ -133,7 +147,7 @@ function listEvents({ lots, sales, consumptions, adjustments }) {
 export function replayStock({ productId, lots, sales, consumptions, adjustments }) {
   const balances = [...lots]
     .sort(compareLotsByExpiry)
-    .map((lot) => ({ lot, remainingCount: lot.quantity, hasDeductions: false }));
+    .map((lot) => ({ lot, remainingCount: lot.quantity, isReceived: false, hasDeductions: false }));
   const ledger = { productId, balances, shortfallCount: 0 };
 
   const movements = [];

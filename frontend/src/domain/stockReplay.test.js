@@ -124,4 +124,18 @@ describe('adjustments', () => {
 
     expect(replayCounts({ lots, sales, adjustments })).toEqual({ a: 0, b: 5, oversold: 0 });
   });
+
+  test.each(['2027-03-09', '2027-03-10'])(
+    'a lot entered after a count of its day does not cover a sale of %s',
+    (date) => {
+      const lots = [
+        buildLot('a', 1),
+        buildLot('b', 5, { receivedOn: '2027-03-10', createdAt: '2027-03-10T11:00:00.000Z' }),
+      ];
+      const sales = [buildUnitSale(3, { date, createdAt: '2027-03-10T09:00:00.000Z' })];
+      const adjustments = [buildCount('a', 0, { date: '2027-03-10', createdAt: '2027-03-10T10:00:00.000Z' })];
+
+      expect(replayCounts({ lots, sales, adjustments })).toEqual({ a: 0, b: 5, oversold: 0 });
+    },
+  );
 });
