@@ -36,3 +36,12 @@ test('lists the soonest restock first and products without one last', () => {
 
   expect(summaries.map((summary) => summary.product.id)).toEqual(['tea', 'omega', 'cup']);
 });
+
+test('lists a product that ran out more than 30 days ago after those in use', () => {
+  const summaries = listSummaries([
+    buildConsumption({ productId: 'tea', date: '2027-01-01' }),
+    buildConsumption({ productId: 'omega', date: TODAY }),
+  ]);
+
+  expect(summaries.map((summary) => summary.product.id)).toEqual(['omega', 'tea']);
+});

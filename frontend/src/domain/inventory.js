@@ -4,8 +4,9 @@ import { sumBy } from '../utils/collections';
 import { fromFixedPoint, toFixedPoint } from '../utils/decimal';
 import { createSearchMatcher, normalizeSearchText } from '../utils/searchText';
 import { sortByName } from './ordering';
-import { listRecords } from './records';
+import { listRecords, listRecordsBy } from './records';
 import { getProductStock } from './stock';
+import { countProductUnits } from './stockReplay';
 
 const PREDICATES_BY_FILTER = {
   all: (stock) => !stock.product.archivedAt,
@@ -53,4 +54,10 @@ export function getInventoryTotals(records, today) {
     costValue: fromFixedPoint(stocks.reduce((sum, stock) => sum + getCostValue(stock), 0n)),
     expiringLotCount: sumBy(stocks, (stock) => stock.expiringLotCount),
   };
+}
+
+/** Counts the units of every sale, including those that did not deduct stock. */
+export function countSoldUnits(records, productId) {
+  const sales = listRecordsBy(records, 'sale', 'productId', productId);
+  return sumBy(sales, (sale) => countProductUnits(sale.lines, productId));
 }

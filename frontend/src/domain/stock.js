@@ -99,6 +99,21 @@ export function getProductStock(records, product, today) {
   });
 }
 
+/** @returns {LotStatus | undefined} The lot that the next sale deducts from. */
+export function findNextSellableLot(stock) {
+  return stock.lots.find((status) => status.isSellable);
+}
+
+/** @returns {LotStatus | undefined} An unexpired lot, because units counted into an expired one are not stock. */
+export function findLotToCount(stock) {
+  return findNextSellableLot(stock) ?? stock.lots.findLast((status) => !status.isExpired);
+}
+
+/** @returns {LotStatus | undefined} The first expired lot that still has units. */
+export function findLotToWriteOff(stock) {
+  return stock.lots.find((status) => status.isExpired && status.remainingCount > 0);
+}
+
 /** Returns today's stock, plus the units of `originalSale` when a saved sale is being edited. */
 export function countAvailableUnits(records, product, today, originalSale) {
   const ownCount = originalSale?.deductsStock ? countProductUnits(originalSale.lines, product.id) : 0;

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { MAX_DAY_COUNT } from '../../constants/limits';
 import { buildDecimalField, buildIntegerField, makeOptional, nameField } from './fields';
+import { buildFirstLotSchema } from './lotSchema';
 
 export function buildProductSchema({ localeTag }) {
   return z.object({
@@ -11,4 +12,9 @@ export function buildProductSchema({ localeTag }) {
     points: buildDecimalField(localeTag),
     daysPerUnit: buildIntegerField(localeTag, { min: 0, max: MAX_DAY_COUNT }),
   });
+}
+
+/** The fields of a product, and `firstLot`: the stock that a new product starts with, or null. */
+export function buildProductFormSchema({ localeTag, today }) {
+  return buildProductSchema({ localeTag }).extend({ firstLot: buildFirstLotSchema({ localeTag, today }) });
 }

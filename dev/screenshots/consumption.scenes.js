@@ -1,0 +1,29 @@
+import { createInventoryActions } from '../playwright/inventoryActions';
+import { expect, test } from '../playwright/sceneFixtures';
+
+test('history', async ({ demoPage: page, t, captureScreen }) => {
+  const actions = createInventoryActions(page, t);
+  await actions.openMoreTile('consumption');
+  await expect(page.getByText(t('consumption:nextRestock'))).toBeVisible();
+  await captureScreen(page, 'products');
+
+  await actions.scrollBy(480);
+  await captureScreen(page, 'history');
+
+  await actions.pressRow(`· ${t('inventory:unitCount', { count: 1, unitCount: 1 })}`);
+  await captureScreen(page, 'edit');
+
+  await actions.pressButton('consumption:form.delete');
+  await captureScreen(page, 'delete');
+});
+
+test('new business', async ({ emptyPage: page, t, captureScreen }) => {
+  const actions = createInventoryActions(page, t);
+  await actions.openMoreTile('consumption');
+  await expect(page.getByText(t('consumption:emptyTitle'))).toBeVisible();
+  await captureScreen(page, 'empty');
+
+  await actions.pressButton('consumption:logUse');
+  await actions.pressButton('consumption:form.save');
+  await captureScreen(page, 'log-use-error');
+});

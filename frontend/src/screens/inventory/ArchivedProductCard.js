@@ -1,0 +1,31 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components';
+import { useUnitText } from '../shared/useUnitText';
+import ProductCardFrame from './ProductCardFrame';
+import { useArchiveActions } from './useArchiveActions';
+
+/** @param {import('../../domain/stock').ProductStock} props.stock */
+function ArchivedProductCard({ stock: { product, onHandCount } }) {
+  const { t } = useTranslation('inventory');
+  const getUnitText = useUnitText();
+  const { restoreProduct } = useArchiveActions(product);
+
+  return (
+    <ProductCardFrame
+      product={product}
+      subtitle={getUnitText('common:inStock', onHandCount)}
+      action={
+        <Button
+          variant="text"
+          label={t('archive.restore')}
+          accessibilityLabel={t('archive.restoreProduct', { name: product.name })}
+          onPress={restoreProduct}
+        />
+      }
+    />
+  );
+}
+
+export default memo(ArchivedProductCard);

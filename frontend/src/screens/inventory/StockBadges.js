@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Badge } from '../../components';
+import { useUnitText } from '../shared/useUnitText';
+import ExpiryBadge from './ExpiryBadge';
+
+/** What needs attention in a ProductStock, as the children of a ListRow. */
+export default function StockBadges({ stock: { onHandCount, oversoldCount, expiredCount, nextExpiry } }) {
+  const { t } = useTranslation('inventory');
+  const getUnitText = useUnitText();
+  const isOutOfStock = onHandCount === 0 && oversoldCount === 0;
+
+  return (
+    <>
+      {nextExpiry?.isExpiring && (
+        <ExpiryBadge
+          unitCount={nextExpiry.unitCount}
+          daysToExpiry={nextExpiry.daysToExpiry}
+          style={styles.badge}
+        />
+      )}
+      {expiredCount > 0 && (
+        <Badge
+          tone="red"
+          icon="alert-circle"
+          label={getUnitText('badges.expired', expiredCount)}
+          style={styles.badge}
+        />
+      )}
+      {oversoldCount > 0 && (
+        <Badge
+          tone="amber"
+          icon="warning"
+          label={getUnitText('badges.oversold', oversoldCount)}
+          style={styles.badge}
+        />
+      )}
+      {isOutOfStock && <Badge label={t('badges.outOfStock')} style={styles.badge} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: { marginTop: 2 },
+});
