@@ -5,26 +5,33 @@ import { useMemo } from 'react';
 import { createNavigationTheme } from '../constants/navigationTheme';
 import { useSession } from '../hooks/useSession';
 import { useTheme } from '../hooks/useTheme';
+import AuthNavigator from './AuthNavigator';
 import BusinessNavigator from './BusinessNavigator';
+import { getFlowKey, getFlowName } from './sessionFlow';
+import { useFeedbackReset } from './useFeedbackReset';
 
 // The splash screen stays until the first screen is ready.
 preventAutoHideAsync();
 
+/** The container's key unmounts every screen of one user or business before another's opens. */
 export default function AppNavigator() {
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
-  const status = useSession((session) => session.status);
+  const flowName = useSession(getFlowName);
+  const flowKey = useSession(getFlowKey);
+  useFeedbackReset();
 
-  if (status !== 'ready') {
+  if (flowName === 'loading') {
     return null;
   }
   return (
     <NavigationContainer
+      key={flowKey}
       theme={navigationTheme}
       documentTitle={{ enabled: false }}
       onReady={hideSplashScreen}
     >
-      <BusinessNavigator />
+      {flowName === 'business' ? <BusinessNavigator /> : <AuthNavigator flowName={flowName} />}
     </NavigationContainer>
   );
 }

@@ -35,6 +35,11 @@ export function createFeedbackStore() {
         set({ confirmation: null });
       },
 
+      clearFeedback() {
+        get().resolveConfirmation(false);
+        set({ snackbar: null });
+      },
+
       // Both return the function that removes the registration.
       registerHost(hostId) {
         // The current snackbar belongs to the screen that the new host covers.

@@ -1,17 +1,21 @@
 import { useTranslation } from 'react-i18next';
 
-import { Avatar, HeaderTitle, ScreenHeader } from '../../components';
-import { listRecords } from '../../domain/records';
+import { Avatar, HeaderTitle, Icon, ScreenHeader } from '../../components';
+import { getMembers } from '../../domain/members';
 import { useBusiness } from '../../hooks/useBusiness';
 import { useRecords } from '../../hooks/useRecords';
-
-const countActiveMembers = (records) =>
-  listRecords(records, 'member').filter(({ status }) => status === 'active').length;
+import { joinDetails } from '../../utils/text';
+import { useSyncSummary } from '../sync/useSyncSummary';
 
 export default function MoreHeader() {
   const { t } = useTranslation('more');
   const business = useBusiness();
-  const memberCount = useRecords(countActiveMembers);
+  const syncSummary = useSyncSummary();
+  const memberCount = useRecords(getMembers).activeMembers.length;
+  const details = joinDetails([
+    syncSummary.title,
+    memberCount > 0 && t('memberCount', { count: memberCount }),
+  ]);
 
   return (
     <ScreenHeader
@@ -19,7 +23,11 @@ export default function MoreHeader() {
         <HeaderTitle
           leading={<Avatar name={business.name} tone="teal" isOnHeader />}
           title={business.name}
-          subtitle={t('memberCount', { count: memberCount })}
+          subtitle={
+            <>
+              <Icon name={syncSummary.icon} size={14} color="onPrimary" /> {details}
+            </>
+          }
         />
       }
     />

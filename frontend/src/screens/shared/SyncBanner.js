@@ -2,24 +2,26 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components';
-import { useSyncStatus } from '../../hooks/useSyncStatus';
+import { joinDetails } from '../../utils/text';
+import { useSyncSummary } from '../sync/useSyncSummary';
 
-/** Shows that the phone is offline, with the count of unsent changes. */
+/** Shows why this phone is not up to date, with the count of pending changes. */
 export default function SyncBanner({ style }) {
   const { t } = useTranslation('sync');
   const navigation = useNavigation();
-  const isOffline = useSyncStatus((status) => status.isOffline);
-  const count = useSyncStatus((status) => status.pendingChangeCount);
+  const { state, icon, tone, title, detail } = useSyncSummary();
+  const isExpired = state === 'expired';
 
-  if (!isOffline) {
+  if (state === 'upToDate') {
     return null;
   }
-  const text = count > 0 ? t('offlineWithChanges', { count }) : t('offline');
   return (
     <Banner
-      icon="cloud-offline-outline"
-      text={text}
-      onPress={() => navigation.navigate('SyncStatus')}
+      icon={icon}
+      tone={tone}
+      text={joinDetails([title, detail])}
+      actionLabel={isExpired && t('signIn')}
+      onPress={() => navigation.navigate(isExpired ? 'SessionRenewal' : 'SyncStatus')}
       style={style}
     />
   );

@@ -1,0 +1,83 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText, Icon, IconButton, Logo } from '../../components';
+import { radii, spacing } from '../../constants/theme';
+import { useThemedStyles } from '../../hooks/useThemedStyles';
+
+const WINDOW_HEIGHT_RATIO = 0.48;
+
+/**
+ * The large header of a sign-in step.
+ * @param {string} [props.icon] An Ionicons name. Without one, the logo is shown.
+ * @param {boolean} [props.isCompact] Takes only the height of its content, which leaves room for the keyboard.
+ * @param {Function} [props.onBack] Shows a back arrow.
+ */
+export default function AuthHeader({ icon, title, message, isCompact = false, onBack }) {
+  const { t } = useTranslation('components');
+  const styles = useThemedStyles(createStyles);
+  const { top } = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const minHeight = isCompact ? 0 : height * WINDOW_HEIGHT_RATIO;
+
+  return (
+    <View style={[styles.header, { minHeight, paddingTop: top + spacing.xl }]}>
+      <View style={[styles.decoration, styles.topDecoration]} />
+      <View style={[styles.decoration, styles.bottomDecoration]} />
+      {onBack && (
+        <View style={[styles.backButton, { top: top + spacing.xs }]}>
+          <IconButton variant="header" icon="arrow-back" label={t('back')} onPress={() => onBack()} />
+        </View>
+      )}
+      {icon ? (
+        <View style={styles.iconCircle}>
+          <Icon name={icon} size={36} color="headerProgress" />
+        </View>
+      ) : (
+        <Logo isOnHeader />
+      )}
+      <AppText
+        role="heading"
+        variant={icon ? 'figure' : 'display'}
+        color="onPrimary"
+        align="center"
+        style={styles.text}
+      >
+        {title}
+      </AppText>
+      <AppText color="onPrimary" align="center" style={styles.text}>
+        {message}
+      </AppText>
+    </View>
+  );
+}
+
+const createStyles = ({ colors, shadows }) =>
+  StyleSheet.create({
+    header: {
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: spacing.sm,
+      padding: spacing.xl,
+      overflow: 'hidden',
+      borderBottomLeftRadius: radii.largeHeader,
+      borderBottomRightRadius: radii.largeHeader,
+      backgroundColor: colors.primary,
+      boxShadow: shadows.header,
+    },
+    decoration: { position: 'absolute', borderRadius: radii.pill, backgroundColor: colors.headerDecoration },
+    topDecoration: { top: -70, right: -90, width: 260, height: 260 },
+    bottomDecoration: { bottom: -60, left: -70, width: 180, height: 180 },
+    backButton: { position: 'absolute', left: 14 },
+    iconCircle: {
+      alignItems: 'center',
+      justifyContent: 'center',
+      width: 80,
+      height: 80,
+      marginBottom: spacing.xs,
+      borderRadius: radii.pill,
+      backgroundColor: colors.headerTile,
+    },
+    text: { alignSelf: 'stretch' },
+  });

@@ -1,0 +1,65 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, CodeInput } from '../../components';
+import { useSessionActions } from '../../hooks/useSessionActions';
+import AuthLayout from './AuthLayout';
+import RequestErrorBanner from './RequestErrorBanner';
+import { getRequestErrorText } from './requestErrorText';
+import ResendCodeButton from './ResendCodeButton';
+import { useRequest } from './useRequest';
+
+const CODE_LENGTH = 6;
+
+/**
+ * Route params: `email`, to which a code was just sent.
+ * @param {Function} [props.onVerified]
+ */
+export default function CodeScreen({ navigation, route, onVerified }) {
+  const { t } = useTranslation('auth');
+  const { verifyCode } = useSessionActions();
+  const [code, setCode] = useState('');
+  const { email } = route.params;
+
+  const { send, isPending, error, clearError } = useRequest(async (enteredCode) => {
+    await verifyCode({ email, code: enteredCode });
+    onVerified?.();
+  });
+  const submitCode = () => send(code);
+  const isCodeExpired = error?.code === 'expired_code';
+  const isCodeRefused = isCodeExpired || error?.code === 'invalid_code';
+
+  function changeCode(digits) {
+    setCode(digits);
+    clearError();
+  }
+
+  return (
+    <AuthLayout
+      isCompact
+      icon="mail-unread-outline"
+      title={t('code.title')}
+      message={t('code.message', { email })}
+      onBack={navigation.goBack}
+    >
+      <CodeInput
+        autoFocus
+        label={t('code.label')}
+        length={CODE_LENGTH}
+        value={code}
+        hint={t('code.hint')}
+        error={isCodeRefused && getRequestErrorText(error, t)}
+        onChange={changeCode}
+        onComplete={send}
+      />
+      {!isCodeRefused && <RequestErrorBanner error={error} onRetry={submitCode} />}
+      <Button
+        label={t('code.verify')}
+        isLoading={isPending}
+        isDisabled={code.length < CODE_LENGTH}
+        onPress={submitCode}
+      />
+      <ResendCodeButton email={email} isCodeExpired={isCodeExpired} onSent={() => changeCode('')} />
+    </AuthLayout>
+  );
+}

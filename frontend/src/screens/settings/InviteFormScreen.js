@@ -1,0 +1,53 @@
+import { useTranslation } from 'react-i18next';
+
+import { IconTile, ListRow, RowGroup } from '../../components';
+import FormInput from '../../components/form/FormInput';
+import { emailSchema } from '../../domain/validation/emailSchema';
+import { useScreenForm } from '../../hooks/useScreenForm';
+import EmailField from '../auth/EmailField';
+import RequestErrorBanner from '../auth/RequestErrorBanner';
+import { useRequest } from '../auth/useRequest';
+import FormScreen from '../shared/FormScreen';
+import { useMemberActions } from './useMemberActions';
+
+export default function InviteFormScreen() {
+  const { t } = useTranslation('settings', { keyPrefix: 'invite' });
+  const { sendInvitation } = useMemberActions();
+  const inviteRequest = useRequest(sendInvitation);
+  const form = useScreenForm({
+    schema: emailSchema,
+    defaultValues: { email: '' },
+    onSubmit: inviteRequest.send,
+  });
+
+  return (
+    <FormScreen
+      form={form}
+      title={t('title')}
+      submitLabel={t('submit')}
+      summary={<RequestErrorBanner error={inviteRequest.error} onRetry={form.submitForm} />}
+    >
+      <FormInput
+        as={EmailField}
+        control={form.control}
+        name="email"
+        hint={t('emailHint')}
+        autoFocus
+        autoComplete="off"
+        onSubmitEditing={form.submitForm}
+      />
+      <RowGroup>
+        <ListRow
+          leading={<IconTile icon="create-outline" tone="teal" />}
+          title={t('sharedTitle')}
+          subtitle={t('sharedMessage')}
+        />
+        <ListRow
+          leading={<IconTile icon="shield-checkmark-outline" tone="violet" />}
+          title={t('ownerTitle')}
+          subtitle={t('ownerMessage')}
+        />
+      </RowGroup>
+    </FormScreen>
+  );
+}

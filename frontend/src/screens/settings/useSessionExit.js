@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+
+import { useBusinessStore } from '../../hooks/useBusinessStore';
+import { useConfirm } from '../../hooks/useConfirm';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useSessionActions } from '../../hooks/useSessionActions';
+import { useSnackbar } from '../../hooks/useSnackbar';
+import { useRequestWithSnackbar } from '../auth/useRequestWithSnackbar';
+
+/**
+ * Returns a request that syncs, asks for confirmation with the count of changes still unsent, and then runs a
+ * session action.
+ * @param {'signOut'|'leaveBusiness'|'deleteAccount'} actionName Also the key of the action's texts.
+ */
+export function useSessionExit(actionName) {
+  const { t } = useTranslation('settings', { keyPrefix: actionName });
+  const { formatNumber } = useFormatters();
+  const actions = useSessionActions();
+  const businessStore = useBusinessStore();
+  const confirm = useConfirm();
+  const showSnackbar = useSnackbar();
+
+  function confirmExit() {
+    const { pendingChangeCount, failedChangeCount } = businessStore.getState();
+    const count = pendingChangeCount + failedChangeCount;
+    return confirm({
+      title: t('title'),
+      message: t('message', { count, countText: formatNumber(count) }),
+      confirmLabel: t('label'),
+      isDestructive: true,
+    });
+  }
+
+  return useRequestWithSnackbar(async () => {
+    if (businessStore.getState().pendingChangeCount > 0) {
+      await actions.syncNow();
+    }
+    if (await confirmExit()) {
+      await actions[actionName]();
+      showSnackbar({ message: t('done') });
+    }
+  });
+}

@@ -1,0 +1,74 @@
+import { useTranslation } from 'react-i18next';
+
+import { useFormatters } from '../../hooks/useFormatters';
+import { useSession } from '../../hooks/useSession';
+import { useSyncStatus } from '../../hooks/useSyncStatus';
+import { joinDetails } from '../../utils/text';
+import { useDelayedFlag } from './useDelayedFlag';
+
+// A save that syncs within this time stays `upToDate`, so that no banner shifts the list under it.
+const SLOW_PUSH_DELAY_MS = 2500;
+
+const APPEARANCE_BY_STATE = {
+  expired: { icon: 'key-outline', tone: 'amber' },
+  failed: { icon: 'alert-circle-outline', tone: 'red' },
+  offline: { icon: 'cloud-offline-outline', tone: 'amber' },
+  retrying: { icon: 'warning-outline', tone: 'amber' },
+  firstSync: { icon: 'cloud-download-outline', tone: 'blue' },
+  unreadable: { icon: 'alert-circle-outline', tone: 'red' },
+  pushing: { icon: 'cloud-upload-outline', tone: 'blue' },
+  upToDate: { icon: 'cloud-done-outline', tone: 'teal' },
+};
+
+// The omitted fields change on every cycle.
+const selectStatus = ({ records, isSyncing, lastSyncAt, ...status }) => status;
+
+/** Returns the most urgent state that applies. */
+function getSyncState(status, { isExpired, isPushSlow }) {
+  if (isExpired) {
+    return 'expired';
+  }
+  if (status.failedChangeCount > 0) {
+    return 'failed';
+  }
+  if (status.isOffline) {
+    return 'offline';
+  }
+  if (status.hasSyncError) {
+    return 'retrying';
+  }
+  if (!status.hasCompletedFirstSync) {
+    return 'firstSync';
+  }
+  if (status.hasUnreadableChanges) {
+    return 'unreadable';
+  }
+  return isPushSlow ? 'pushing' : 'upToDate';
+}
+
+/**
+ * Returns `{state, icon, tone, title, detail}`. `state` is a key of APPEARANCE_BY_STATE. `detail` has the
+ * progress of the first sync and the count of pending changes, where they apply.
+ */
+export function useSyncSummary() {
+  const { t } = useTranslation('sync');
+  const { formatNumber } = useFormatters();
+  const isExpired = useSession((session) => session.isExpired);
+  const status = useSyncStatus(selectStatus);
+  const { failedChangeCount, firstSyncRecordCount, hasCompletedFirstSync, pendingChangeCount } = status;
+  const isPushSlow = useDelayedFlag(pendingChangeCount > 0, SLOW_PUSH_DELAY_MS);
+  const state = getSyncState(status, { isExpired, isPushSlow });
+  const translateCount = (key, count) => t(key, { count, countText: formatNumber(count) });
+
+  return {
+    state,
+    ...APPEARANCE_BY_STATE[state],
+    title: translateCount(`states.${state}.title`, failedChangeCount),
+    detail: joinDetails([
+      !hasCompletedFirstSync &&
+        firstSyncRecordCount > 0 &&
+        translateCount('downloadedCount', firstSyncRecordCount),
+      state !== 'upToDate' && pendingChangeCount > 0 && translateCount('pendingCount', pendingChangeCount),
+    ]),
+  };
+}
