@@ -22,7 +22,7 @@ export default function PreferencesProvider({ children }) {
   // Android keeps the app running while the user changes the system language.
   const localeTag = useSyncExternalStore(appState.subscribeToForeground, localization.getLocaleTag);
   const language = resolveLanguage(preferences.language, localeTag);
-  const i18n = useMemo(() => createI18n(language), [language]);
+  const i18n = useMemo(() => createI18n(language, localeTag), [language, localeTag]);
 
   useEffect(() => {
     store.persist.rehydrate().then(() => setHasLoadedPreferences(true));

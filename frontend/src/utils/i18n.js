@@ -28,15 +28,25 @@ export function resolveLanguage(preference, localeTag) {
   return localeTag.split('-')[0] === 'es' ? 'es' : 'en';
 }
 
-export function createI18n(language) {
+/** An i18next formatter module that groups the digits of every interpolated number. */
+function createNumberFormatter(localeTag) {
+  const numberFormat = new Intl.NumberFormat(localeTag);
+  return {
+    type: 'formatter',
+    format: (value) => (typeof value === 'number' ? numberFormat.format(value) : value),
+  };
+}
+
+/** `localeTag` decides how numbers are written. */
+export function createI18n(language, localeTag = language) {
   const i18n = createInstance({
     lng: language,
     resources,
     defaultNS: 'common',
     initAsync: false,
     // Translations are rendered as text, never as HTML.
-    interpolation: { escapeValue: false },
+    interpolation: { escapeValue: false, alwaysFormat: true },
   });
-  i18n.init();
+  i18n.use(createNumberFormatter(localeTag)).init();
   return i18n;
 }

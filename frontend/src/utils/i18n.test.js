@@ -9,7 +9,11 @@ test.each([
 });
 
 test('translates a count of one million in Spanish', () => {
-  expect(createI18n('es').t('dayCount', { count: 1_000_000 })).toBe('1000000 días');
+  expect(createI18n('es').t('dayCount', { count: 1_000_000 })).toBe('1.000.000 días');
+});
+
+test('groups the digits of a count in the locale of the device', () => {
+  expect(createI18n('es', 'es-MX').t('dayCount', { count: 3000 })).toBe('3,000 días');
 });
 
 test('inserts markup and placeholders in a value as plain text', () => {

@@ -34,7 +34,7 @@ function MyDayCard({ card }) {
             {t(`reasons.${reason}`)}
           </AppText>
         </View>
-        <AppText variant="label" color="textSecondary">
+        <AppText variant="label" color="textSecondary" numberOfLines={4}>
           {formatDueDetail(card, t, formatters)}
         </AppText>
         {otherProductNames !== '' && (
