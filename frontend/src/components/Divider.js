@@ -7,9 +7,10 @@ const INSETS = { none: 0, text: spacing.lg, leading: spacing.lg + sizes.avatar +
 
 /**
  * A horizontal rule.
- * @param {'none'|'text'|'leading'} [props.inset] 'leading' starts after a row's avatar, 'text' after its padding.
+ * @param {'none'|'text'|'leading'|number} [props.inset] 'leading' starts after a row's avatar, 'text' after its
+ *   padding, and a number after that many dp.
  */
 export default function Divider({ inset = 'none' }) {
   const { colors } = useTheme();
-  return <View style={{ height: 1, marginStart: INSETS[inset], backgroundColor: colors.divider }} />;
+  return <View style={{ height: 1, marginStart: INSETS[inset] ?? inset, backgroundColor: colors.divider }} />;
 }

@@ -1,6 +1,15 @@
 export const MAX_BAR_HEIGHT = 122;
 export const VALUE_LABEL_HEIGHT = 20;
-const MIN_BAR_HEIGHT = 4;
+const ZERO_HEIGHT = 3;
+const MIN_POSITIVE_HEIGHT = 8;
+
+/** A positive value, however small beside `maxValue`, stays visibly higher than 0. */
+function scaleValue(value, maxValue) {
+  if (value === 0) {
+    return ZERO_HEIGHT;
+  }
+  return Math.max(Math.round((value / maxValue) * MAX_BAR_HEIGHT), MIN_POSITIVE_HEIGHT);
+}
 
 /**
  * Scales `values` and `goal` so that the greatest is MAX_BAR_HEIGHT. Offsets are measured up from the baseline.
@@ -12,11 +21,10 @@ const MIN_BAR_HEIGHT = 4;
  */
 export function computeBarChartLayout(values, goal) {
   const maxValue = Math.max(...values, goal);
-  const scaleValue = (value) => (maxValue === 0 ? 0 : Math.round((value / maxValue) * MAX_BAR_HEIGHT));
-  const goalOffset = scaleValue(goal);
+  const goalOffset = scaleValue(goal, maxValue);
 
   const barLayouts = values.map((value) => {
-    const height = Math.max(scaleValue(value), MIN_BAR_HEIGHT);
+    const height = scaleValue(value, maxValue);
     const isLabelCrossed = goalOffset > height && goalOffset < height + VALUE_LABEL_HEIGHT;
     return { height, labelOffset: isLabelCrossed ? goalOffset : height };
   });

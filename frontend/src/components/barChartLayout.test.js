@@ -5,7 +5,7 @@ const listHeights = (layout) => layout.barLayouts.map(({ height }) => height);
 test('scales the bars to the goal while no value exceeds it', () => {
   const layout = computeBarChartLayout([0, 1250], 2500);
 
-  expect(listHeights(layout)).toEqual([4, 61]);
+  expect(listHeights(layout)).toEqual([3, 61]);
   expect(layout.goalOffset).toBe(122);
 });
 
@@ -16,12 +16,19 @@ test('scales the goal line to a value that exceeds it', () => {
   expect(layout.goalOffset).toBe(61);
 });
 
+test('keeps a comparatively tiny goal above the bars whose value is 0', () => {
+  const layout = computeBarChartLayout([0, 999_999_999], 1);
+
+  expect(listHeights(layout)).toEqual([3, 122]);
+  expect(layout.goalOffset).toBe(8);
+});
+
 test('has no goal line for a goal of 0', () => {
   expect(computeBarChartLayout([10], 0).goalOffset).toBeNull();
 });
 
 test('gives every bar the minimum height when all values and the goal are 0', () => {
-  expect(listHeights(computeBarChartLayout([0, 0], 0))).toEqual([4, 4]);
+  expect(listHeights(computeBarChartLayout([0, 0], 0))).toEqual([3, 3]);
 });
 
 test('moves only the label that the goal line would cross', () => {

@@ -114,6 +114,10 @@ export function listTeam(records, today, month = getMonth(today)) {
   return memoizeTeam(nodes, dependencies, () => computeTeam(records, nodes, { today, month }));
 }
 
+export function countPartners(records) {
+  return listPartners(listRecords(records, 'contact')).length;
+}
+
 /** Returns the sum of every partner's own points. `team` is the result of `listTeam`. */
 export const sumTeamPoints = weakMapMemoize((team) =>
   sumDecimals(team.filter((member) => member.depth === 0).map((member) => member.groupPoints)),

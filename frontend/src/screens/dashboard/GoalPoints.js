@@ -6,6 +6,9 @@ import { spacing } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import { usePointsText } from '../shared/usePointsText';
 
+// The most characters that fit beside the ring in the display size at 360 dp.
+const MAX_DISPLAY_LENGTH = 11;
+
 /** The points of a GoalProgress against its goal, and what remains to reach it. */
 export default function GoalPoints({ progress }) {
   const { t } = useTranslation('dashboard');
@@ -14,6 +17,7 @@ export default function GoalPoints({ progress }) {
   const { points, pointsGoal, remainingPoints, pointsPerDay, isReached } = progress;
   const hasGoal = pointsGoal > 0;
   const figures = { points: formatNumber(points), goal: formatNumber(pointsGoal) };
+  const pointsVariant = figures.points.length > MAX_DISPLAY_LENGTH ? 'figure' : 'display';
 
   function describeStatus() {
     if (!hasGoal) {
@@ -35,7 +39,7 @@ export default function GoalPoints({ progress }) {
         aria-label={hasGoal ? t('goal.summary', figures) : describePoints(points)}
         style={styles.line}
       >
-        <AppText variant="display" color="onPrimary" numberOfLines={1} adjustsFontSizeToFit>
+        <AppText variant={pointsVariant} color="onPrimary" numberOfLines={1} adjustsFontSizeToFit>
           {figures.points}
         </AppText>
         <AppText variant="label" color="onPrimary">

@@ -2,21 +2,22 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Icon, PressableOpacity } from '../../components';
-import ProgressRing from '../../components/ProgressRing';
+import { AppText, Icon, PressableOpacity, ProgressRing } from '../../components';
+import { useBusiness } from '../../hooks/useBusiness';
 
 const MAX_PERCENT = 999;
 // The ring has a fixed size, so its text shrinks to fit at large text sizes.
 const TEXT_PROPS = { color: 'onPrimary', align: 'center', numberOfLines: 1, adjustsFontSizeToFit: true };
 
-/** The percentage of a GoalProgress, or a link to Settings when the goal is 0. */
+/** The percentage of a GoalProgress, or a link to the business form when the goal is 0. */
 export default function GoalRing({ progress: { percent, ratio } }) {
   const { t } = useTranslation('dashboard');
   const navigation = useNavigation();
+  const business = useBusiness();
 
   if (percent === null) {
     return (
-      <PressableOpacity onPress={() => navigation.navigate('Settings')}>
+      <PressableOpacity onPress={() => navigation.navigate('BusinessForm', { id: business.id })}>
         <ProgressRing progress={0}>
           <Icon name="flag-outline" size={22} color="onPrimary" style={styles.icon} />
           <AppText variant="captionStrong" {...TEXT_PROPS}>

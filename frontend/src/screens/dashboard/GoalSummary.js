@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { SkeletonBlock } from '../../components';
-import ProgressRing from '../../components/ProgressRing';
+import { ProgressRing, SkeletonBlock } from '../../components';
 import { spacing } from '../../constants/theme';
 import MonthSelector from '../shared/MonthSelector';
 import GoalPoints from './GoalPoints';
@@ -31,6 +30,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg, marginTop: -spacing.xs },
   figures: { flex: 1 },
   // The arrows' touch targets extend past the column, so that the left icon lines up with the figures.
-  monthSelector: { marginHorizontal: -spacing.lg, marginTop: -spacing.md, marginBottom: -spacing.sm },
+  monthSelector: { marginHorizontal: -spacing.lg },
   skeleton: { gap: spacing.sm, paddingVertical: spacing.xs },
 });

@@ -48,6 +48,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'flex-end',
     gap: 6,
+    paddingStart: spacing.xs,
     paddingEnd: spacing.sm,
   },
 });

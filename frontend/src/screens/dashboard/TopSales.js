@@ -14,7 +14,7 @@ import DashboardSection from './DashboardSection';
 /** The products and the clients with the highest sales in `month`. */
 export default function TopSales({ month }) {
   const { t } = useTranslation('dashboard');
-  const { formatCurrency, formatMonthName, formatNumber } = useFormatters();
+  const { formatCurrency, formatMonthName } = useFormatters();
   const describePoints = usePointsText();
   const navigation = useNavigation();
   const records = useRecords();
@@ -42,10 +42,7 @@ export default function TopSales({ month }) {
             key={product.id}
             leading={<ProductTile product={product} />}
             title={product.name}
-            subtitle={joinDetails([
-              t('unitCount', { count: unitCount, unitCount: formatNumber(unitCount) }),
-              describePoints(points),
-            ])}
+            subtitle={joinDetails([t('unitCount', { count: unitCount }), describePoints(points)])}
             trailing={formatCurrency(amount)}
             onPress={() => navigation.navigate('ProductDetail', { id: product.id })}
           />

@@ -5,8 +5,8 @@ import { getAgenda } from '../../domain/calendar';
 import { listConsumptionSummaries } from '../../domain/consumption';
 import { getGoalProgress } from '../../domain/dashboard';
 import { getInventoryTotals } from '../../domain/inventory';
-import { listRecords } from '../../domain/records';
 import { getMonthTotals } from '../../domain/saleTotals';
+import { countPartners } from '../../domain/team';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useRecords } from '../../hooks/useRecords';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
@@ -43,11 +43,6 @@ export function useTileSummaries() {
     return t('common:inStock', { unitCount: formatNumber(unitCount) });
   }
 
-  function describeTeam() {
-    const partners = listRecords(records, 'contact').filter((contact) => contact.type === 'partner');
-    return t('partnerCount', { count: partners.length });
-  }
-
   function describeConsumption() {
     const supply = listConsumptionSummaries(records, today)[0]?.supply;
     if (!supply) {
@@ -63,7 +58,7 @@ export function useTileSummaries() {
     dashboard: describeDashboard(),
     sales: describeSales(),
     products: describeProducts(),
-    team: describeTeam(),
+    team: t('partnerCount', { count: countPartners(records) }),
     calendar: t('openItemCount', { count: getAgenda(records, today, today).openCount }),
     consumption: describeConsumption(),
   };

@@ -1,31 +1,27 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { EmptyState, NoResultsState, Screen, ScreenHeader, SearchField } from '../../components';
-import { spacing } from '../../constants/theme';
 import { getSaleOwedAmount } from '../../domain/balances';
 import { getRecord } from '../../domain/records';
 import { groupSalesByDate, searchSales } from '../../domain/sales';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useRecords } from '../../hooks/useRecords';
-import { useToday } from '../../hooks/useToday';
-import { getMonth } from '../../utils/dates';
 import MonthSelector from '../shared/MonthSelector';
 import SectionedList from '../shared/SectionedList';
+import { useMonthParam } from '../shared/useMonthParam';
 import MonthSummary from './MonthSummary';
 import SaleRow from './SaleRow';
 
 /** Route params: `month`, which defaults to the current one. */
-export default function SalesScreen({ navigation, route }) {
+export default function SalesScreen({ navigation }) {
   const { t } = useTranslation('sales');
   const { formatDay, formatMonthName } = useFormatters();
   const records = useRecords();
-  const today = useToday();
+  const [month, setMonth] = useMonthParam();
   const listRef = useRef(null);
   const [query, setQuery] = useState('');
 
-  const month = route.params?.month ?? getMonth(today);
   const monthName = formatMonthName(month);
   const isSearching = query.trim() !== '';
   const days = groupSalesByDate(searchSales(records, { month, query }));
@@ -37,7 +33,7 @@ export default function SalesScreen({ navigation, route }) {
   const scrollToTop = () => listRef.current.scrollToOffset({ offset: 0, animated: false });
 
   function handleMonthChange(nextMonth) {
-    navigation.setParams({ month: nextMonth });
+    setMonth(nextMonth);
     scrollToTop();
   }
 
@@ -59,7 +55,7 @@ export default function SalesScreen({ navigation, route }) {
   return (
     <Screen>
       <ScreenHeader title={t('list.title')} onBack={navigation.goBack} actions={[addAction]}>
-        <MonthSelector month={month} onChange={handleMonthChange} style={styles.monthSelector} />
+        <MonthSelector month={month} onChange={handleMonthChange} />
         <SearchField value={query} onChange={handleQueryChange} placeholder={t('list.search')} />
       </ScreenHeader>
       <SectionedList
@@ -80,8 +76,3 @@ export default function SalesScreen({ navigation, route }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  // The arrows' touch targets extend into the gaps around the row.
-  monthSelector: { alignSelf: 'center', minWidth: 260, marginVertical: -spacing.cardGap },
-});

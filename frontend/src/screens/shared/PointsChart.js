@@ -1,9 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Card } from '../../components';
-import BarChart from '../../components/BarChart';
-import GoalLine from '../../components/GoalLine';
+import { AppText, BarChart, Card, GoalLine } from '../../components';
 import { spacing } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import { toCompactNumber } from '../../utils/compactNumber';

@@ -6,7 +6,6 @@ import { View } from 'react-native';
 import { Avatar, Button, GroupLabel, ListRow, RowGroup } from '../../components';
 import { getCurrentRank } from '../../domain/contactSummary';
 import { listSponsoredContacts } from '../../domain/team';
-import { useFormatters } from '../../hooks/useFormatters';
 import { useRecords } from '../../hooks/useRecords';
 import { joinDetails } from '../../utils/text';
 import ContactAvatar from './ContactAvatar';
@@ -18,7 +17,6 @@ const PAGE_SIZE = 20;
 /** The contacts whom `sponsorId` sponsors directly, and a row that adds one. */
 export default function SponsoredContacts({ sponsorId }) {
   const { t } = useTranslation('team');
-  const { formatNumber } = useFormatters();
   const navigation = useNavigation();
   const records = useRecords();
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
@@ -42,7 +40,7 @@ export default function SponsoredContacts({ sponsorId }) {
         {hiddenCount > 0 && (
           <Button
             variant="text"
-            label={t('partnerSection.showMore', { hiddenCount: formatNumber(hiddenCount) })}
+            label={t('partnerSection.showMore', { hiddenCount })}
             onPress={() => setRowCount(rowCount + PAGE_SIZE)}
           />
         )}

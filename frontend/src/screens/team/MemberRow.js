@@ -20,6 +20,7 @@ function MemberRow({ member, month, indentLevel, isCollapsed, shouldShowReasons 
   const describePoints = usePointsText();
   const navigation = useNavigation();
   const { contact, depth, descendantCount } = member;
+  const isSponsor = descendantCount > 0;
 
   return (
     <PressableOpacity
@@ -45,8 +46,8 @@ function MemberRow({ member, month, indentLevel, isCollapsed, shouldShowReasons 
         <View style={styles.line}>
           <DaysSinceContact member={member} />
           <AppText
-            variant="captionStrong"
-            color={descendantCount > 0 ? 'primaryText' : 'textSecondary'}
+            variant={isSponsor ? 'captionStrong' : 'caption'}
+            color={isSponsor ? 'teal' : 'textSecondary'}
             style={styles.figure}
           >
             {t('member.groupPoints', { points: formatNumber(member.groupPoints) })}
@@ -58,13 +59,7 @@ function MemberRow({ member, month, indentLevel, isCollapsed, shouldShowReasons 
           </AppText>
         )}
         {isCollapsed && (
-          <Badge
-            label={t('tree.hiddenCount', {
-              count: descendantCount,
-              partnerCount: formatNumber(descendantCount),
-            })}
-            style={styles.badge}
-          />
+          <Badge label={t('tree.hiddenCount', { count: descendantCount })} style={styles.badge} />
         )}
         {shouldShowReasons && <SupportReasons reasons={member.supportReasons} />}
       </View>

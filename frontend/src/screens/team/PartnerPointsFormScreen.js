@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow, RowGroup } from '../../components';
@@ -13,6 +14,11 @@ export default function PartnerPointsFormScreen({ route }) {
   const { t } = useTranslation('team');
   const { formatMonth } = useFormatters();
   const form = usePartnerPointsForm(route.params.contactId);
+  const { setFocus } = form;
+
+  useEffect(() => {
+    setFocus('monthlyPoints');
+  }, [setFocus]);
 
   return (
     <FormScreen form={form} title={t('partnerForm.title')}>

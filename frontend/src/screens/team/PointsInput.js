@@ -58,5 +58,5 @@ export default function PointsInput({ draftStore, contact, month, savedPoints, n
 }
 
 const styles = StyleSheet.create({
-  field: { marginVertical: spacing.sm, marginHorizontal: spacing.xs },
+  field: { marginVertical: spacing.cardGap, marginHorizontal: spacing.xs },
 });

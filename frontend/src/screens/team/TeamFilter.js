@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { ChipGroup } from '../../components';
 import { spacing } from '../../constants/theme';
-import { useFormatters } from '../../hooks/useFormatters';
 
 /**
  * The "All" and "Needs support" chips. `children` go at the end of the row.
@@ -11,10 +10,9 @@ import { useFormatters } from '../../hooks/useFormatters';
  */
 export default function TeamFilter({ isSupportOnly, supportCount, onChange, children }) {
   const { t } = useTranslation('team');
-  const { formatNumber } = useFormatters();
   const options = [
     { value: false, label: t('common:all') },
-    { value: true, label: t('filter.needsSupport', { partnerCount: formatNumber(supportCount) }) },
+    { value: true, label: t('filter.needsSupport', { partnerCount: supportCount }) },
   ];
 
   return (

@@ -7,9 +7,10 @@ import { GroupedRow, Screen, ScreenFooter, ScreenHeader, SearchField } from '../
 import { spacing } from '../../constants/theme';
 import { searchContacts } from '../../domain/contactSearch';
 import { useRecords } from '../../hooks/useRecords';
+import { useThemedStyles } from '../../hooks/useThemedStyles';
+import MonthSelector from '../shared/MonthSelector';
 import SyncedList from '../shared/SyncedList';
 import { useMonthParam } from '../shared/useMonthParam';
-import HeaderMonthSelector from './HeaderMonthSelector';
 import { createPointsDraftStore } from './pointsDraftStore';
 import PointsRow from './PointsRow';
 import SavePointsButton from './SavePointsButton';
@@ -20,6 +21,7 @@ const renderScrollView = (scrollViewProps) => <KeyboardAwareScrollView {...scrol
 /** Route params: `month`, which defaults to the current one. */
 export default function TeamPointsScreen({ navigation }) {
   const { t } = useTranslation('team');
+  const styles = useThemedStyles(createStyles);
   const records = useRecords();
   const listRef = useRef(null);
   const [month, setMonth] = useMonthParam();
@@ -56,7 +58,7 @@ export default function TeamPointsScreen({ navigation }) {
   return (
     <Screen>
       <ScreenHeader title={t('teamPoints.title')} onClose={navigation.goBack}>
-        <HeaderMonthSelector month={month} onChange={setMonth} />
+        <MonthSelector month={month} onChange={setMonth} />
       </ScreenHeader>
       <SyncedList
         ref={listRef}
@@ -85,7 +87,8 @@ export default function TeamPointsScreen({ navigation }) {
   );
 }
 
-const styles = StyleSheet.create({
-  content: { paddingBottom: spacing.lg },
-  search: { marginBottom: spacing.cardGap },
-});
+const createStyles = ({ colors }) =>
+  StyleSheet.create({
+    content: { paddingBottom: spacing.lg },
+    search: { marginBottom: spacing.cardGap, backgroundColor: colors.surface },
+  });

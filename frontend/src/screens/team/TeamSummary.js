@@ -18,7 +18,7 @@ export default function TeamSummary({ team, month }) {
       <View accessible style={styles.figures}>
         <AppText variant="figure">{formatNumber(sumTeamPoints(team))}</AppText>
         <AppText variant="caption" color="textSecondary">
-          {t('summary.caption', { count: team.length, partnerCount: formatNumber(team.length) })}
+          {t('summary.caption', { count: team.length })}
         </AppText>
       </View>
       <Button

@@ -9,8 +9,8 @@ export default {
   daysSinceContact_one: '{{count}} day since contact',
   daysSinceContact_other: '{{count}} days since contact',
   summary: {
-    caption_one: 'points · {{partnerCount}} partner',
-    caption_other: 'points · {{partnerCount}} partners',
+    caption_one: 'Points from {{count}} partner',
+    caption_other: 'Points from {{count}} partners',
     enterPoints: 'Enter points',
   },
   filter: { label: 'Partners to show', needsSupport: 'Needs support · {{partnerCount}}' },
@@ -19,8 +19,8 @@ export default {
     expand: 'Show the partners under {{name}}',
     collapseAll: 'Collapse all',
     expandAll: 'Expand all',
-    hiddenCount_one: '+{{partnerCount}} partner',
-    hiddenCount_other: '+{{partnerCount}} partners',
+    hiddenCount_one: '+{{count}} partner',
+    hiddenCount_other: '+{{count}} partners',
   },
   member: {
     position: 'Level {{level}} · under {{sponsorName}}',
@@ -41,7 +41,7 @@ export default {
   },
   noSupportNeeded: {
     title: 'Everyone is on track',
-    message: 'Partners show up here after {{dayCount}} days without contact, or when their points drop.',
+    message: 'Partners show up here after {{dayCount}} days without contact, or a drop in points.',
   },
   teamPoints: {
     title: 'Team points',

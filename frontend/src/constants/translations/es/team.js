@@ -9,8 +9,8 @@ export default {
   daysSinceContact_one: '{{count}} día sin contacto',
   daysSinceContact_other: '{{count}} días sin contacto',
   summary: {
-    caption_one: 'puntos · {{partnerCount}} socio',
-    caption_other: 'puntos · {{partnerCount}} socios',
+    caption_one: 'Puntos de {{count}} socio',
+    caption_other: 'Puntos de {{count}} socios',
     enterPoints: 'Anotar puntos',
   },
   filter: { label: 'Socios que se muestran', needsSupport: 'Necesitan apoyo · {{partnerCount}}' },
@@ -19,8 +19,8 @@ export default {
     expand: 'Mostrar los socios de {{name}}',
     collapseAll: 'Contraer todo',
     expandAll: 'Expandir todo',
-    hiddenCount_one: '+{{partnerCount}} socio',
-    hiddenCount_other: '+{{partnerCount}} socios',
+    hiddenCount_one: '+{{count}} socio',
+    hiddenCount_other: '+{{count}} socios',
   },
   member: {
     position: 'Nivel {{level}} · con {{sponsorName}}',

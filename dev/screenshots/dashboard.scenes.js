@@ -1,0 +1,66 @@
+import { toLocalDate } from 'frontend/src/utils/dates';
+import { buildContact, buildProduct, buildProductSale } from 'frontend/test/factories';
+
+import { createOwner, getSession, pushRecords } from '../lib/accounts';
+import { expect, test } from '../playwright/sceneFixtures';
+import { createScreenActions } from '../playwright/screenActions';
+
+function pushSale(account, productFields) {
+  const contact = buildContact();
+  const product = buildProduct(productFields);
+  const sale = buildProductSale(product, { contactId: contact.id, date: toLocalDate(Date.now()) });
+  return pushRecords(account, { contact: [contact], product: [product], sale: [sale] });
+}
+
+test('six months', async ({ demoPage: page, t, captureScreen }) => {
+  const { openMoreTile, pressButton, scrollBy } = createScreenActions(page, t);
+  await openMoreTile('dashboard');
+  await expect(page.getByText(t('dashboard:chart.title'))).toBeVisible();
+  await captureScreen(page, 'current-month');
+
+  await pressButton(t('sales:previousMonth'));
+  await scrollBy(80);
+  await captureScreen(page, 'previous-month');
+
+  await scrollBy(320);
+  await captureScreen(page, 'partners');
+
+  await scrollBy(650);
+  await captureScreen(page, 'top-sales');
+
+  await pressButton(t('dashboard:partners.edit', { name: 'Carmen', pointsText: '' }).split(',')[0]);
+  await captureScreen(page, 'partner-form');
+
+  await page.getByRole('textbox').last().fill('-5');
+  await pressButton(t('save'));
+  await captureScreen(page, 'partner-form-error');
+});
+
+test('new business', async ({ openApp, emptyAccount, t, captureScreen }) => {
+  const page = await openApp();
+  const firstPull = new Promise((resolve) => page.route('**/sync/pull*', resolve, { times: 1 }));
+  await page.goto(`/?${new URLSearchParams({ session: JSON.stringify(getSession(emptyAccount)) })}`);
+  await createScreenActions(page, t).openMoreTile('dashboard');
+  await captureScreen(page, 'loading');
+
+  await (await firstPull).continue();
+  await expect(page.getByText(t('dashboard:chart.empty'))).toBeVisible();
+  await captureScreen(page, 'no-data');
+
+  await pushSale(emptyAccount, { points: '98765432100' });
+  await expect(page.getByText(t('dashboard:goal.reached'))).toBeVisible();
+  await captureScreen(page, 'one-very-large-month');
+});
+
+test('goal of 0 and a loss', async ({ openApp, backend, t, captureScreen }) => {
+  const account = await createOwner(backend, { pointsGoal: 0 });
+  await pushSale(account, { price: '20', cost: '64.5', points: '23.95' });
+  const page = await openApp(account);
+  await createScreenActions(page, t).openMoreTile('dashboard');
+  await expect(page.getByText(t('dashboard:chart.title'))).toBeVisible();
+  await captureScreen(page, 'no-goal-and-loss');
+
+  await page.context().setOffline(true);
+  await expect(page.getByText(t('sync:states.offline.title')).last()).toBeVisible();
+  await captureScreen(page, 'offline');
+});
