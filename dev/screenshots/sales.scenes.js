@@ -2,6 +2,7 @@ import { buildContact, buildPayment, buildProduct, buildProductSale } from 'fron
 
 import { pushRecords } from '../lib/accounts';
 import { expect, test } from '../playwright/sceneFixtures';
+import { createScreenActions } from '../playwright/screenActions';
 
 const getButton = (page, name) => page.getByRole('button', { name, exact: true }).first();
 const getRow = (page, name) => page.getByRole('button', { name }).first();
@@ -13,14 +14,8 @@ async function pickFromSheet(page, name) {
   await getRow(sheet, name).click();
 }
 
-async function scrollToEnd(page) {
-  await page.mouse.move(8, 330);
-  await page.mouse.wheel(0, 2000);
-}
-
 async function openSales(page, t) {
-  await page.getByRole('tab', { name: t('tabs.more') }).click();
-  await getRow(page, new RegExp(`^${t('more:tiles.sales')}`)).click();
+  await createScreenActions(page, t).openMoreTile('sales');
   await expect(getButton(page, t('sales:previousMonth'))).toBeVisible();
 }
 
@@ -45,9 +40,9 @@ test('new sale', async ({ demoPage: page, t, captureScreen }) => {
   await captureScreen(page, 'form-shortage');
 
   await page.getByRole('radio', { name: t('sales:paymentStatus.partial') }).click();
-  await getInput(page, t('sales:form.paidAmount')).fill('50');
+  await getInput(page, t('sales:form.paidAmount')).fill('30');
   await page.getByRole('switch', { name: t('sales:shippedByCompany') }).click();
-  await scrollToEnd(page);
+  await createScreenActions(page, t).scrollBy(2000);
   await captureScreen(page, 'form-part-paid');
 
   await getInput(page, t('sales:form.quantityLabel', { name: 'Herbal Tea' })).fill('1.5');
@@ -70,14 +65,13 @@ test('history', async ({ demoPage: page, t, captureScreen }) => {
   await page.getByRole('searchbox').fill('Zacarías');
   await captureScreen(page, 'list-no-results');
 
-  await page.context().setOffline(true);
   await page.getByRole('searchbox').fill('shake');
-  await captureScreen(page, 'list-search-offline');
+  await captureScreen(page, 'list-search');
 
   await getRow(page, 'Nina Castellanos').click();
-  await captureScreen(page, 'detail-paid-offline');
+  await captureScreen(page, 'detail-paid');
 
-  await page.context().setOffline(false);
+  await page.context().setOffline(true);
   await getButton(page, t('sales:form.editTitle')).click();
   await getInput(page, t('sales:form.quantityLabel', { name: 'Vanilla Shake' })).fill('3');
   await page.getByRole('switch', { name: t('sales:shippedByCompany') }).click();
@@ -88,10 +82,21 @@ test('history', async ({ demoPage: page, t, captureScreen }) => {
   await getRow(page, t('sales:paymentQuestion.partialAmount', { amount: '' })).click();
   await expect(getButton(page, t('payments:recordPayment'))).toBeVisible();
   await expect(page.getByText(t('sales:saved'))).toBeHidden();
-  await captureScreen(page, 'detail-owed');
+  await captureScreen(page, 'detail-owed-offline');
 
   await getButton(page, t('sales:detail.delete')).click();
   await captureScreen(page, 'detail-delete');
+
+  await getButton(page, t('cancel')).click();
+  await getRow(page, `${t('sales:client')} Nina Castellanos`).click();
+  await getButton(page, t('moreActions')).click();
+  await getButton(page, t('delete')).click();
+  await getButton(page.getByRole('alertdialog'), t('delete')).click();
+  await expect(page.getByText(t('sales:detail.writtenOff'))).toBeVisible();
+  await captureScreen(page, 'detail-deleted-contact');
+
+  await getButton(page, t('components:back')).click();
+  await captureScreen(page, 'list-deleted-contact');
 });
 
 test('payments', async ({ demoPage: page, t, captureScreen }) => {
@@ -109,7 +114,7 @@ test('payments', async ({ demoPage: page, t, captureScreen }) => {
   await getButton(page, t('payments:form.save')).click();
   await getRow(page, 'Tom Brennan').filter({ hasText: '·' }).click();
   await expect(getButton(page, t('contacts:actions.logInteraction'))).toBeVisible();
-  await scrollToEnd(page);
+  await createScreenActions(page, t).scrollBy(2000);
   await getRow(page, /31[.,]25/).click();
   await captureScreen(page, 'payment-edit');
 

@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Button, Card, Divider, Field, ListRow } from '../../components';
+import { spacing } from '../../constants/theme';
 import { computeTotals } from '../../domain/saleTotals';
 import { useFormatters } from '../../hooks/useFormatters';
 import ProductTile from '../shared/ProductTile';
@@ -35,7 +37,7 @@ export default function LineCard({ control, index, product, line, stockStatus, o
       </ListRow>
       <LineInputs control={control} index={index} productName={product.name} onRemove={onRemove} />
       {hasShortage && (
-        <>
+        <View style={styles.addStock}>
           <Divider />
           <Button
             variant="text"
@@ -43,8 +45,12 @@ export default function LineCard({ control, index, product, line, stockStatus, o
             label={t('form.addStock')}
             onPress={() => navigation.push('LotForm', { draft: { productId: product.id } })}
           />
-        </>
+        </View>
       )}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  addStock: { marginHorizontal: spacing.lg },
+});

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,12 +13,17 @@ import { isPositiveDecimal } from '../../utils/decimal';
 import { parseNumberInput } from '../../utils/numberInput';
 
 /** The Payment section of the sale form: what was paid of `amountDue` at the time of the sale. */
-export default function PaymentFields({ control, amountDue, hint }) {
+export default function PaymentFields({ form: { control, clearErrors }, amountDue, hint }) {
   const { t } = useTranslation('sales');
   const { formatCurrency, localeTag } = useFormatters();
   const [paymentStatus, paidText] = useWatch({ control, name: ['paymentStatus', 'paidAmount'] });
   const paidAmount = parseNumberInput(paidText, localeTag) ?? '0';
   const unpaidAmount = computeUnpaidAmount(amountDue, { paymentStatus, paidAmount });
+
+  // Both errors depend on the total, and the form revalidates only the field that changed.
+  useEffect(() => {
+    clearErrors(['paymentStatus', 'paidAmount']);
+  }, [amountDue, clearErrors]);
 
   return (
     <View style={styles.section}>

@@ -65,6 +65,14 @@ describe('detail', () => {
     );
   });
 
+  test('says before a deletion that recorded payments stay', async () => {
+    await renderSaleDetail(partPaidRecords);
+
+    await pressButton('Delete sale');
+
+    expect(screen.getByText(/payments you recorded stay/)).toBeOnTheScreen();
+  });
+
   test('keeps the sale when its deletion is cancelled', async () => {
     const phone = await renderSaleDetail();
 

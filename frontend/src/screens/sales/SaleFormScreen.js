@@ -52,7 +52,7 @@ export default function SaleFormScreen({ route }) {
         />
       </RowGroup>
       <LineFields form={form} preview={preview} />
-      <PaymentFields control={control} amountDue={preview.amountDue} hint={paymentHint} />
+      <PaymentFields form={form} amountDue={preview.amountDue} hint={paymentHint} />
       <RowGroup>
         <FormInput as={ShippingSwitch} control={control} name="deductsStock" />
       </RowGroup>

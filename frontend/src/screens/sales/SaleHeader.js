@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { HeaderTile, HeaderTileRow, ScreenHeader } from '../../components';
+import { hasAppliedPayments } from '../../domain/balances';
 import { getRecord } from '../../domain/records';
 import { computeTotals } from '../../domain/saleTotals';
 import { useConfirmedDelete } from '../../hooks/useConfirmedDelete';
@@ -14,19 +15,19 @@ export default function SaleHeader({ sale }) {
   const { t } = useTranslation('sales');
   const { formatCurrency, formatFullDate, formatNumber } = useFormatters();
   const navigation = useNavigation();
+  const records = useRecords();
   const deleteRecord = useConfirmedDelete();
   const { amount, points, profit } = computeTotals(sale.lines);
   // During a long first sync, a sale can arrive on an earlier page than its products.
-  const hasProducts = useRecords((records) =>
-    sale.lines.every((line) => getRecord(records, 'product', line.productId)),
-  );
+  const hasProducts = sale.lines.every((line) => getRecord(records, 'product', line.productId));
 
   async function handleDelete() {
+    const message = t(sale.deductsStock ? 'detail.deleteMessageWithStock' : 'detail.deleteMessage');
     const isDeleted = await deleteRecord({
       entity: 'sale',
       id: sale.id,
       title: t('detail.deleteTitle'),
-      message: t(sale.deductsStock ? 'detail.deleteMessageWithStock' : 'detail.deleteMessage'),
+      message: hasAppliedPayments(records, sale) ? `${message} ${t('detail.deletePaymentsNote')}` : message,
       deletedMessage: t('detail.deleted'),
     });
     if (isDeleted) {

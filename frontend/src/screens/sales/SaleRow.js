@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Badge, ListRow } from '../../components';
 import { computeTotals } from '../../domain/saleTotals';
@@ -26,10 +27,18 @@ function SaleRow({ sale, contact, owedAmount }) {
       onPress={() => navigation.navigate('SaleDetail', { id: sale.id })}
     >
       {isPositiveDecimal(owedAmount) && (
-        <Badge tone="amber" label={t('unpaidAmount', { amount: formatShortCurrency(owedAmount) })} />
+        <Badge
+          tone="amber"
+          label={t('unpaidAmount', { amount: formatShortCurrency(owedAmount) })}
+          style={styles.badge}
+        />
       )}
     </ListRow>
   );
 }
 
 export default memo(SaleRow);
+
+const styles = StyleSheet.create({
+  badge: { marginTop: 2 },
+});

@@ -2,25 +2,18 @@ import { useTranslation } from 'react-i18next';
 
 import { useBusinessStore } from '../../hooks/useBusinessStore';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useServices } from '../../hooks/useServices';
-import { useSnackbar } from '../../hooks/useSnackbar';
+import { useShareText } from '../shared/useShareText';
 import { buildReceiptText } from './receiptText';
 
 /** Returns `shareReceipt(sale)`, which opens the system share sheet. */
 export function useShareReceipt() {
   const { t } = useTranslation('sales');
-  const { textSharing } = useServices();
   const formatters = useFormatters();
   const businessStore = useBusinessStore();
-  const showSnackbar = useSnackbar();
+  const shareText = useShareText();
 
-  return async function shareReceipt(sale) {
+  return function shareReceipt(sale) {
     const text = buildReceiptText(businessStore.getState().records, sale, { t, formatters });
-    try {
-      await textSharing.shareText(text);
-    } catch (error) {
-      console.warn('shareText failed', error);
-      showSnackbar({ message: t('detail.shareFailed') });
-    }
+    return shareText(text, t('detail.shareFailed'));
   };
 }

@@ -7,7 +7,7 @@ import { useConvertToClient } from './useConvertToClient';
 
 /**
  * Returns `getSaleFeedback({id, original, fields})`, which gives the options of saveWithFeedback. A sale to
- * a prospect offers Convert to client, and a new sale offers View.
+ * a prospect offers Convert to client, and any other new sale offers View.
  */
 export function useSaleFeedback() {
   const { t } = useTranslation('sales');
@@ -20,8 +20,7 @@ export function useSaleFeedback() {
     const actions = [];
     if (contact?.type === 'prospect') {
       actions.push({ label: t('contacts:convert.action'), onPress: () => convertToClient(contact) });
-    }
-    if (!original) {
+    } else if (!original) {
       actions.push({ label: t('view'), onPress: () => navigation.navigate('SaleDetail', { id }) });
     }
     return { message: t('saved'), actions };

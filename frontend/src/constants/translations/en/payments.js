@@ -30,7 +30,7 @@ export default {
     moreSales_other: 'And {{count}} more sales',
     delete: 'Delete payment',
     deleteTitle: 'Delete this payment?',
-    deleteMessage: '{{amount}} will no longer count as paid.',
+    deleteMessage: 'Its amount will no longer count as paid.',
     deleted: 'Payment deleted',
   },
 };

@@ -64,6 +64,7 @@ export default {
     deleteTitle: 'Delete this sale?',
     deleteMessage: 'Its points and profit come off your totals.',
     deleteMessageWithStock: 'Its points and profit come off your totals, and its items go back into stock.',
+    deletePaymentsNote: 'The payments you recorded stay in the client’s favor.',
     deleted: 'Sale deleted',
   },
   receipt: {

@@ -31,7 +31,7 @@ export default {
     moreSales_other: 'Y {{count}} ventas más',
     delete: 'Eliminar pago',
     deleteTitle: '¿Eliminar este pago?',
-    deleteMessage: 'El pago de {{amount}} dejará de contar.',
+    deleteMessage: 'Su monto dejará de contar como pagado.',
     deleted: 'Pago eliminado',
   },
 };

@@ -65,6 +65,7 @@ export default {
     deleteMessage: 'Sus puntos y su ganancia se restan de tus totales.',
     deleteMessageWithStock:
       'Sus puntos y su ganancia se restan de tus totales, y los productos vuelven a tus existencias.',
+    deletePaymentsNote: 'Los pagos que registraste quedan a favor del cliente.',
     deleted: 'Venta eliminada',
   },
   receipt: {
