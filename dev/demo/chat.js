@@ -30,19 +30,21 @@ export function buildChat(today) {
   };
 
   const messages = [
+    { role: 'user', text: 'Who owes me?' },
+    { role: 'assistant', text: 'Here’s what you’re owed.', query: { type: 'balances' } },
     { role: 'user', text: 'remind me to call Greg in 3 days at 10am' },
     {
       // The record of a confirmed card has the id of its message.
       id: reminder.id,
       role: 'assistant',
-      text: 'Here’s the reminder. Shall I save it?',
+      text: 'Here’s your reminder. Confirm it and I’ll save it.',
       proposedAction: reminderAction,
       actionStatus: 'confirmed',
     },
     { role: 'user', text: 'sold two shakes to Ana today' },
     {
       role: 'assistant',
-      text: 'Here’s the sale. Shall I save it?',
+      text: 'Here’s the sale to Ana Robles. Confirm it and I’ll save it.',
       proposedAction: saleAction,
       actionStatus: 'proposed',
     },

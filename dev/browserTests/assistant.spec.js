@@ -1,0 +1,85 @@
+import { buildContact, buildProduct, buildStockLot } from 'frontend/test/factories';
+
+import { pushRecords } from '../lib/accounts';
+import { createChatActions } from '../playwright/chatActions';
+import { expect, test } from '../playwright/fixtures';
+
+const ana = buildContact({ name: 'Ana Robles' });
+const shake = buildProduct({ name: 'Vanilla Shake' });
+const records = {
+  contact: [ana],
+  product: [shake],
+  stockLot: [buildStockLot({ productId: shake.id, receivedOn: '2020-01-01', expiresOn: null })],
+};
+
+async function listServerRecords(account, entity) {
+  const { changes } = await account.api.pullChanges();
+  return changes.filter((change) => change.entity === entity).map((change) => change.payload);
+}
+
+async function openChat(page, t) {
+  const chat = createChatActions(page, t);
+  await chat.openChat();
+  await expect(page.getByRole('button', { name: 'Sold 2 Vanilla Shake to Ana Robles' })).toBeVisible();
+  return chat;
+}
+
+test.beforeEach(({ emptyAccount }) => pushRecords(emptyAccount, records));
+
+test('check 7: Confirm on the card of "sold two shakes to Ana today" creates the sale', async ({
+  emptyAccount,
+  emptyPage: page,
+  t,
+}) => {
+  const chat = await openChat(page, t);
+  await chat.askAssistant('sold two shakes to Ana today');
+  await expect(page.getByText('2 × Vanilla Shake')).toBeVisible();
+
+  await chat.pressButton('assistant:action.confirm');
+
+  await expect
+    .poll(() => listServerRecords(emptyAccount, 'sale'))
+    .toMatchObject([{ source: 'assistant', contactId: ana.id, lines: [{ productId: shake.id, qty: 2 }] }]);
+});
+
+test('check 7: Discard creates nothing', async ({ emptyAccount, emptyPage: page, t }) => {
+  const chat = await openChat(page, t);
+  await chat.askAssistant('sold two shakes to Ana today');
+
+  await chat.pressButton('assistant:action.discard');
+
+  await expect
+    .poll(() => listServerRecords(emptyAccount, 'chatMessage'))
+    .toContainEqual(expect.objectContaining({ actionStatus: 'discarded' }));
+  expect(await listServerRecords(emptyAccount, 'sale')).toEqual([]);
+});
+
+test('a request without a response times out, and Retry gets the card', async ({ emptyPage: page, t }) => {
+  const chat = await openChat(page, t);
+  await chat.stallNextRequest();
+  await chat.sendMessage('sold two shakes to Ana today');
+  await expect(page.getByText('That took too long.')).toBeVisible();
+
+  await chat.pressButton('retry');
+
+  await expect(page.getByText('2 × Vanilla Shake')).toBeVisible();
+});
+
+test.describe('in Mexico City', () => {
+  test.use({ timezoneId: 'America/Mexico_City' });
+
+  test('a sale "today" at 03:30 UTC has the previous local date', async ({
+    emptyAccount,
+    emptyPage: page,
+    t,
+  }) => {
+    await page.clock.setSystemTime('2027-02-01T03:30:00Z');
+    await page.reload();
+    const chat = await openChat(page, t);
+    await chat.askAssistant('sold two shakes to Ana today');
+
+    await chat.pressButton('assistant:action.confirm');
+
+    await expect.poll(() => listServerRecords(emptyAccount, 'sale')).toMatchObject([{ date: '2027-01-31' }]);
+  });
+});

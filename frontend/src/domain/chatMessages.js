@@ -1,0 +1,55 @@
+import { weakMapMemoize } from 'reselect';
+
+import { compareValues } from '../utils/collections';
+import { toIsoString, toLocalDate } from '../utils/dates';
+import { listRecords } from './records';
+
+const ROLE_ORDER = { user: 0, assistant: 1 };
+
+function compareMessages(left, right) {
+  return (
+    compareValues(left.at, right.at) ||
+    compareValues(ROLE_ORDER[left.role], ROLE_ORDER[right.role]) ||
+    compareValues(left.id, right.id)
+  );
+}
+
+const getSortedMessages = weakMapMemoize((messages) => [...messages].sort(compareMessages));
+
+/** Returns the conversation, oldest first. */
+export function listChatMessages(records) {
+  return getSortedMessages(listRecords(records, 'chatMessage'));
+}
+
+export function isFirstOfDay(messages, index) {
+  return index === 0 || toLocalDate(messages[index].at) !== toLocalDate(messages[index - 1].at);
+}
+
+export function isUnanswered(messages, index) {
+  return messages[index].role === 'user' && messages[index + 1]?.role !== 'assistant';
+}
+
+/** The message sorts last even when the previous one came from a device whose clock is ahead of `nowMs`. */
+export function buildUserMessage(records, { id, text }, nowMs) {
+  const lastMessage = listChatMessages(records).at(-1);
+  const atMs = lastMessage ? Math.max(nowMs, Date.parse(lastMessage.at) + 1) : nowMs;
+  return { id, role: 'user', text, at: toIsoString(atMs) };
+}
+
+/** Returns the instant that relative dates in `message` count from, which a retry on a later day keeps. */
+export function getSentAt(message, nowMs) {
+  return toIsoString(Math.min(Date.parse(message.at), nowMs));
+}
+
+/** A reply has the `at` of `userMessage`, so it sorts directly after it however late it arrives. */
+export function buildReplyMessage(userMessage, { reply, proposedAction, query }, id) {
+  return {
+    id,
+    role: 'assistant',
+    text: reply,
+    at: userMessage.at,
+    proposedAction,
+    actionStatus: proposedAction && 'proposed',
+    query,
+  };
+}

@@ -1,0 +1,48 @@
+import { buildChatMessage, buildRecords, generateTestId } from '../../test/factories';
+import {
+  buildReplyMessage,
+  buildUserMessage,
+  getSentAt,
+  isFirstOfDay,
+  isUnanswered,
+  listChatMessages,
+} from './chatMessages';
+
+const NOW_MS = Date.parse('2027-03-10T09:00:00.000Z');
+
+test('a late reply sorts directly after its message', () => {
+  const replyId = generateTestId();
+  const first = buildChatMessage({ text: 'first', at: '2027-03-10T09:00:00.000Z' });
+  const second = buildChatMessage({ text: 'second', at: '2027-03-10T09:00:00.001Z' });
+  const reply = buildReplyMessage(first, { reply: 'reply' }, replyId);
+
+  const messages = listChatMessages(buildRecords({ chatMessage: [second, reply, first] }));
+
+  expect(messages.map(({ text }) => text)).toEqual(['first', 'reply', 'second']);
+});
+
+test('a new message sorts after one from a device whose clock is ahead', () => {
+  const records = buildRecords({ chatMessage: [buildChatMessage({ at: '2027-03-10T11:00:00.000Z' })] });
+
+  const message = buildUserMessage(records, { id: generateTestId(), text: 'hello' }, NOW_MS);
+
+  expect(message.at).toBe('2027-03-10T11:00:00.001Z');
+});
+
+test('sentAt is never later than the current time', () => {
+  expect(getSentAt({ at: '2027-03-11T11:00:00.001Z' }, NOW_MS)).toBe('2027-03-10T09:00:00.000Z');
+});
+
+test('only a user message without a reply after it is unanswered', () => {
+  const messages = ['user', 'user', 'assistant', 'user'].map((role) => buildChatMessage({ role }));
+
+  expect(messages.map((_, index) => isUnanswered(messages, index))).toEqual([true, false, false, true]);
+});
+
+test('a day starts at local midnight', () => {
+  setTimeZone('America/Mexico_City');
+  const instants = ['2027-01-31T23:00:00.000Z', '2027-02-01T03:30:00.000Z', '2027-02-01T06:00:00.000Z'];
+  const messages = instants.map((at) => buildChatMessage({ at }));
+
+  expect(messages.map((_, index) => isFirstOfDay(messages, index))).toEqual([true, false, true]);
+});

@@ -1,0 +1,20 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText, Button } from '../../../components';
+import { spacing } from '../../../constants/theme';
+
+/** Says that a name matched no record, and offers to create one. */
+export default function UnmatchedName({ text, createLabel, onCreate }) {
+  return (
+    <View style={styles.container}>
+      <AppText variant="caption" color="amber">
+        {text}
+      </AppText>
+      <Button variant="dashed" icon="add" label={createLabel} onPress={onCreate} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: spacing.sm, marginTop: -spacing.sm, paddingBottom: 6 },
+});

@@ -1,0 +1,82 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
+
+import { buildReplyMessage, buildUserMessage, getSentAt } from '../../domain/chatMessages';
+import { buildCreate } from '../../domain/edits';
+import { useAuthenticatedApi } from '../../hooks/useAuthenticatedApi';
+import { useBusinessStore } from '../../hooks/useBusinessStore';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useServices } from '../../hooks/useServices';
+import { useSnackbar } from '../../hooks/useSnackbar';
+import { useSyncActions } from '../../hooks/useSyncActions';
+import { ApiError, isUnreachableError } from '../../services/api/ApiError';
+
+/**
+ * A user message is stored before its request starts, so a failure or a restart does not lose its text.
+ *
+ * - `sendMessage(text)` resolves to whether the message was stored, without waiting for the reply.
+ * - `requestReply(message)` sends a stored message again.
+ * - `getRequestStatus(message)` is 'pending', 'timeout' or 'failed' for a message that has no reply.
+ */
+export function useChat() {
+  const { t } = useTranslation();
+  const { languageTag } = useFormatters();
+  const { clock, generateId, localization } = useServices();
+  const { syncNow } = useSyncActions();
+  const businessStore = useBusinessStore();
+  const callApi = useAuthenticatedApi();
+  const showSnackbar = useSnackbar();
+  const [statusesByMessageId, setStatusesByMessageId] = useState({});
+
+  const saveMessage = (message) => businessStore.saveEdits([buildCreate('chatMessage', message)]);
+  const getRequestStatus = (message) => statusesByMessageId[message.id] ?? 'failed';
+
+  function setRequestStatus(message, status) {
+    setStatusesByMessageId((statuses) => ({ ...statuses, [message.id]: status }));
+  }
+
+  async function requestReply(message) {
+    const request = {
+      text: message.text,
+      locale: languageTag,
+      timeZone: localization.getTimeZone(),
+      sentAt: getSentAt(message, clock.getTime()),
+    };
+    setRequestStatus(message, 'pending');
+    try {
+      const response = await callApi((api, token) => api.sendAssistantMessage(token, request));
+      await saveMessage(buildReplyMessage(message, response, generateId()));
+      AccessibilityInfo.announceForAccessibility(response.reply);
+    } catch (error) {
+      if (isUnreachableError(error)) {
+        // A sync cycle updates `isOffline`, which disables the composer until the server responds again.
+        syncNow();
+      } else if (!(error instanceof ApiError)) {
+        console.warn(`saving the reply to chat message ${message.id} failed`, error);
+      }
+      setRequestStatus(message, error.code === 'timeout' ? 'timeout' : 'failed');
+    }
+  }
+
+  async function sendMessage(text) {
+    const message = buildUserMessage(
+      businessStore.getState().records,
+      { id: generateId(), text },
+      clock.getTime(),
+    );
+    // Set before the save, so that the first render of the message does not show a failure.
+    setRequestStatus(message, 'pending');
+    try {
+      await saveMessage(message);
+    } catch (error) {
+      console.warn(`saving chat message ${message.id} failed`, error);
+      showSnackbar({ message: t('saveFailed') });
+      return false;
+    }
+    requestReply(message);
+    return true;
+  }
+
+  return { sendMessage, requestReply, getRequestStatus };
+}
