@@ -18,7 +18,7 @@ var unitTags = []vocabulary.Tag{
 
 // alignment pairs consecutive tokens with the words of one name, in any order.
 type alignment struct {
-	name   *name
+	name   *nameGroup
 	rules  matchRules
 	isName func(word string) bool
 
@@ -94,8 +94,22 @@ func (alignment *alignment) canPair(cursor *token.Cursor, wordIndex int) bool {
 	if typed.Has(vocabulary.Recipient) && (next.IsUnknownWord() || next.Has(vocabulary.Homonym)) {
 		return false
 	}
+	if alignment.startsDuration(cursor) {
+		return false
+	}
 	followsPreviousWord := alignment.wordIndexes[len(alignment.wordIndexes)-1] == wordIndex-1
 	return followsPreviousWord || next.Has(unitTags...) || len(typed.Text) >= minSizeDigitCount && typed.IsNumeric()
+}
+
+// startsDuration reports whether a time unit that the name lacks follows the number at the cursor.
+// The 10 of "a probiotic 10 days ago" is not part of Probiotic 10.
+func (alignment *alignment) startsDuration(cursor *token.Cursor) bool {
+	unit := cursor.Sentence.At(cursor.Index + 1)
+	isTimeUnit := unit.Has(vocabulary.MinuteUnit, vocabulary.DayUnit, vocabulary.MonthUnit) &&
+		!unit.Has(vocabulary.RelativeDay, vocabulary.DayNumberPrefix)
+	return isTimeUnit && !slices.ContainsFunc(alignment.name.words, func(word string) bool {
+		return alignment.rules.compareWords(unit.Text, word) == identical
+	})
 }
 
 func (alignment *alignment) isDistinctiveToken(cursor *token.Cursor) bool {

@@ -7,6 +7,7 @@ import (
 	"github.com/google/uuid"
 
 	"holadia/backend/internal/assistant/token"
+	"holadia/backend/internal/assistant/vocabulary"
 )
 
 // Entry is a contact or a product. Only products have a SKU and a ListPrice.
@@ -78,9 +79,19 @@ func (matcher *Matcher) FindMatches(sentence *token.Sentence) Matches {
 	products = append(products, matcher.listMatches(sentence, matcher.products, 1)...)
 	for _, match := range products {
 		sentence.Tokens[match.Start].IsProductWord = true
+		if match.IsComplete && isCountedInSale(sentence, match.Start) {
+			sentence.AssignRole(match.Span, token.ProductRole)
+		}
 	}
 	slices.SortFunc(products, func(a, b Match) int { return a.Start - b.Start })
 	return Matches{Contacts: contacts, Products: products}
+}
+
+// isCountedInSale matches the last word of "bought 2 Clear", which has no other meaning there.
+func isCountedInSale(sentence *token.Sentence, index int) bool {
+	previous := sentence.At(index - 1)
+	followsCount := previous.IsNumber() || previous.Has(vocabulary.IndefiniteArticle)
+	return followsCount && sentence.ContainsEarlierInClause(index, vocabulary.SaleVerbs...)
 }
 
 // listMatches returns the non-overlapping matches of at least minLength unassigned tokens.
@@ -102,20 +113,26 @@ func (matcher *Matcher) listMatches(sentence *token.Sentence, index nameIndex, m
 // matchName returns the entries that align best with the tokens from start, or the zero Match.
 func (matcher *Matcher) matchName(sentence *token.Sentence, start int, index nameIndex) Match {
 	var match Match
-	best := alignment{name: &name{}}
-	for _, name := range index.listCandidates(sentence, start) {
-		candidate := alignment{name: name, rules: index.rules, isName: matcher.IsName}
+	best := alignment{name: &nameGroup{}}
+	for _, group := range index.listCandidates(sentence, start) {
+		candidate := alignment{name: group, rules: index.rules, isName: matcher.IsName}
 		if !candidate.alignTokens(sentence, start) {
 			continue
 		}
-		order := compareAlignments(candidate, best)
-		if order > 0 {
+		hasFirstWord := slices.Contains(candidate.wordIndexes, 0)
+		switch order := compareAlignments(candidate, best); {
+		case order > 0:
 			best = candidate
-			match = Match{Span: candidate.span, IsComplete: candidate.isComplete(), HasTypo: candidate.typoCount > 0}
-		}
-		if order >= 0 {
-			match.Entries = append(match.Entries, name.entry)
-			match.HasFirstWord = match.HasFirstWord || slices.Contains(candidate.wordIndexes, 0)
+			match = Match{
+				Span:         candidate.span,
+				Entries:      slices.Clip(group.entries), // An append must not write to the group's array.
+				IsComplete:   candidate.isComplete(),
+				HasTypo:      candidate.typoCount > 0,
+				HasFirstWord: hasFirstWord,
+			}
+		case order == 0:
+			match.Entries = append(match.Entries, group.entries...)
+			match.HasFirstWord = match.HasFirstWord || hasFirstWord
 		}
 	}
 	return match

@@ -126,6 +126,7 @@ func TestNumbersAndUnitsAloneMatchNoProduct(t *testing.T) {
 		"in 7 days",
 		"vendí a 150",
 		"for $4410",
+		"44.10",
 		"3",
 	} {
 		assert.Empty(t, findMatches(text).Products, text)

@@ -8,129 +8,81 @@ import (
 	"holadia/backend/internal/assistant/vocabulary"
 )
 
-const minCompoundPartLength = 3
-
-// name is an entry's name, split into the words that identify it and the optional ones between.
-type name struct {
-	entry      Entry
+// nameGroup is the entries whose names differ only in words that the message lacks. For "call ana",
+// Ana Robles and Ana Ruiz both have the pattern "ana ?", so they are aligned with the message once.
+type nameGroup struct {
+	entries []Entry
+	// words identify the name, and connectors are the optional words between them.
 	words      []string
 	connectors []string
 	// typedWords are the words of the message that resemble one of words.
 	typedWords []string
 }
 
-// nameField is a space-delimited part of a name. Many names share one: "María", "Ruiz-Alcalá".
-type nameField struct {
-	words      []string
-	typedWords []string
-}
-
 // nameIndex holds the contacts or the products that one message could refer to.
 type nameIndex struct {
 	rules        matchRules
-	names        []*name
+	groups       []*nameGroup
 	entriesBySKU map[string][]Entry
 	// exactWords are the words of the message that occur in some name.
 	exactWords map[string]bool
 }
 
-// buildNameIndex visits every entry of the business, so it compares each distinct field only once.
+// buildNameIndex visits every entry of the business, so its loop reuses the buffers.
 func buildNameIndex(entries []Entry, message []token.Token, rules matchRules) nameIndex {
-	index := nameIndex{rules: rules, entriesBySKU: indexSKUs(entries, message), exactWords: map[string]bool{}}
-	messageWords := listDistinctWords(message)
-	fieldsByText := make(map[string]*nameField, len(entries)/2)
-	var fields []*nameField
+	analyzer := newFieldAnalyzer(message, rules, len(entries))
+	index := nameIndex{rules: rules, entriesBySKU: indexSKUs(entries, message), exactWords: analyzer.exactWords}
+	groupsByPattern := map[string]*nameGroup{}
+	var pattern []byte
+	var typedWords []string
 	for _, entry := range entries {
-		fields = fields[:0]
+		pattern, typedWords = pattern[:0], typedWords[:0]
 		for text := range strings.SplitSeq(entry.Name, " ") {
-			field, isCached := fieldsByText[text]
-			if !isCached {
-				field = index.analyzeField(text, messageWords)
-				fieldsByText[text] = field
-			}
-			fields = append(fields, field)
+			field := analyzer.getField(text)
+			pattern, typedWords = append(pattern, field.pattern...), append(typedWords, field.typedWords...)
 		}
-		if slices.ContainsFunc(fields, func(field *nameField) bool { return field.typedWords != nil }) {
-			index.names = append(index.names, buildName(entry, fields))
+		if len(typedWords) == 0 {
+			continue
 		}
+		group, ok := groupsByPattern[string(pattern)]
+		if !ok {
+			group = buildNameGroup(string(pattern), typedWords)
+			groupsByPattern[string(pattern)] = group
+			index.groups = append(index.groups, group)
+		}
+		group.entries = append(group.entries, entry)
 	}
 	return index
 }
 
-func buildName(entry Entry, fields []*nameField) *name {
-	result := &name{entry: entry, words: make([]string, 0, len(fields))}
-	for _, field := range fields {
-		result.typedWords = append(result.typedWords, field.typedWords...)
-		for _, word := range field.words {
-			if isConnector(word) {
-				result.connectors = append(result.connectors, word)
-			} else {
-				result.words = append(result.words, word)
-			}
+func buildNameGroup(pattern string, typedWords []string) *nameGroup {
+	group := &nameGroup{typedWords: slices.Clone(typedWords)}
+	for word := range strings.FieldsSeq(pattern) {
+		if isConnector(word) {
+			group.connectors = append(group.connectors, word)
+		} else {
+			group.words = append(group.words, word)
 		}
 	}
-	return result
+	return group
 }
 
 // listCandidates returns the names that could begin at start. A name can begin with a number or a
-// garbled word, so the word that resembles it may come a little later: "7-day", "gren tea".
-func (index nameIndex) listCandidates(sentence *token.Sentence, start int) []*name {
+// misspelled word, so the word that resembles it may be the next one: "7-day", "gren tea".
+func (index nameIndex) listCandidates(sentence *token.Sentence, start int) []*nameGroup {
 	next := start + 1
 	if sentence.At(next).IsSymbol() || sentence.At(next).Has(vocabulary.NameConnector) {
 		next++
 	}
 	firstWord, nextWord := sentence.At(start).Text, sentence.At(next).Text
 
-	var candidates []*name
-	for _, name := range index.names {
-		if slices.Contains(name.typedWords, firstWord) || slices.Contains(name.typedWords, nextWord) {
-			candidates = append(candidates, name)
+	var candidates []*nameGroup
+	for _, group := range index.groups {
+		if slices.Contains(group.typedWords, firstWord) || slices.Contains(group.typedWords, nextWord) {
+			candidates = append(candidates, group)
 		}
 	}
 	return candidates
-}
-
-func listDistinctWords(message []token.Token) []string {
-	var words []string
-	for _, typed := range message {
-		if typed.IsWord() && !isConnector(typed.Text) && !slices.Contains(words, typed.Text) {
-			words = append(words, typed.Text)
-		}
-	}
-	return words
-}
-
-// analyzeField compares the words of text with messageWords, and records the exact matches.
-func (index nameIndex) analyzeField(text string, messageWords []string) *nameField {
-	field := &nameField{}
-	for word := range token.Scan(text) {
-		field.words = append(field.words, word.Text)
-		for _, typed := range messageWords {
-			if !hasSimilarStart(typed, word.Text) {
-				continue
-			}
-			similarity := index.rules.compareWords(typed, word.Text)
-			if similarity == identical {
-				index.exactWords[typed] = true
-			}
-			if similarity >= probableTypo || startsCompound(typed, word.Text) || startsCompound(word.Text, typed) {
-				field.typedWords = append(field.typedWords, typed)
-			}
-		}
-	}
-	return field
-}
-
-// hasSimilarStart is a fast precondition of every similarity: a typo, an ending or a joined word leaves
-// one of the first two letters among the first two.
-func hasSimilarStart(a, b string) bool {
-	return a[0] == b[0] || len(a) > 1 && len(b) > 1 && (a[1] == b[1] || a[0] == b[1] || a[1] == b[0])
-}
-
-// startsCompound reports whether compound could be part joined to another word: "lip", "lipstick".
-func startsCompound(part, compound string) bool {
-	return len(part) >= minCompoundPartLength && len(compound)-len(part) >= minCompoundPartLength &&
-		strings.HasPrefix(compound, part)
 }
 
 func isConnector(word string) bool {

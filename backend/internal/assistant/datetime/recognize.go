@@ -55,15 +55,16 @@ type rule func(cursor *token.Cursor) fields
 
 // Expressions are the dates and times found in one sentence.
 type Expressions struct {
-	sentence    *token.Sentence
+	sentence *token.Sentence
+	// snapshot is the sentence before the expressions were assigned, so their phrases are still readable.
+	snapshot    *token.Sentence
 	expressions []expression
 }
 
 // Recognize finds the date and time expressions of sentence and assigns their tokens.
 // isMonthFirst selects how "3/4" is read.
 func Recognize(sentence *token.Sentence, isMonthFirst bool) Expressions {
-	// The clone keeps the tags of the expressions readable after their tokens are assigned.
-	result := Expressions{sentence: sentence.Clone()}
+	result := Expressions{sentence: sentence, snapshot: sentence.Clone()}
 	rules := []rule{
 		readRelativeDay, readWeekday, readOrdinalWeekday, readRelativeUnit, readMonthEnd,
 		readMonthAndDay, readDayAndMonth, readDayNumber, readHoliday, readOffset,
@@ -109,7 +110,7 @@ func readLongest(sentence *token.Sentence, start int, rules []rule) expression {
 func (found Expressions) ListPossiblePrices() []token.Span {
 	var spans []token.Span
 	for index, current := range found.expressions {
-		cursor := found.sentence.NewCursor(current.Start)
+		cursor := found.snapshot.NewCursor(current.Start)
 		isTotal := cursor.IsAt(vocabulary.TotalPrefix)
 		hasPricePrefix := cursor.Accept(vocabulary.UnitPricePrefix, vocabulary.TotalPrefix) && cursor.Peek().IsNumber()
 		followsDate := index > 0 && found.expressions[index-1].End == current.Start

@@ -37,6 +37,8 @@ type Moment struct {
 	Time string
 	// HasHour reports that Time is a stated hour, not the default for a part of the day.
 	HasHour bool
+	// HasUnusualMealHour reports a bare hour that puts a meal in the wrong half of the day: "dinner at 8".
+	HasUnusualMealHour bool
 	// HasInvalidDate reports a date that does not exist, such as February 30.
 	HasInvalidDate bool
 	// HasVagueDate reports a week or a month without a day, such as "last week".
@@ -56,7 +58,8 @@ func (found Expressions) Resolve(now time.Time, direction Direction) Moment {
 		moment.Time = now.Format(timeLayout)
 	}
 	if stated.hasAny(hourField, periodField) {
-		hour := found.resolveHour(stated)
+		hour := resolveHour(stated)
+		moment.HasUnusualMealHour = !stated.hasAny(meridiemField, periodField) && found.isUnusualMealHour(hour)
 		moment.Time = time.Date(0, 1, 1, hour, stated[minuteField], 0, 0, time.UTC).Format(timeLayout)
 		if days, ok := stated[relativeDayField]; ok && days == 0 && direction == Future && isAfterMidnight(stated, hour) {
 			stated[relativeDayField] = 1
@@ -80,8 +83,8 @@ func (found Expressions) Resolve(now time.Time, direction Direction) Moment {
 // ResolveMonth returns the month that the sentence refers to as YYYY-MM, by default that of now.
 func (found Expressions) ResolveMonth(now time.Time) string {
 	stated, _ := found.selectFields(Past)
-	if months := found.sentence.ListPhrases(vocabulary.Month); len(months) > 0 {
-		stated = appendYear(found.sentence.NewCursor(months[0].End), fields{monthField: months[0].Value})
+	if months := found.snapshot.ListPhrases(vocabulary.Month); len(months) > 0 {
+		stated = appendYear(found.snapshot.NewCursor(months[0].End), fields{monthField: months[0].Value})
 	}
 	stated[dayField] = 1
 	if date, ok := resolveDayOfMonth(stated, truncateToDate(now), Past); ok {
@@ -91,7 +94,7 @@ func (found Expressions) ResolveMonth(now time.Time) string {
 }
 
 // resolveHour returns the hour on the 24-hour clock.
-func (found Expressions) resolveHour(stated fields) int {
+func resolveHour(stated fields) int {
 	hour, hasHour := stated[hourField]
 	if !hasHour {
 		return stated[periodField]
@@ -105,9 +108,6 @@ func (found Expressions) resolveHour(stated fields) int {
 	}
 
 	period, hasPeriod := stated[periodField]
-	if implied := found.sentence.ListPhrases(vocabulary.ImpliedPeriod); !hasPeriod && len(implied) > 0 {
-		period, hasPeriod = implied[0].Value, hour >= firstNightHour
-	}
 	isAfternoon := hour < firstMorningHour
 	switch {
 	case hasPeriod && period >= eveningHour:
@@ -119,6 +119,11 @@ func (found Expressions) resolveHour(stated fields) int {
 		return hour + noon
 	}
 	return hour
+}
+
+func (found Expressions) isUnusualMealHour(hour int) bool {
+	meals := found.sentence.ListPhrases(vocabulary.Meal)
+	return len(meals) > 0 && (meals[0].Value < noon) != (hour < noon)
 }
 
 // isAfterMidnight reports whether "today" or "tonight" with hour falls on the next calendar day.

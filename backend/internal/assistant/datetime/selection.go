@@ -39,7 +39,7 @@ func groupAdjacent(expressions []expression) []expression {
 	var groups []expression
 	for _, current := range expressions {
 		last := len(groups) - 1
-		if last >= 0 && groups[last].End == current.Start && !sharesField(groups[last].fields, current.fields) {
+		if last >= 0 && groups[last].End == current.Start && !hasConflict(groups[last].fields, current.fields) {
 			maps.Copy(groups[last].fields, current.fields)
 			groups[last].End = current.End
 		} else {
@@ -52,7 +52,7 @@ func groupAdjacent(expressions []expression) []expression {
 // rankGroup sorts two kinds of date last: one that describes a noun ("Friday's demo", "el pedido del
 // lunes"), and one in the story before a command ("she was out today, remind me tomorrow").
 func (found Expressions) rankGroup(group expression) int {
-	tokens := found.sentence.Tokens[group.Start:group.End]
+	tokens := found.snapshot.Tokens[group.Start:group.End]
 	describesNoun := tokens[0].Has(vocabulary.Of) || found.sentence.At(group.Start-1).Has(vocabulary.Topic) ||
 		slices.ContainsFunc(tokens, func(current token.Token) bool { return current.IsPossessive })
 	commands := found.sentence.ListPhrases(vocabulary.RemindVerb, vocabulary.ReminderNoun,
@@ -67,10 +67,18 @@ func (found Expressions) rankGroup(group expression) int {
 
 // isDeferred reports whether group dates something after a sale: "she will pay on Friday".
 func (found Expressions) isDeferred(group expression) bool {
-	clause := found.sentence.GetClause(group.Start)
 	return found.sentence.ContainsBetween(0, group.Start, vocabulary.SaleVerbs...) &&
-		found.sentence.ContainsBetween(clause.Start, group.Start,
+		found.sentence.ContainsEarlierInClause(group.Start,
 			vocabulary.Deferral, vocabulary.Future, vocabulary.Obligation, vocabulary.Hypothetical)
+}
+
+func hasConflict(a, b fields) bool {
+	for key, value := range a {
+		if other, ok := b[key]; ok && other != value {
+			return true
+		}
+	}
+	return false
 }
 
 func sharesField(a, b fields) bool {

@@ -15,8 +15,8 @@ func isAppointmentCue(sentence *token.Sentence, index int, facts Facts) bool {
 	hasCommand := followsCreateVerb(sentence, cue.End)
 	switch {
 	case cursor.IsAt(vocabulary.ScheduleVerb):
-		return !isAgendaNoun(sentence, cue, facts) && (facts.HasPerson || facts.hasMoment() ||
-			sentence.Contains(vocabulary.AppointmentNoun, vocabulary.ActivityNoun))
+		hasDetail := facts.HasPerson || facts.hasMoment() || sentence.Contains(vocabulary.AppointmentNoun, vocabulary.ActivityNoun)
+		return hasDetail && !isAgendaNoun(sentence, cue, facts) && !schedulesTask(sentence, index)
 	case cursor.IsAt(vocabulary.CalendarTarget):
 		return hasCommand
 	case hasCommand && cursor.IsAt(vocabulary.AppointmentNoun):

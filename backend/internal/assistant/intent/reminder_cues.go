@@ -5,8 +5,6 @@ import (
 	"holadia/backend/internal/assistant/vocabulary"
 )
 
-var taskVerbs = []vocabulary.Tag{vocabulary.ContactVerb, vocabulary.DeliveryVerb, vocabulary.TaskVerb}
-
 // isReminderCue accepts "remind me to…" and "set a reminder", but not "remind me what she bought"
 // or "the reminder was useful".
 func isReminderCue(sentence *token.Sentence, cue token.Phrase, facts Facts) bool {
@@ -25,9 +23,12 @@ func isReminderCue(sentence *token.Sentence, cue token.Phrase, facts Facts) bool
 // isTaskCue accepts something that the user has to do: "call Ana", "tengo que cobrarle a Luz".
 func isTaskCue(sentence *token.Sentence, index int, facts Facts) bool {
 	cursor := sentence.NewCursor(index)
-	if !cursor.IsAt(vocabulary.Obligation, vocabulary.Future) && !cursor.IsAt(taskVerbs...) ||
-		facts.IsPast || !isAsserted(sentence, index) {
+	startsTask := cursor.IsAt(vocabulary.Obligation, vocabulary.Future, vocabulary.ScheduleVerb) || cursor.IsAt(vocabulary.TaskVerbs...)
+	if !startsTask || facts.IsPast || !isAsserted(sentence, index) {
 		return false
+	}
+	if schedulesTask(sentence, index) {
+		return true
 	}
 	if cursor.Accept(vocabulary.Obligation) {
 		return isObligationTask(cursor, facts)
@@ -36,16 +37,22 @@ func isTaskCue(sentence *token.Sentence, index int, facts Facts) bool {
 	return isAtOpening(sentence, index) && isImperativeTask(cursor, facts)
 }
 
+// schedulesTask matches "agenda llamar a Ana", where the object of the command is a task.
+func schedulesTask(sentence *token.Sentence, index int) bool {
+	cursor := sentence.NewCursor(index)
+	return cursor.Accept(vocabulary.ScheduleVerb) && cursor.IsAtTaskInfinitive()
+}
+
 // isObligationTask judges what follows "need to".
 func isObligationTask(cursor *token.Cursor, facts Facts) bool {
 	cursor.Skip(vocabulary.Adverb)
 	switch {
-	case cursor.IsAt(taskVerbs...):
+	case cursor.IsAt(vocabulary.TaskVerbs...):
 		isGoal := cursor.IsAt(vocabulary.TotalsSubject) // need to sell more
 		return facts.HasPerson || facts.hasMoment() || !isGoal
 	case cursor.IsAt(vocabulary.LookupVerb):
 		return false
-	case cursor.IsAt(vocabulary.ScheduleVerb, vocabulary.CreateVerb):
+	case cursor.Peek().Has(vocabulary.ScheduleVerb, vocabulary.CreateVerb):
 		return facts.hasMoment() && !cursor.Sentence.Contains(vocabulary.ScheduleVerb, vocabulary.AppointmentNoun,
 			vocabulary.CalendarTarget, vocabulary.SaleNoun)
 	default:
@@ -55,13 +62,14 @@ func isObligationTask(cursor *token.Cursor, facts Facts) bool {
 
 // isImperativeTask judges a clause that opens with a verb.
 func isImperativeTask(cursor *token.Cursor, facts Facts) bool {
-	verb, ok := cursor.Sentence.GetPhrase(cursor.Index, taskVerbs...)
+	verb, ok := cursor.Sentence.GetPhrase(cursor.Index, vocabulary.TaskVerbs...)
 	next := cursor.Sentence.At(verb.End)
-	isNoun := cursor.IsAt(vocabulary.AppointmentNoun) || next.Has(vocabulary.Topic) && !next.Has(vocabulary.Of) // text from Ana
-	isSale := facts.IsListOnly && facts.HasQuantity && !facts.HasDate                                           // sell 2 shakes to Ana
+	isMeeting := cursor.IsAt(vocabulary.AppointmentNoun) || next.Has(vocabulary.MeetVerb) // call with Ana
+	isNoun := next.Has(vocabulary.Topic) && !next.Has(vocabulary.Of)                      // text from Ana
+	isSale := facts.IsListOnly && facts.HasQuantity && !facts.HasDate                     // sell 2 shakes to Ana
 	isWish := cursor.PeekPrevious().Has(vocabulary.Wish) && (!facts.hasMoment() || facts.HasKnownProduct)
 	switch {
-	case !ok || isNoun || isSale || isWish || cursor.IsAt(vocabulary.Cancellation) && !facts.hasMoment():
+	case !ok || isMeeting || isNoun || isSale || isWish || cursor.IsAt(vocabulary.Cancellation) && !facts.hasMoment():
 		return false
 	case cursor.IsAt(vocabulary.LookupVerb) && verb.Tag != vocabulary.ContactVerb: // check the stock on Friday
 		return facts.HasDate && !cursor.Sentence.Contains(vocabulary.AgendaSubject, vocabulary.TotalsSubject)

@@ -31,7 +31,7 @@ func isNewSale(sentence *token.Sentence, cue token.Phrase, facts Facts) bool {
 	isSummary := facts.HasVagueDate && !facts.HasPerson
 	return !facts.IsFuture && !isSummary && !isCancelledAfter(sentence, cue.Start) && hasSaleableObject(sentence, cue) &&
 		!sentence.ContainsBetween(clause.Start, clause.End, vocabulary.OtherPurchase) &&
-		!sentence.ContainsBetween(clause.Start, cue.Start, vocabulary.Deferral)
+		!sentence.ContainsEarlierInClause(cue.Start, vocabulary.Deferral)
 }
 
 // hasSaleableObject rules out "sold Ana nothing", "bought a new car" and "took a tea sample".

@@ -2,6 +2,7 @@ package parser_test
 
 import (
 	"flag"
+	"fmt"
 	"maps"
 	"path/filepath"
 	"slices"
@@ -30,16 +31,12 @@ func TestCaseFilesMatchTheirLabels(t *testing.T) {
 
 			for _, language := range slices.Sorted(maps.Keys(scores)) {
 				score := scores[language]
-				percent := 100 * float64(score.matchCount) / float64(score.caseCount)
-				t.Logf("%s: %d of %d exact (%.1f%%)", language, score.matchCount, score.caseCount, percent)
-				assert.GreaterOrEqual(t, percent, *minPercent, language)
+				t.Logf("%s: exact %s; date and time %s; non-requests with a card %s",
+					language, score.exactMatches, score.momentMatches, score.falseCards)
+				assert.GreaterOrEqual(t, score.exactMatches.computePercent(), *minPercent, language)
 			}
 		})
 	}
-}
-
-type score struct {
-	matchCount, caseCount int
 }
 
 // scoreCaseFile logs every mismatch and returns the scores by the language of the locale.
@@ -51,15 +48,44 @@ func scoreCaseFile(t *testing.T, path string) map[string]score {
 		if current.hasAnyTag(strings.Split(*excludedTags, ",")) {
 			continue
 		}
+		expected, actual := evaluateCase(t, current, business)
+		expectedJSON, actualJSON := encodeJSON(t, expected), encodeJSON(t, actual)
+		if expectedJSON != actualJSON {
+			t.Logf("%s: %s\nexpected %s\nactual   %s", current.ID, current.Text, expectedJSON, actualJSON)
+		}
+
 		language, _, _ := strings.Cut(current.Locale, "-")
 		score := scores[language]
-		score.caseCount++
-		if expected, actual := evaluateCase(t, current, business); expected == actual {
-			score.matchCount++
-		} else {
-			t.Logf("%s: %s\nexpected %s\nactual   %s", current.ID, current.Text, expected, actual)
+		score.exactMatches.addSample(expectedJSON == actualJSON)
+		if expected.Type == noActionType {
+			score.falseCards.addSample(actual.Type != noActionType)
+		} else if current.Expected.Types == nil {
+			score.momentMatches.addSample(actual.Type != noActionType && actual.Date == expected.Date && actual.Time == expected.Time)
 		}
 		scores[language] = score
 	}
 	return scores
+}
+
+type score struct {
+	exactMatches, momentMatches, falseCards ratio
+}
+
+type ratio struct {
+	positiveCount, sampleCount int
+}
+
+func (r *ratio) addSample(isPositive bool) {
+	r.sampleCount++
+	if isPositive {
+		r.positiveCount++
+	}
+}
+
+func (r ratio) computePercent() float64 {
+	return 100 * float64(r.positiveCount) / float64(max(r.sampleCount, 1))
+}
+
+func (r ratio) String() string {
+	return fmt.Sprintf("%d/%d (%.1f%%)", r.positiveCount, r.sampleCount, r.computePercent())
 }

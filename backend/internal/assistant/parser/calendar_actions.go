@@ -43,6 +43,9 @@ func (message analysis) collectCalendarNotes() reply.Builder {
 	if moment.HasInvalidDate {
 		notes.Add(messages.InvalidDate)
 	}
+	if moment.HasUnusualMealHour {
+		notes.Add(messages.UnusualMealHour)
+	}
 	switch {
 	case moment.Date == "" && moment.Time == "":
 		notes.Add(messages.MissingDateTime)

@@ -14,6 +14,8 @@ import (
 	"holadia/backend/internal/assistant/token"
 )
 
+const noActionType = "none"
+
 // outcome is the scored part of a proposed action or a query. A case file fills in the keys, and
 // a response fills in the ids.
 type outcome struct {
@@ -43,21 +45,24 @@ type productChoice struct {
 }
 
 // evaluateCase parses the text of a case and returns both outcomes in a comparable form.
-func evaluateCase(t testing.TB, current labelledCase, business business) (expected, actual string) {
+func evaluateCase(t testing.TB, current labelledCase, business business) (expected, actual outcome) {
 	t.Helper()
 	var response struct{ ProposedAction, Query outcome }
-	response.ProposedAction.Type = "none"
+	response.ProposedAction.Type = noActionType
 	body := encodeJSON(t, parser.Parse(current.buildRequest(t, business.catalog)))
 	require.NoError(t, json.Unmarshal([]byte(body), &response))
 
 	action := response.ProposedAction
 	if slices.Contains(current.Expected.Types, action.Type) {
-		return action.Type, action.Type
+		return outcome{Type: action.Type}, outcome{Type: action.Type}
+	}
+	if len(current.Expected.Types) > 0 {
+		return outcome{Type: current.Expected.Types[0]}, outcome{Type: action.Type}
 	}
 	if current.Expected.Query != nil {
 		action.Query = &response.Query
 	}
-	return encodeJSON(t, normalizeOutcome(current.Expected, business)), encodeJSON(t, normalizeOutcome(action, business))
+	return normalizeOutcome(current.Expected, business), normalizeOutcome(action, business)
 }
 
 // normalizeOutcome replaces ids with sorted keys, folds the name and rounds prices to cents.

@@ -70,6 +70,7 @@ func TestTheReplyNamesWhatTheUserMustSettle(t *testing.T) {
 		"sold a shake to ana last week":           "I dated it today",
 		"sold ana a shake, remind me to call her": "To record the sale too",
 		"meeting with ana":                        "What day and time?",
+		"dinner with ana friday at 8":             "You didn't say a.m. or p.m.",
 		"call ana on feb 30":                      "That date isn't on the calendar",
 	} {
 		assert.Contains(t, parse(t, "en-US", text).Reply, expected, text)

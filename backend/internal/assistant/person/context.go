@@ -33,11 +33,13 @@ func rateContext(sentence *token.Sentence, span token.Span) contextStrength {
 		markerIndex--
 	}
 	marker := sentence.At(markerIndex)
+	isCommonNoun := marker.Has(vocabulary.ObjectMarker) && marker.Has(vocabulary.Determiner) && // al sol
+		!sentence.IsProperNoun(span.Start)
 
 	switch {
 	case introducesPerson(sentence, markerIndex), isBuyerSubject(sentence, span), isIndirectObject(sentence, span):
 		return strongContext
-	case isVerbParticle(marker):
+	case isVerbParticle(marker), isCommonNoun:
 		return noContext
 	case marker.Has(weakMarkers...), marker.Has(vocabulary.Recipient) && sentence.IsProperNoun(span.Start),
 		sentence.At(span.End - 1).IsPossessive, isSubject(sentence, span):

@@ -91,9 +91,9 @@ func listMentions(sentence *token.Sentence, matches []catalog.Match) []mention {
 // is also a word needs support from its context.
 func rateMatch(sentence *token.Sentence, match catalog.Match) confidence {
 	first := sentence.At(match.Start)
-	isTitle := match.Len() == 1 && first.Has(vocabulary.Honorific, vocabulary.Relation) &&
+	isOnlyTitle := match.Len() == 1 && isTitle(sentence, match.Start) &&
 		(!match.IsComplete || sentence.At(match.End).IsContactWord)
-	if first.Role == token.DateTimeRole || isTitle {
+	if first.Role == token.DateTimeRole || isOnlyTitle {
 		return rejected
 	}
 
@@ -129,7 +129,7 @@ func areCoordinated(sentence *token.Sentence, subject, other mention) bool {
 		return true
 	}
 	isSecondBuyer := sentence.At(other.Start-1).Has(vocabulary.Recipient) || isBuyerSubject(sentence, other.Span)
-	isSamePerson := len(other.contacts) > 0 && len(catalog.MergeEntries(other.contacts, subject.contacts)) == len(other.contacts)
+	isSamePerson := len(subject.contacts) > 0 && slices.Contains(other.contacts, subject.contacts[0])
 	return other.confidence == certain && isSecondBuyer && !isSamePerson &&
 		sentence.ContainsBetween(0, second.Start, vocabulary.SaleVerbs...)
 }

@@ -51,7 +51,19 @@ func canBeNameWord(sentence *token.Sentence, index int) bool {
 		return false
 	}
 	isModalVerb := current.Has(vocabulary.QuestionWord, vocabulary.Hypothetical) && !current.IsCapitalized()
-	return current.IsUnknownWord() && len(current.Text) > 1 || current.Has(vocabulary.Homonym) && !isModalVerb
+	isHomonymName := current.Has(vocabulary.Homonym) && !isModalVerb && !isTitle(sentence, index)
+	return current.IsUnknownWord() && len(current.Text) > 1 || isHomonymName
+}
+
+// isTitle matches "Mrs." and "neighbor". A title that is also a first name, such as "Don", is one only
+// after a determiner or before a name.
+func isTitle(sentence *token.Sentence, index int) bool {
+	current, next := sentence.At(index), sentence.At(index+1)
+	if !current.Has(vocabulary.Honorific, vocabulary.Relation) {
+		return false
+	}
+	precedesName := next.Role != token.DateTimeRole && (next.IsContactWord || next.IsUnknownWord() && !next.IsProductWord)
+	return !current.Has(vocabulary.Homonym) || precedesName || sentence.At(index-1).Has(vocabulary.Determiner)
 }
 
 // rateUnknownName trusts a word outside the vocabulary by its context and its capital.

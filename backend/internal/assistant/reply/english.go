@@ -27,6 +27,7 @@ var English = &Messages{
 	MissingDateTime: "What day and time?",
 	MissingDate:     "What day?",
 	MissingTime:     "What time?",
+	UnusualMealHour: "You didn't say a.m. or p.m., so check the time.",
 	InvalidDate:     "That date isn't on the calendar.",
 	InvalidAmount:   "I can't record those amounts. Quantities are whole numbers from 1 to 999,999.",
 

@@ -34,6 +34,7 @@ type Messages struct {
 	MissingDateTime string
 	MissingDate     string
 	MissingTime     string
+	UnusualMealHour string
 	InvalidDate     string
 	InvalidAmount   string
 

@@ -27,6 +27,7 @@ var Spanish = &Messages{
 	MissingDateTime: "¿Qué día y a qué hora?",
 	MissingDate:     "¿Qué día?",
 	MissingTime:     "¿A qué hora?",
+	UnusualMealHour: "No dijiste si es de la mañana o de la noche, así que revisa la hora.",
 	InvalidDate:     "Esa fecha no existe en el calendario.",
 	InvalidAmount:   "No puedo registrar esas cifras. Las cantidades son números enteros de 1 a 999999.",
 

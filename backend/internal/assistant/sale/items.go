@@ -73,12 +73,24 @@ func (reader itemReader) readItem(start int) (item, bool) {
 	if name.Len() == 0 || !isPlausible(reader.sentence, result) {
 		return item{}, false
 	}
+	if reader.isCountedInPairs(result) {
+		result.count.Quo(count, big.NewRat(2, 1))
+	}
 	if !hasCount {
 		if count, ok := reader.readTrailingCount(cursor); ok {
 			result.count, result.End = count, cursor.Index
 		}
 	}
 	return result, true
+}
+
+// isCountedInPairs matches "a pair of earrings", but not "a pair of teas".
+func (reader itemReader) isCountedInPairs(current item) bool {
+	countTokens := reader.sentence.Tokens[current.Start:current.name.Start]
+	nameTokens := reader.sentence.Tokens[current.name.Start:current.name.End]
+	return current.count != nil &&
+		slices.ContainsFunc(countTokens, func(word token.Token) bool { return word.Has(vocabulary.Pair) }) &&
+		slices.ContainsFunc(nameTokens, func(word token.Token) bool { return vocabulary.IsSoldInPairs(word.Text) })
 }
 
 // readLeadingCount also reads a number that dictation wrote as a word that sounds the same:

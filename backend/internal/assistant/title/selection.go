@@ -9,6 +9,12 @@ import (
 	"holadia/backend/internal/assistant/vocabulary"
 )
 
+// meetingTags are those of the words that can state a meeting without describing it.
+var meetingTags = []vocabulary.Tag{
+	vocabulary.MeetVerb, vocabulary.Pronoun, vocabulary.Copula, vocabulary.Conjunction, vocabulary.With,
+	vocabulary.ObjectMarker, vocabulary.Particle,
+}
+
 // selection is the tokens of a sentence that remain in a title.
 type selection struct {
 	sentence *token.Sentence
@@ -30,45 +36,6 @@ func (words *selection) removeSpan(span token.Span) {
 	words.indexes = slices.DeleteFunc(words.indexes, func(index int) bool { return index >= span.Start && index < span.End })
 }
 
-// removeCommand removes command and the "can you set a" that leads up to it.
-func (words *selection) removeCommand(command token.Span) {
-	for {
-		previous := words.sentence.At(command.Start - 1)
-		isLeadIn := previous.IsCourtesy() ||
-			previous.Has(vocabulary.CreateVerb, vocabulary.ScheduleVerb, vocabulary.Determiner, vocabulary.Pronoun)
-		if !isLeadIn || previous.EndsClause() {
-			break
-		}
-		command.Start--
-	}
-	cursor := words.sentence.NewCursor(command.End)
-	cursor.Skip(vocabulary.Complementizer)
-	words.removeSpan(token.Span{Start: command.Start, End: cursor.Index})
-}
-
-func (words *selection) trimStart(tags []vocabulary.Tag) {
-	for words.getFirst().Has(tags...) {
-		words.indexes = words.indexes[1:]
-	}
-}
-
-// trimEnd removes a closing "please", and a word left dangling by the removal of what followed it.
-func (words *selection) trimEnd() {
-	for len(words.indexes) > 0 {
-		lastIndex := words.indexes[len(words.indexes)-1]
-		last := words.sentence.At(lastIndex)
-		isDangling := lastIndex < len(words.sentence.Tokens)-1 && last.Has(vocabulary.Conjunction,
-			vocabulary.ClauseBreak, vocabulary.Complementizer, vocabulary.Copula, vocabulary.Approximation)
-		// The thanks in "tell Ana thanks" are the task, not a closing.
-		isClosing := last.Has(vocabulary.PoliteRequest) ||
-			last.IsCourtesy() && !words.sentence.ContainsBetween(words.sentence.GetClause(lastIndex).Start, lastIndex, vocabulary.SpeechVerb)
-		if !isDangling && !isClosing {
-			return
-		}
-		words.indexes = words.indexes[:len(words.indexes)-1]
-	}
-}
-
 // getFirst returns the zero Token when nothing remains.
 func (words *selection) getFirst() token.Token {
 	if len(words.indexes) == 0 {
@@ -84,6 +51,24 @@ func (words *selection) isOnlyPerson() bool {
 		return current.Role != token.PersonRole && !current.Has(vocabulary.Honorific, vocabulary.Conjunction)
 	})
 	return index < 0 || index > 0 && words.sentence.At(words.indexes[index]).Has(vocabulary.Beneficiary, vocabulary.Preposition)
+}
+
+// reduceToPerson keeps only the name when the other words say no more than that the user meets
+// someone: "Ana is coming over", "me veo con Ana".
+func (words *selection) reduceToPerson() {
+	isPerson := func(index int) bool { return words.sentence.At(index).Role == token.PersonRole }
+	hasDetail := slices.ContainsFunc(words.indexes, func(index int) bool {
+		current := words.sentence.At(index)
+		return !isPerson(index) && (current.Has(vocabulary.MeetingDetail) || !current.Has(meetingTags...))
+	})
+	start := slices.IndexFunc(words.indexes, isPerson)
+	if hasDetail || start < 0 {
+		return
+	}
+	words.indexes = words.indexes[start:]
+	for !isPerson(words.indexes[len(words.indexes)-1]) {
+		words.indexes = words.indexes[:len(words.indexes)-1]
+	}
 }
 
 // buildText joins the remaining tokens with the punctuation that was typed between them.

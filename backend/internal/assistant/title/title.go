@@ -5,18 +5,12 @@ package title
 import (
 	"cmp"
 	"fmt"
-	"slices"
 	"strings"
 
 	"holadia/backend/internal/assistant/reply"
 	"holadia/backend/internal/assistant/token"
 	"holadia/backend/internal/assistant/vocabulary"
 )
-
-var leadInTags = []vocabulary.Tag{
-	vocabulary.Greeting, vocabulary.Filler, vocabulary.PoliteRequest, vocabulary.Obligation, vocabulary.Future,
-	vocabulary.Complementizer, vocabulary.Conjunction, vocabulary.Adverb, vocabulary.ClauseBreak,
-}
 
 // BuildAppointmentTitle turns "book a demo with Ana on Friday" into "Demo with Ana". momentSpans
 // are the tokens that state the date and time.
@@ -28,9 +22,10 @@ func BuildAppointmentTitle(sentence *token.Sentence, momentSpans []token.Span, m
 	if commands := sentence.ListPhrases(vocabulary.ScheduleVerb); len(commands) > 0 {
 		words.removeCommand(commands[0].Span)
 	}
-	words.trimStart(slices.Concat(leadInTags, []vocabulary.Tag{
-		vocabulary.CreateVerb, vocabulary.HaveVerb, vocabulary.Determiner, vocabulary.ObjectMarker,
-	}))
+	words.trimStart(vocabulary.CreateVerb, vocabulary.HaveVerb, vocabulary.Determiner, vocabulary.ObjectMarker)
+	if !words.getFirst().Has(vocabulary.AppointmentNoun) {
+		words.reduceToPerson()
+	}
 
 	text := words.buildText()
 	switch {
@@ -52,7 +47,7 @@ func BuildReminderText(sentence *token.Sentence, momentSpans []token.Span, messa
 	if len(commands) > 0 && !remindsSomeoneElse(sentence, commands[0]) {
 		words.removeCommand(commands[0].Span)
 	}
-	words.trimStart(leadInTags)
+	words.trimStart()
 
 	text := words.buildText()
 	for opening, standalone := range sentence.Language.TaskOpenings {

@@ -30,6 +30,11 @@ func (cursor *Cursor) IsAt(tags ...vocabulary.Tag) bool {
 	return ok
 }
 
+// IsAtTaskInfinitive reports whether a task verb with an infinitive ending is at the cursor: "llamar".
+func (cursor *Cursor) IsAtTaskInfinitive() bool {
+	return cursor.IsAt(vocabulary.TaskVerbs...) && cursor.Sentence.Language.IsInfinitive(cursor.Peek().Text)
+}
+
 // Accept advances past the longest phrase with one of tags, and reports whether there was one.
 func (cursor *Cursor) Accept(tags ...vocabulary.Tag) bool {
 	_, ok := cursor.ReadValue(tags...)

@@ -17,12 +17,24 @@ var foldedLatin1 = func() (table [unicode.MaxLatin1 + 1]rune) {
 
 // foldText returns text in lower case, without accents or apostrophes.
 func foldText(text string) string {
+	return strings.Map(getFoldedRune, text)
+}
+
+// CompactText returns only the letters and digits of text, in lower case and without accents.
+func CompactText(text string) string {
 	return strings.Map(func(character rune) rune {
-		if character <= unicode.MaxLatin1 {
-			return foldedLatin1[character]
+		if !unicode.IsLetter(character) && !isDigit(character) {
+			return -1
 		}
-		return foldRune(character)
+		return getFoldedRune(character)
 	}, text)
+}
+
+func getFoldedRune(character rune) rune {
+	if character <= unicode.MaxLatin1 {
+		return foldedLatin1[character]
+	}
+	return foldRune(character)
 }
 
 // foldRune returns -1 for a character that is dropped.

@@ -82,6 +82,11 @@ func (sentence *Sentence) ContainsBetween(start, end int, tags ...vocabulary.Tag
 	return false
 }
 
+// ContainsEarlierInClause is like Contains for the phrases that begin before index in its clause.
+func (sentence *Sentence) ContainsEarlierInClause(index int, tags ...vocabulary.Tag) bool {
+	return sentence.ContainsBetween(sentence.GetClause(index).Start, index, tags...)
+}
+
 // GetClause returns the clause around index. Punctuation and words such as "but" end a clause.
 func (sentence *Sentence) GetClause(index int) Span {
 	isLast := func(token Token) bool { return token.EndsClause() || token.Has(vocabulary.ClauseBreak) }

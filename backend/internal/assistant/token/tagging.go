@@ -21,6 +21,9 @@ func Tokenize(text string, preferred *vocabulary.Language, isName func(word stri
 	words := make([]string, len(tokens))
 	for index, token := range tokens {
 		words[index] = token.Text
+		if token.IsPossessive && vocabulary.HasTag(token.Text+"s", vocabulary.PoliteRequest) { // let's
+			words[index] += "s"
+		}
 	}
 	languages := vocabulary.RankLanguages(slices.DeleteFunc(slices.Clone(words), isName), preferred)
 	sentence := &Sentence{Tokens: tokens, Language: languages[0]}

@@ -23,6 +23,7 @@ var englishAmounts = phraseTable{
 	OrdinalSuffix: `st, nd, rd, th`,
 	Half:          `half, half a|an, a half, half -, a half -, 1 / 2`,
 	AndHalf:       `and a half`,
+	Pair:          `pair`,
 	Times:         `x, ×, *, times, qty, quantity`,
 	Packaging: `bottle, bottles, box, boxes, jar, jars, can, cans, canister, canisters, tub, tubs, bag,
 		bags, pack, packs, packet, packets, package, packages, pouch, pouches, tube, tubes, case, cases,
@@ -54,8 +55,8 @@ var englishCalendarValues = valueTable{
 	},
 	RelativeNight: {-2: `night before last`, -1: `last night`, 0: `tonight, later tonight, 2 nite`},
 	Holiday: {
-		101: `new year|years day`, 214: `valentine|valentines day`, 1224: `christmas eve`,
-		1225: `christmas day, on christmas`, 1231: `new year|years eve`,
+		101: `new year|years day`, 214: `valentine|valentines day`, 229: `leap day`,
+		1224: `christmas eve`, 1225: `christmas day, on christmas`, 1231: `new year|years eve`,
 	},
 	Weekday: {
 		0: `monday, mon`, 1: `tuesday, tue, tues`, 2: `wednesday, wed, weds`,
@@ -83,8 +84,8 @@ var englishCalendarValues = valueTable{
 		9: `morning, am, first thing`, 15: `afternoon, pm`,
 		19: `evening, night, eod, end of day, end of the day`,
 	},
-	ImpliedPeriod: {9: `breakfast`, 19: `dinner`},
-	MinuteWord:    {15: `quarter, a quarter`, 30: `half`},
+	Meal:       {9: `breakfast`, 19: `dinner`},
+	MinuteWord: {15: `quarter, a quarter`, 30: `half`},
 }
 
 var englishCalendar = phraseTable{

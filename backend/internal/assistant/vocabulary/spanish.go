@@ -12,6 +12,9 @@ var Spanish = indexLanguage(
 			"aller": "ayer", "ayr": "ayer", "sita": "cita", "cta": "cita", "benta": "venta",
 			"yevo": "llevo", "yamar": "llamar", "yamarle": "llamarle", "ablar": "hablar",
 			"prox": "proximo", "ase": "hace", "boy": "voy", "kiere": "quiere", "ola": "hola",
+			"yamada": "llamada", "videoyamada": "videollamada", "yevar": "llevar",
+			"yevarle": "llevarle", "yebo": "llevo", "bisita": "visita",
+			"bisitar": "visitar", "kede": "quede", "kiero": "quiero",
 		},
 		Keywords: strings.Fields(`vendi vendimos compro compraron llevo recuerdame recordarme
 			recordatorio acuerdame avisame olvide agenda agendame agendar reunion videollamada
@@ -24,13 +27,15 @@ var Spanish = indexLanguage(
 			"le hable": "hablarle", "le hablo": "hablarle", "le escriba": "escribirle",
 			"le escribo": "escribirle", "le mande": "mandarle", "le mando": "mandarle",
 			"le lleve": "llevarle", "le llevo": "llevarle", "le cobre": "cobrarle", "le cobro": "cobrarle",
-			"llame": "llamar", "escriba": "escribir", "recuérdale": "recordarle", "del": "el",
+			"llame": "llamar", "llamo": "llamar", "escriba": "escribir", "escribo": "escribir",
+			"recuérdale": "recordarle", "del": "el",
 		},
 		VerbEndings: map[string]Tag{
 			"ó": PastForm, "é": PastForm, "í": PastForm, "aron": PastForm, "eron": PastForm, "aba": PastForm,
 			"rle": DeliveryVerb, "ar": CommonWord, "ir": CommonWord, "rse": CommonWord,
 			"rme": CommonWord, "ísima": CommonWord, "ísimo": CommonWord,
 		},
+		InfinitiveEndings: []string{"r", "rle", "rles", "rla", "rlo"},
 		Inflections: []Inflection{
 			{"", "s"}, {"", "es"}, {"z", "ces"}, {"o", "ito"}, {"o", "itos"}, {"a", "ita"}, {"a", "itas"},
 			{"os", "itos"}, {"as", "itas"}, {"e", "ito"}, {"e", "itos"}, {"", "cito"}, {"", "citos"},
@@ -74,7 +79,8 @@ var spanishGrammar = phraseTable{
 		esperanza, gloria, consuelo, dolores, mercedes, pilar, rocio, soledad, victoria, angel, alma,
 		paloma, perla, violeta, margarita, jazmin, celeste, nieves, reyes, santos, domingo, julio,
 		abril, marco, leon, flores, rosas, rios, torres, campos, luna, vega, blanco, moreno, rubio,
-		bravo, franco, prado, mesa, mora, romero, oliva, calle, salas, casas, fuentes, linda, vale`,
+		bravo, franco, prado, mesa, mora, romero, oliva, calle, salas, casas, fuentes, linda, vale,
+		luca, lucas, may, jun`,
 	Idiom: `hasta manana|luego|pronto, nos vemos luego|pronto, mas tarde, nada mas, no mas, en venta,
 		a la venta, no hay problema, o sea, devolver|devolverle|regresarle la llamada,
 		recibo|factura|pago|cuenta|boleta de luz, te aviso|cuento|comento|digo|pido|encargo|informo,

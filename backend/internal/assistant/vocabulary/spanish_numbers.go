@@ -42,7 +42,7 @@ var spanishAmounts = phraseTable{
 	TotalPrefix: `por, en, total, total de, en total, por un total de, fueron, son, =`,
 	TotalSuffix: `total, en total, todo, por todo|todos|todas|ambos|ambas, los|las dos|tres,
 		por los|las dos|tres`,
-	PaymentVerb: `pago, pagaron, me dio, cobre, transfirio, deposito, yapeo`,
+	PaymentVerb: `pago, pagaron, me dio, cobre, transfirio, deposito, yapeo, consigno, plineo`,
 	ListWord: `producto, productos, nombre, fecha, vino, paso, vende, vendele, x, pedido, compra,
 		pedido|compra de`,
 	PaymentMethod: `efectivo, tarjeta, credito, contado, transferencia, deposito, bizum, yape, nequi`,
@@ -96,8 +96,8 @@ var spanishCalendarValues = valueTable{
 		15: `tarde, tardecita`,
 		19: `noche, nochecita, fin|final del dia`,
 	},
-	ImpliedPeriod: {9: `desayuno, desayunar`, 19: `cena, cenar, ceno`},
-	MinuteWord:    {15: `cuarto, un cuarto`, 30: `media`},
+	Meal:       {9: `desayuno, desayunar`, 19: `cena, cenar, ceno`},
+	MinuteWord: {15: `cuarto, un cuarto`, 30: `media`},
 }
 
 var spanishCalendar = phraseTable{

@@ -21,6 +21,7 @@ const (
 	ObjectMarker                 // the Spanish personal "a"
 	Topic                        // about
 	Complementizer               // the "to" or "that" after a command
+	Particle                     // the "in" of pencil Ana in
 	NameArticle                  // may precede a first name: la
 	NameConnector                // optional inside a name: the "de" of Batido de Fresa
 	Honorific                    // Mrs., doña
@@ -62,11 +63,15 @@ const (
 	AppointmentNoun                  // meeting
 	ActivityNoun                     // lunch: an appointment only with a person or a command
 	MeetVerb                         // see, is coming over
+	MeetingDetail                    // makes a MeetVerb worth keeping in a title: visit, the plan
 	HaveVerb                         // I have
 )
 
 // SaleVerbs are the tags of every verb that can report a sale.
 var SaleVerbs = []Tag{SellVerb, BuyVerb, TransferVerb}
+
+// TaskVerbs are the tags of every verb that can name a task.
+var TaskVerbs = []Tag{ContactVerb, DeliveryVerb, TaskVerb}
 
 // Signs that a sentence is not a request.
 const (
@@ -102,6 +107,7 @@ const (
 	Ordinal                          // value: the number
 	OrdinalSuffix                    // the "th" of 4th
 	Collective                       // value: units in a pair or a dozen
+	Pair                             // one unit of a product that is sold in pairs, otherwise a Collective
 	Half                             // the "half a" of half a dozen
 	AndHalf                          // and a half
 	Times                            // the "x" of x3
@@ -147,7 +153,7 @@ const (
 	Meridiem                         // value: 0 or 12
 	NamedHour                        // value: the hour
 	DayPeriod                        // value: the default hour
-	ImpliedPeriod                    // dinner; value: as for DayPeriod
+	Meal                             // value: the usual hour
 	PeriodPrefix                     // in the
 	MinuteWord                       // value: minutes in a quarter or a half
 	MinutesPast                      // ten past four

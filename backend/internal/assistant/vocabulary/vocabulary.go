@@ -33,6 +33,8 @@ type Language struct {
 	Inflections []Inflection
 	// VerbEndings tag a word that no table lists by how it ends, accents included.
 	VerbEndings map[string]Tag
+	// InfinitiveEndings tell a verb from a noun. English has none.
+	InfinitiveEndings []string
 	// TaskOpenings maps the first words of a task, as they follow a command, to their standalone form.
 	TaskOpenings map[string]string
 
@@ -53,6 +55,11 @@ func (language *Language) GetMeanings(phrase string) []Meaning {
 // HasWord reports whether word occurs in any phrase of the language.
 func (language *Language) HasWord(word string) bool {
 	return language.words[word]
+}
+
+// IsInfinitive reports whether word has the ending of an infinitive.
+func (language *Language) IsInfinitive(word string) bool {
+	return slices.ContainsFunc(language.InfinitiveEndings, func(ending string) bool { return strings.HasSuffix(word, ending) })
 }
 
 // HasTag reports whether phrase has tag, which carries no value, in any language.
@@ -77,7 +84,8 @@ func RankLanguages(words []string, preferred *Language) []*Language {
 	scores := map[*Language]int{preferred: 1}
 	for _, language := range languages {
 		for _, word := range words {
-			if language.HasWord(word) {
+			isOnlyAName := slices.Equal(language.meanings[word], []Meaning{{Tag: Homonym}})
+			if language.HasWord(word) && !isOnlyAName {
 				scores[language] += 2
 			}
 		}
