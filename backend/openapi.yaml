@@ -253,6 +253,8 @@ paths:
         May come before or after the push of the record. A photo is immutable: repeating an upload does nothing.
         More than 10 MB gets 413 `payload_too_large`. A file that is not a JPEG, PNG or WebP image gets
         400 `invalid_image`.
+      parameters:
+        - $ref: '#/components/parameters/ExpectedBusinessId'
       requestBody:
         required: true
         content:

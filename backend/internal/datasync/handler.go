@@ -31,7 +31,7 @@ func NewHandler(service *Service) *Handler {
 
 // PushChanges handles POST /sync/push.
 func (h *Handler) PushChanges(w http.ResponseWriter, r *http.Request, params api.PushChangesParams) {
-	caller, err := getCaller(r, params.BusinessID)
+	caller, err := identity.RequireBusiness(r.Context(), params.BusinessID)
 	if err != nil {
 		httpjson.WriteError(w, r, err)
 		return
@@ -55,7 +55,7 @@ func (h *Handler) PushChanges(w http.ResponseWriter, r *http.Request, params api
 
 // PullChanges handles GET /sync/pull.
 func (h *Handler) PullChanges(w http.ResponseWriter, r *http.Request, params api.PullChangesParams) {
-	caller, err := getCaller(r, params.BusinessID)
+	caller, err := identity.RequireBusiness(r.Context(), params.BusinessID)
 	if err != nil {
 		httpjson.WriteError(w, r, err)
 		return
@@ -76,16 +76,6 @@ func (h *Handler) PullChanges(w http.ResponseWriter, r *http.Request, params api
 
 func (h *Handler) formatServerTime() string {
 	return schema.FormatDateTime(h.service.getTime())
-}
-
-// getCaller refuses a device that holds the data of another business: a token outlives a membership,
-// so its user may have changed business on a different device.
-func getCaller(r *http.Request, expectedBusinessID *api.ExpectedBusinessID) (identity.Caller, error) {
-	caller := identity.FromContext(r.Context())
-	if expectedBusinessID != nil && *expectedBusinessID != caller.BusinessID {
-		return identity.Caller{}, identity.ErrNotAMember
-	}
-	return caller, nil
 }
 
 // readEncodedChanges leaves each change encoded, so that a malformed one is rejected alone.

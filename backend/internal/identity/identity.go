@@ -52,3 +52,13 @@ func FromContext(ctx context.Context) Caller {
 	}
 	return caller
 }
+
+// RequireBusiness returns the caller in ctx, or ErrNotAMember if expectedBusinessID is set and is not theirs.
+// A token outlives a membership, so its user may have changed business on a different device.
+func RequireBusiness(ctx context.Context, expectedBusinessID *uuid.UUID) (Caller, error) {
+	caller := FromContext(ctx)
+	if expectedBusinessID != nil && *expectedBusinessID != caller.BusinessID {
+		return Caller{}, ErrNotAMember
+	}
+	return caller, nil
+}

@@ -6,6 +6,7 @@ import (
 
 	"github.com/google/uuid"
 
+	"holadia/backend/internal/api"
 	"holadia/backend/internal/apperror"
 	"holadia/backend/internal/httpjson"
 	"holadia/backend/internal/identity"
@@ -30,15 +31,19 @@ func NewHandler(service *Service) *Handler {
 }
 
 // UploadPhoto serves PUT /photos/{id}.
-func (h *Handler) UploadPhoto(w http.ResponseWriter, r *http.Request, photoID uuid.UUID) {
-	if err := h.saveUpload(w, r, photoID); err != nil {
+func (h *Handler) UploadPhoto(w http.ResponseWriter, r *http.Request, photoID uuid.UUID, params api.UploadPhotoParams) {
+	if err := h.saveUpload(w, r, photoID, params); err != nil {
 		httpjson.WriteError(w, r, err)
 		return
 	}
 	w.WriteHeader(http.StatusNoContent)
 }
 
-func (h *Handler) saveUpload(w http.ResponseWriter, r *http.Request, photoID uuid.UUID) (err error) {
+func (h *Handler) saveUpload(w http.ResponseWriter, r *http.Request, photoID uuid.UUID, params api.UploadPhotoParams) (err error) {
+	caller, err := identity.RequireBusiness(r.Context(), params.BusinessID)
+	if err != nil {
+		return err
+	}
 	if err := httpjson.LimitBody(w, r, maxPhotoBytes+maxFormOverheadBytes); err != nil {
 		return err
 	}
@@ -55,7 +60,7 @@ func (h *Handler) saveUpload(w http.ResponseWriter, r *http.Request, photoID uui
 	if header.Size > maxPhotoBytes {
 		return apperror.New(apperror.CodePayloadTooLarge, "photo must be at most %d bytes, got %d", maxPhotoBytes, header.Size)
 	}
-	return h.service.SavePhoto(r.Context(), identity.FromContext(r.Context()).BusinessID, photoID, file)
+	return h.service.SavePhoto(r.Context(), caller.BusinessID, photoID, file)
 }
 
 // GetPhoto serves GET /photos/{id}.
