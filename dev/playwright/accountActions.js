@@ -38,7 +38,7 @@ export function createAccountActions(page, t) {
       await pressButton('settings:invite.title');
       await fillField('auth:email', email);
       await pressButton('settings:invite.submit');
-      await page.getByText(t('settings:invite.sent', { email })).waitFor();
+      await page.getByText(t('settings:invite.sent')).waitFor();
     },
   };
 }

@@ -19,11 +19,17 @@ function corruptPushedText(page) {
 
 test('sync states', async ({ demoPage: page, t, captureScreen }) => {
   const { pressButton, goBack } = createAccountActions(page, t);
+
+  async function captureBanner(state) {
+    await page.getByRole('button', { name: t(`sync:states.${state}.title`) }).scrollIntoViewIfNeeded();
+    await captureScreen(page, `banner-${state}`);
+  }
+
   await expect(page.getByText('Carmen Villaseñor')).toBeVisible();
 
   await page.context().setOffline(true);
   await markFirstCard(page, t);
-  await captureScreen(page, 'banner-offline');
+  await captureBanner('offline');
   await pressButton('sync:states.offline.title');
   await captureScreen(page, 'offline');
 
@@ -34,7 +40,7 @@ test('sync states', async ({ demoPage: page, t, captureScreen }) => {
 
   await corruptPushedText(page);
   await markFirstCard(page, t);
-  await pressButton('sync:states.failed.title', { count: 1, countText: '1' });
+  await pressButton('sync:states.failed.title', { count: 1 });
   await captureScreen(page, 'failed');
   await pressButton('sync:discard.label');
   await captureScreen(page, 'discard-dialog');
@@ -43,8 +49,7 @@ test('sync states', async ({ demoPage: page, t, captureScreen }) => {
 
   await routeApiError(page, '**/sync/push*', { status: 401, code: 'unauthorized' });
   await markFirstCard(page, t);
-  await expect(page.getByText(t('sync:states.expired.title'))).toBeVisible();
-  await captureScreen(page, 'banner-expired');
+  await captureBanner('expired');
   await pressButton('sync:states.expired.title');
   await captureScreen(page, 'session-renewal');
 });

@@ -18,16 +18,16 @@ const COUNTRY_NAME_LOADERS = {
   es: () => require('cldr-localenames-full/main/es/territories.json'),
 };
 
-/** Returns the codes of the currencies that are legal tender in some region. */
-const listCurrencyCodes = weakMapMemoize(() => {
-  const { region } = require('cldr-core/supplemental/currencyData.json').supplemental.currencyData;
-  const codes = Object.values(region)
-    .flat()
+const loadCurrencyHistoryByRegion = () =>
+  require('cldr-core/supplemental/currencyData.json').supplemental.currencyData.region;
+
+/** Returns the codes in a CLDR currency history that are still legal tender, the primary one first. */
+function listTenderCodes(currencyHistory) {
+  return currencyHistory
     .flatMap(Object.entries)
     .filter(([, usage]) => !usage._to && usage._tender !== 'false')
     .map(([code]) => code);
-  return [...new Set(codes)];
-});
+}
 
 function buildOption(id, name, detail) {
   return { id, name: capitalizeText(name), detail, searchText: normalizeSearchText(`${name} ${detail}`) };
@@ -37,9 +37,8 @@ const compareOptions = (left, right) => compareValues(left.searchText, right.sea
 
 export const listCurrencies = weakMapMemoize((language) => {
   const { currencies } = CURRENCY_NAME_LOADERS[language]().main[language].numbers;
-  return listCurrencyCodes()
-    .map((code) => buildOption(code, currencies[code].displayName, code))
-    .sort(compareOptions);
+  const codes = new Set(Object.values(loadCurrencyHistoryByRegion()).flatMap(listTenderCodes));
+  return [...codes].map((code) => buildOption(code, currencies[code].displayName, code)).sort(compareOptions);
 });
 
 /** Lists the countries that have a numbering plan, because a business's country completes phone numbers. */
@@ -55,9 +54,9 @@ export function searchRegionOptions(options, query) {
   return options.filter((option) => matchesQuery(option.searchText));
 }
 
-/** Returns the device's currency `code`, or null when it is absent or no longer in use. */
-export function resolveCurrencyCode(code) {
-  return listCurrencyCodes().includes(code) ? code : null;
+/** Returns the code of the currency of `regionCode`, or null when it has none. */
+export function findRegionCurrency(regionCode) {
+  return listTenderCodes(loadCurrencyHistoryByRegion()[regionCode] ?? [])[0] ?? null;
 }
 
 /** Returns the device's region `code`, or null when it is not a country, such as 419 for Latin America. */

@@ -1,8 +1,8 @@
 import {
+  findRegionCurrency,
   listCountries,
   listCurrencies,
   resolveCountryCode,
-  resolveCurrencyCode,
   searchRegionOptions,
 } from './regionData';
 
@@ -23,12 +23,13 @@ test.each([
 });
 
 test.each([
-  ['CLP', 'CLP'],
-  ['ESP', null],
-  ['XXX', null],
+  ['CL', 'CLP'],
+  ['ES', 'EUR'],
+  ['EC', 'USD'],
+  ['419', null],
   [null, null],
-])('resolves the currency code %s to %s', (code, expected) => {
-  expect(resolveCurrencyCode(code)).toBe(expected);
+])('finds for the region %s the currency %s', (regionCode, expected) => {
+  expect(findRegionCurrency(regionCode)).toBe(expected);
 });
 
 test.each([

@@ -1,28 +1,24 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText, Icon, IconButton, Logo } from '../../components';
 import { radii, spacing } from '../../constants/theme';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 
-const WINDOW_HEIGHT_RATIO = 0.48;
-
 /**
  * The large header of a sign-in step.
  * @param {string} [props.icon] An Ionicons name. Without one, the logo is shown.
- * @param {boolean} [props.isCompact] Takes only the height of its content, which leaves room for the keyboard.
+ * @param {boolean} props.isCompact Uses a smaller icon and title.
  * @param {Function} [props.onBack] Shows a back arrow.
  */
-export default function AuthHeader({ icon, title, message, isCompact = false, onBack }) {
+export default function AuthHeader({ icon, title, message, isCompact, onBack, style }) {
   const { t } = useTranslation('components');
   const styles = useThemedStyles(createStyles);
   const { top } = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
-  const minHeight = isCompact ? 0 : height * WINDOW_HEIGHT_RATIO;
 
   return (
-    <View style={[styles.header, { minHeight, paddingTop: top + spacing.xl }]}>
+    <View style={[styles.header, { paddingTop: top + spacing.xl }, style]}>
       <View style={[styles.decoration, styles.topDecoration]} />
       <View style={[styles.decoration, styles.bottomDecoration]} />
       {onBack && (
@@ -31,15 +27,15 @@ export default function AuthHeader({ icon, title, message, isCompact = false, on
         </View>
       )}
       {icon ? (
-        <View style={styles.iconCircle}>
-          <Icon name={icon} size={36} color="headerProgress" />
+        <View style={[styles.iconCircle, isCompact && styles.compactIconCircle]}>
+          <Icon name={icon} size={isCompact ? 36 : 52} color="headerProgress" />
         </View>
       ) : (
         <Logo isOnHeader />
       )}
       <AppText
         role="heading"
-        variant={icon ? 'figure' : 'display'}
+        variant={isCompact ? 'figure' : 'display'}
         color="onPrimary"
         align="center"
         style={styles.text}
@@ -73,11 +69,12 @@ const createStyles = ({ colors, shadows }) =>
     iconCircle: {
       alignItems: 'center',
       justifyContent: 'center',
-      width: 80,
-      height: 80,
+      width: 112,
+      height: 112,
       marginBottom: spacing.xs,
       borderRadius: radii.pill,
       backgroundColor: colors.headerTile,
     },
+    compactIconCircle: { width: 80, height: 80 },
     text: { alignSelf: 'stretch' },
   });

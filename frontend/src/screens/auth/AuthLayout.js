@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,9 +9,17 @@ import AuthHeader from './AuthHeader';
 // Keeps an error and the submit button, which follow the focused input, above the keyboard.
 const KEYBOARD_OFFSET = 180;
 
-/** A sign-in step: `children` under an AuthHeader that scrolls with them. Other props go to AuthHeader. */
-export default function AuthLayout({ children, ...headerProps }) {
+/**
+ * A sign-in step: `children` under an AuthHeader that scrolls with them. Other props go to AuthHeader.
+ * @param {'fill'|'half'|'compact'} [props.headerSize] 'fill' takes the height that `children` leave.
+ */
+export default function AuthLayout({ headerSize = 'fill', children, ...headerProps }) {
   const { bottom } = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const headerStyle = [
+    headerSize === 'fill' && styles.fill,
+    headerSize === 'half' && { minHeight: height / 2 },
+  ];
 
   return (
     <Screen>
@@ -19,9 +27,9 @@ export default function AuthLayout({ children, ...headerProps }) {
         bounces={false}
         bottomOffset={KEYBOARD_OFFSET}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ paddingBottom: bottom }}
+        contentContainerStyle={[styles.fill, { paddingBottom: bottom }]}
       >
-        <AuthHeader {...headerProps} />
+        <AuthHeader {...headerProps} isCompact={headerSize === 'compact'} style={headerStyle} />
         <View style={styles.content}>{children}</View>
       </KeyboardAwareScrollView>
     </Screen>
@@ -29,5 +37,6 @@ export default function AuthLayout({ children, ...headerProps }) {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.lg, padding: spacing.xl },
+  fill: { flexGrow: 1 },
+  content: { gap: spacing.lg, padding: spacing.xl, paddingBottom: spacing.md },
 });

@@ -11,20 +11,14 @@ import { useRequest } from './useRequest';
 
 const CODE_LENGTH = 6;
 
-/**
- * Route params: `email`, to which a code was just sent.
- * @param {Function} [props.onVerified]
- */
-export default function CodeScreen({ navigation, route, onVerified }) {
+/** Route params: `email`, to which a code was just sent. */
+export default function CodeScreen({ navigation, route }) {
   const { t } = useTranslation('auth');
   const { verifyCode } = useSessionActions();
   const [code, setCode] = useState('');
   const { email } = route.params;
 
-  const { send, isPending, error, clearError } = useRequest(async (enteredCode) => {
-    await verifyCode({ email, code: enteredCode });
-    onVerified?.();
-  });
+  const { send, isPending, error, clearError } = useRequest((digits) => verifyCode({ email, code: digits }));
   const submitCode = () => send(code);
   const isCodeExpired = error?.code === 'expired_code';
   const isCodeRefused = isCodeExpired || error?.code === 'invalid_code';
@@ -36,7 +30,7 @@ export default function CodeScreen({ navigation, route, onVerified }) {
 
   return (
     <AuthLayout
-      isCompact
+      headerSize="compact"
       icon="mail-unread-outline"
       title={t('code.title')}
       message={t('code.message', { email })}

@@ -7,7 +7,7 @@ import { buildNewBusinessSchema } from '../../domain/validation/businessSchemas'
 import { useFormatters } from '../../hooks/useFormatters';
 import { useServices } from '../../hooks/useServices';
 import { useSessionActions } from '../../hooks/useSessionActions';
-import { resolveCountryCode, resolveCurrencyCode } from '../../utils/regionData';
+import { findRegionCurrency, resolveCountryCode } from '../../utils/regionData';
 import BusinessFields from '../settings/BusinessFields';
 import SignOutRow from '../settings/SignOutRow';
 import InvitationCheckRow from './InvitationCheckRow';
@@ -20,21 +20,14 @@ export default function CreateBusinessScreen() {
   const { localization } = useServices();
   const { createBusiness } = useSessionActions();
   const createRequest = useRequest(createBusiness);
+  const countryCode = resolveCountryCode(localization.getRegionCode());
   const form = useForm({
     resolver: zodResolver(buildNewBusinessSchema(localeTag)),
-    defaultValues: {
-      name: '',
-      currency: resolveCurrencyCode(localization.getCurrencyCode()),
-      pointsGoal: '',
-    },
+    defaultValues: { name: '', currency: findRegionCurrency(countryCode), pointsGoal: '' },
   });
 
   const submitForm = form.handleSubmit((fields) =>
-    createRequest.send({
-      ...fields,
-      countryCode: resolveCountryCode(localization.getRegionCode()),
-      timeZone: localization.getTimeZone() ?? undefined,
-    }),
+    createRequest.send({ ...fields, countryCode, timeZone: localization.getTimeZone() ?? undefined }),
   );
 
   const footer = (

@@ -1,19 +1,22 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useSession } from '../../hooks/useSession';
 import { useSnackbar } from '../../hooks/useSnackbar';
 import CodeScreen from './CodeScreen';
 
-/** A CodeScreen that returns to the screen on which the user was working. */
+/** A CodeScreen that returns to the screen on which the user was working once the session is valid. */
 export default function SessionRenewalCodeScreen({ navigation, route }) {
   const { t } = useTranslation('auth');
   const showSnackbar = useSnackbar();
+  const isExpired = useSession((session) => session.isExpired);
 
-  function handleVerified() {
-    showSnackbar({ message: t('renewal.done') });
-    if (navigation.isFocused()) {
+  useEffect(() => {
+    if (!isExpired && navigation.isFocused()) {
       navigation.goBack();
+      showSnackbar({ message: t('renewal.done') });
     }
-  }
+  }, [isExpired, navigation, showSnackbar, t]);
 
-  return <CodeScreen navigation={navigation} route={route} onVerified={handleVerified} />;
+  return <CodeScreen navigation={navigation} route={route} />;
 }

@@ -19,7 +19,7 @@ export default function SignInScreen({ navigation }) {
   const submitForm = form.handleSubmit(({ email }) => codeRequest.send(email));
 
   return (
-    <AuthLayout title="HolaDía" message={t('signIn.tagline')}>
+    <AuthLayout headerSize="half" title="HolaDía" message={t('signIn.tagline')}>
       <View style={styles.heading}>
         <AppText role="heading" variant="figure">
           {t('signIn.title')}

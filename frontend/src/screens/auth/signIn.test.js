@@ -124,11 +124,11 @@ describe('Create business', () => {
   const getBusiness = ({ server }) => server.signIn('rosa@example.com').business;
 
   test('takes the currency and the country from the device', async () => {
-    const phone = await renderCreateBusinessScreen({ localeTag: 'en-PR' });
+    const phone = await renderCreateBusinessScreen({ localeTag: 'en-CA' });
 
     await createBusiness();
 
-    expect(getBusiness(phone)).toMatchObject({ currency: 'USD', countryCode: 'PR' });
+    expect(getBusiness(phone)).toMatchObject({ currency: 'CAD', countryCode: 'CA' });
   });
 
   test('saves a currency that was found by name', async () => {

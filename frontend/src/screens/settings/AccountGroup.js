@@ -19,7 +19,7 @@ export default function AccountGroup() {
       <SignOutRow />
       {!isOwner && (
         <SettingsRow
-          icon="exit-outline"
+          icon="person-remove-outline"
           tone="amber"
           title={t('leaveBusiness.label')}
           subtitle={t('leaveBusiness.hint')}

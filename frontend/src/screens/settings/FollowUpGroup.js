@@ -67,7 +67,6 @@ export default function FollowUpGroup() {
       <Sheet
         isVisible={isLeadDaysSheetVisible}
         title={t('leadDays.title')}
-        subtitle={t('leadDays.hint')}
         onClose={() => setIsLeadDaysSheetVisible(false)}
       >
         <LeadDaysForm restockLeadDays={business.restockLeadDays} onSubmit={saveLeadDays} />

@@ -23,6 +23,7 @@ export default function LeadDaysForm({ restockLeadDays, onSubmit }) {
         control={control}
         name="restockLeadDays"
         label={t('leadDays.label')}
+        hint={t('leadDays.hint')}
         min={0}
         max={MAX_RESTOCK_LEAD_DAYS}
       />

@@ -12,6 +12,7 @@ export default function MemberMenu({ member }) {
   const resendRequest = useRequestWithSnackbar(() => sendInvitation(member));
   const removeRequest = useRequestWithSnackbar(() => confirmAndRemove(member));
   const [isVisible, setIsVisible] = useState(false);
+  const isInvited = member.status === 'invited';
 
   const resendAction = {
     icon: 'paper-plane-outline',
@@ -35,8 +36,9 @@ export default function MemberMenu({ member }) {
       />
       <ActionSheet
         isVisible={isVisible}
-        title={member.email}
-        actions={member.status === 'invited' ? [resendAction, removeAction] : [removeAction]}
+        title={t(isInvited ? 'members.invitation' : 'members.roles.coowner')}
+        subtitle={member.email}
+        actions={isInvited ? [resendAction, removeAction] : [removeAction]}
         onClose={() => setIsVisible(false)}
       />
     </>

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Avatar, ListRow } from '../../components';
+import { typography } from '../../constants/theme';
 import { useSession } from '../../hooks/useSession';
 import { joinDetails } from '../../utils/text';
 import MemberMenu from './MemberMenu';
@@ -15,6 +16,7 @@ export default function MemberRow({ member }) {
     <ListRow
       leading={isInvited ? <Avatar icon="mail-outline" tone="amber" /> : <Avatar name={member.email} />}
       title={member.email}
+      titleStyle={typography.labelStrong}
       subtitle={
         isInvited ? t('notSignedIn') : joinDetails([t(`roles.${member.role}`), isCurrentUser && t('you')])
       }

@@ -108,7 +108,7 @@ describe('Members', () => {
 
     await pressButton('Retry');
 
-    expect(screen.getByText('Invitation sent to luis@example.com')).toBeOnTheScreen();
+    expect(screen.getByText('Invitation sent')).toBeOnTheScreen();
   });
 
   test('cancels an invitation', async () => {

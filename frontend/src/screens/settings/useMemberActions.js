@@ -15,7 +15,7 @@ export function useMemberActions() {
 
   async function sendInvitation({ email }) {
     await inviteMember({ email, locale: languageTag });
-    showSnackbar({ message: t('invite.sent', { email }) });
+    showSnackbar({ message: t('invite.sent') });
   }
 
   /** Removes an active member or cancels an invitation. */

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 
 import { useBusinessStore } from '../../hooks/useBusinessStore';
 import { useConfirm } from '../../hooks/useConfirm';
-import { useFormatters } from '../../hooks/useFormatters';
 import { useSessionActions } from '../../hooks/useSessionActions';
 import { useSnackbar } from '../../hooks/useSnackbar';
 import { useRequestWithSnackbar } from '../auth/useRequestWithSnackbar';
@@ -14,7 +13,6 @@ import { useRequestWithSnackbar } from '../auth/useRequestWithSnackbar';
  */
 export function useSessionExit(actionName) {
   const { t } = useTranslation('settings', { keyPrefix: actionName });
-  const { formatNumber } = useFormatters();
   const actions = useSessionActions();
   const businessStore = useBusinessStore();
   const confirm = useConfirm();
@@ -25,7 +23,7 @@ export function useSessionExit(actionName) {
     const count = pendingChangeCount + failedChangeCount;
     return confirm({
       title: t('title'),
-      message: t('message', { count, countText: formatNumber(count) }),
+      message: t('message', { count }),
       confirmLabel: t('label'),
       isDestructive: true,
     });

@@ -4,7 +4,9 @@ import { StyleSheet } from 'react-native';
 
 import { AppText, Button, Card, IconTile, ListRow } from '../../components';
 import { spacing } from '../../constants/theme';
+import { useBusinessStore } from '../../hooks/useBusinessStore';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useSnackbar } from '../../hooks/useSnackbar';
 import { useSyncActions } from '../../hooks/useSyncActions';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { useSyncSummary } from './useSyncSummary';
@@ -14,10 +16,19 @@ export default function SyncStateCard() {
   const { t } = useTranslation('sync');
   const navigation = useNavigation();
   const { formatDateTime } = useFormatters();
+  const businessStore = useBusinessStore();
+  const showSnackbar = useSnackbar();
   const { syncNow } = useSyncActions();
   const isSyncing = useSyncStatus((status) => status.isSyncing);
   const lastSyncAt = useSyncStatus((status) => status.lastSyncAt);
   const { state, icon, tone, title, detail } = useSyncSummary();
+
+  async function handleSyncPress() {
+    await syncNow();
+    if (businessStore.getState().isOffline) {
+      showSnackbar({ message: t('auth:errors.unreachable') });
+    }
+  }
 
   return (
     <Card style={styles.card}>
@@ -38,7 +49,7 @@ export default function SyncStateCard() {
           icon="sync-outline"
           label={t('syncNow')}
           isLoading={isSyncing}
-          onPress={() => syncNow()}
+          onPress={handleSyncPress}
         />
       )}
     </Card>

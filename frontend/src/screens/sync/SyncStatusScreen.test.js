@@ -72,7 +72,7 @@ describe('banner', () => {
 
     await signIn(phone);
 
-    expect(screen.getByText('Downloading your business · 2 items so far')).toBeOnTheScreen();
+    expect(screen.getByText('Downloading your business · 2 items')).toBeOnTheScreen();
     expect(screen.queryByText('Nothing due today')).not.toBeOnTheScreen();
   });
 });
@@ -91,6 +91,16 @@ test('shows the time of the last sync', async () => {
   await openSetting('Sync status');
 
   expect(screen.getByText('Last synced Mar 10, 9:00 AM')).toBeOnTheScreen();
+});
+
+test('says that Sync now cannot connect while offline', async () => {
+  const phone = await renderApp();
+  await phone.setConnected(false);
+  await pressButton('Offline');
+
+  await pressButton('Sync now');
+
+  expect(screen.getByText("Can't connect. Check your internet.")).toBeOnTheScreen();
 });
 
 describe('pending change', () => {

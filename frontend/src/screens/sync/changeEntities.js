@@ -7,7 +7,7 @@ export const CHANGE_ENTITIES = {
   contact: { icon: 'person-outline', tone: 'violet', routeName: 'ContactForm' },
   product: { icon: 'cube-outline', tone: 'amber', routeName: 'ProductForm' },
   stockLot: { icon: 'layers-outline', tone: 'amber', routeName: 'LotForm' },
-  stockAdjustment: { icon: 'options-outline', tone: 'amber' },
+  stockAdjustment: { icon: 'options-outline', tone: 'amber', routeName: 'AdjustmentForm' },
   sale: { icon: 'receipt-outline', tone: 'blue', routeName: 'SaleForm' },
   payment: { icon: 'cash-outline', tone: 'teal', routeName: 'PaymentForm' },
   consumption: { icon: 'cafe-outline', tone: 'red', routeName: 'ConsumptionForm' },

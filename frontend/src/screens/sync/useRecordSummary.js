@@ -15,7 +15,7 @@ export function useRecordSummary(entity, record) {
 
   const getContactName = (id) => id && (getRecord(records, 'contact', id)?.name ?? t('deletedContact'));
   const getProductName = (id) => getRecord(records, 'product', id)?.name;
-  const formatUnits = (count) => t('sync:unitCount', { count, countText: formatNumber(count) });
+  const formatUnits = (count) => t('sync:unitCount', { count });
 
   function listDetails() {
     switch (entity) {

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { useFormatters } from '../../hooks/useFormatters';
 import { useSession } from '../../hooks/useSession';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { joinDetails } from '../../utils/text';
@@ -52,23 +51,21 @@ function getSyncState(status, { isExpired, isPushSlow }) {
  */
 export function useSyncSummary() {
   const { t } = useTranslation('sync');
-  const { formatNumber } = useFormatters();
   const isExpired = useSession((session) => session.isExpired);
   const status = useSyncStatus(selectStatus);
   const { failedChangeCount, firstSyncRecordCount, hasCompletedFirstSync, pendingChangeCount } = status;
   const isPushSlow = useDelayedFlag(pendingChangeCount > 0, SLOW_PUSH_DELAY_MS);
   const state = getSyncState(status, { isExpired, isPushSlow });
-  const translateCount = (key, count) => t(key, { count, countText: formatNumber(count) });
 
   return {
     state,
     ...APPEARANCE_BY_STATE[state],
-    title: translateCount(`states.${state}.title`, failedChangeCount),
+    title: t(`states.${state}.title`, { count: failedChangeCount }),
     detail: joinDetails([
       !hasCompletedFirstSync &&
         firstSyncRecordCount > 0 &&
-        translateCount('downloadedCount', firstSyncRecordCount),
-      state !== 'upToDate' && pendingChangeCount > 0 && translateCount('pendingCount', pendingChangeCount),
+        t('downloadedCount', { count: firstSyncRecordCount }),
+      state !== 'upToDate' && pendingChangeCount > 0 && t('pendingCount', { count: pendingChangeCount }),
     ]),
   };
 }

@@ -23,6 +23,7 @@ export default {
     description: 'Everyone here works on the same business from their own phone.',
     active: 'Have access',
     invited: 'Invited',
+    invitation: 'Invitation',
     invitationCount_one: '{{count}} invitation',
     invitationCount_other: '{{count}} invitations',
     roles: { owner: 'Owner', coowner: 'Co-owner' },
@@ -40,7 +41,7 @@ export default {
     ownerMessage: 'Only you can manage members or delete the business.',
     submit: 'Send invitation',
     resend: 'Send invitation again',
-    sent: 'Invitation sent to {{email}}',
+    sent: 'Invitation sent',
   },
   removal: {
     active: {
@@ -75,9 +76,9 @@ export default {
     title: 'Sign out of HolaDía?',
     message_zero: 'You can come back any time with a new code.',
     message_one:
-      '{{countText}} change hasn’t been sent. It will only be sent if you sign in again on this phone.',
+      '{{count}} change hasn’t been sent. It will only be sent if you sign in again on this phone.',
     message_other:
-      '{{countText}} changes haven’t been sent. They will only be sent if you sign in again on this phone.',
+      '{{count}} changes haven’t been sent. They will only be sent if you sign in again on this phone.',
     done: 'You signed out',
   },
   leaveBusiness: {
@@ -85,8 +86,8 @@ export default {
     hint: 'What you added stays in it',
     title: 'Leave this business?',
     message_zero: 'What you added stays in it. You’ll need a new invitation to come back.',
-    message_one: '{{countText}} change hasn’t been sent and will be lost if you leave now.',
-    message_other: '{{countText}} changes haven’t been sent and will be lost if you leave now.',
+    message_one: '{{count}} change hasn’t been sent and will be lost if you leave now.',
+    message_other: '{{count}} changes haven’t been sent and will be lost if you leave now.',
     done: 'You left the business',
   },
   deleteAccount: {
@@ -94,8 +95,8 @@ export default {
     hint: 'The business stays with its owner',
     title: 'Delete your account?',
     message_zero: 'You leave this business, and what you added stays in it. This can’t be undone.',
-    message_one: '{{countText}} change hasn’t been sent and will be lost. This can’t be undone.',
-    message_other: '{{countText}} changes haven’t been sent and will be lost. This can’t be undone.',
+    message_one: '{{count}} change hasn’t been sent and will be lost. This can’t be undone.',
+    message_other: '{{count}} changes haven’t been sent and will be lost. This can’t be undone.',
     done: 'Your account was deleted',
   },
   deleteBusiness: {

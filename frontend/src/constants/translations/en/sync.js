@@ -4,20 +4,20 @@ export default {
   neverSynced: 'Not synced yet',
   syncNow: 'Sync now',
   signIn: 'Sign in',
-  pendingCount_one: '{{countText}} pending change',
-  pendingCount_other: '{{countText}} pending changes',
-  downloadedCount_one: '{{countText}} item so far',
-  downloadedCount_other: '{{countText}} items so far',
-  unitCount_one: '{{countText}} unit',
-  unitCount_other: '{{countText}} units',
+  pendingCount_one: '{{count}} pending change',
+  pendingCount_other: '{{count}} pending changes',
+  downloadedCount_one: '{{count}} item',
+  downloadedCount_other: '{{count}} items',
+  unitCount_one: '{{count}} unit',
+  unitCount_other: '{{count}} units',
   states: {
     expired: {
       title: 'Session ended',
       message: 'You can keep working. Your changes stay on this phone until you sign in again.',
     },
     failed: {
-      title_one: '{{countText}} change failed',
-      title_other: '{{countText}} changes failed',
+      title_one: '{{count}} change failed',
+      title_other: '{{count}} changes failed',
       message: 'A failed change is only on this phone. It doesn’t hold up the others.',
     },
     offline: {

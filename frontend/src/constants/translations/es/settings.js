@@ -23,6 +23,7 @@ export default {
     description: 'Todos trabajan en el mismo negocio, cada quien desde su teléfono.',
     active: 'Con acceso',
     invited: 'Invitaciones',
+    invitation: 'Invitación',
     invitationCount_one: '{{count}} invitación',
     invitationCount_other: '{{count}} invitaciones',
     roles: { owner: 'Titular', coowner: 'Cotitular' },
@@ -40,7 +41,7 @@ export default {
     ownerMessage: 'Solo tú puedes administrar miembros o eliminar el negocio.',
     submit: 'Enviar invitación',
     resend: 'Reenviar invitación',
-    sent: 'Invitación enviada a {{email}}',
+    sent: 'Invitación enviada',
   },
   removal: {
     active: {
@@ -74,9 +75,8 @@ export default {
     label: 'Cerrar sesión',
     title: '¿Cerrar tu sesión?',
     message_zero: 'Puedes volver cuando quieras con un código nuevo.',
-    message_one: 'Hay {{countText}} cambio sin enviar. Solo se enviará si vuelves a entrar en este teléfono.',
-    message_other:
-      'Hay {{countText}} cambios sin enviar. Solo se enviarán si vuelves a entrar en este teléfono.',
+    message_one: 'Hay {{count}} cambio sin enviar. Solo se enviará si vuelves a entrar en este teléfono.',
+    message_other: 'Hay {{count}} cambios sin enviar. Solo se enviarán si vuelves a entrar en este teléfono.',
     done: 'Cerraste tu sesión',
   },
   leaveBusiness: {
@@ -84,8 +84,8 @@ export default {
     hint: 'Lo que agregaste se queda',
     title: '¿Salir de este negocio?',
     message_zero: 'Lo que agregaste se queda en él. Necesitarás otra invitación para volver.',
-    message_one: 'Hay {{countText}} cambio sin enviar que se perderá si sales ahora.',
-    message_other: 'Hay {{countText}} cambios sin enviar que se perderán si sales ahora.',
+    message_one: 'Hay {{count}} cambio sin enviar que se perderá si sales ahora.',
+    message_other: 'Hay {{count}} cambios sin enviar que se perderán si sales ahora.',
     done: 'Saliste del negocio',
   },
   deleteAccount: {
@@ -93,8 +93,8 @@ export default {
     hint: 'El negocio sigue con su titular',
     title: '¿Eliminar tu cuenta?',
     message_zero: 'Sales de este negocio y lo que agregaste se queda en él. No se puede deshacer.',
-    message_one: 'Hay {{countText}} cambio sin enviar que se perderá. No se puede deshacer.',
-    message_other: 'Hay {{countText}} cambios sin enviar que se perderán. No se puede deshacer.',
+    message_one: 'Hay {{count}} cambio sin enviar que se perderá. No se puede deshacer.',
+    message_other: 'Hay {{count}} cambios sin enviar que se perderán. No se puede deshacer.',
     done: 'Tu cuenta se eliminó',
   },
   deleteBusiness: {

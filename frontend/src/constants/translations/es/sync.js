@@ -4,20 +4,20 @@ export default {
   neverSynced: 'Aún sin sincronizar',
   syncNow: 'Sincronizar ahora',
   signIn: 'Entrar',
-  pendingCount_one: '{{countText}} cambio pendiente',
-  pendingCount_other: '{{countText}} cambios pendientes',
-  downloadedCount_one: '{{countText}} registro recibido',
-  downloadedCount_other: '{{countText}} registros recibidos',
-  unitCount_one: '{{countText}} unidad',
-  unitCount_other: '{{countText}} unidades',
+  pendingCount_one: '{{count}} cambio pendiente',
+  pendingCount_other: '{{count}} cambios pendientes',
+  downloadedCount_one: '{{count}} registro',
+  downloadedCount_other: '{{count}} registros',
+  unitCount_one: '{{count}} unidad',
+  unitCount_other: '{{count}} unidades',
   states: {
     expired: {
       title: 'Tu sesión terminó',
       message: 'Puedes seguir trabajando. Tus cambios se quedan en este teléfono hasta que vuelvas a entrar.',
     },
     failed: {
-      title_one: '{{countText}} cambio falló',
-      title_other: '{{countText}} cambios fallaron',
+      title_one: '{{count}} cambio falló',
+      title_other: '{{count}} cambios fallaron',
       message: 'Un cambio que falla solo está en este teléfono. No detiene a los demás.',
     },
     offline: {
