@@ -5,6 +5,7 @@ import { clock } from 'frontend/src/services/clock';
 import { createFakeAppState } from 'frontend/test/fakes/appState';
 import { createFakeKeyValueStorage } from 'frontend/test/fakes/keyValueStorage';
 import { createFakeNetwork } from 'frontend/test/fakes/network';
+import { createFakePhotoFiles } from 'frontend/test/fakes/photoFiles';
 import { createFakeTokenStorage } from 'frontend/test/fakes/tokenStorage';
 import { WebSocket } from 'ws';
 
@@ -25,6 +26,7 @@ export function createNodeServices(apiUrl) {
     generateId: randomUUID,
     keyValueStorage: createFakeKeyValueStorage(),
     network: createFakeNetwork(),
+    photoFiles: createFakePhotoFiles(),
     tokenStorage: createFakeTokenStorage(),
   };
 }

@@ -3,6 +3,8 @@ import DateTimePicker from './DateTimePicker';
 import { filePicker } from './filePicker';
 import { fileSharing } from './fileSharing';
 import { linking } from './linking';
+import { photoFiles } from './photoFiles';
+import { photoPicker } from './photoPicker';
 import { push } from './push';
 import { textSharing } from './textSharing';
 import { tokenStorage } from './tokenStorage';
@@ -14,6 +16,8 @@ export const browserStandIns = {
   filePicker,
   fileSharing,
   linking,
+  photoFiles,
+  photoPicker,
   push,
   textSharing,
   tokenStorage,

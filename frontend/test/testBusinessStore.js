@@ -3,6 +3,7 @@ import { openBusinessStore } from '../src/store/businessStore';
 import { buildBusiness, generateTestId } from './factories';
 import { createFakeClock } from './fakes/clock';
 import { createFakeKeyValueStorage } from './fakes/keyValueStorage';
+import { createFakePhotoFiles } from './fakes/photoFiles';
 
 const NOW = '2027-03-10T12:00:00.000Z';
 const SESSION = {
@@ -13,7 +14,8 @@ const SESSION = {
 /** Opens a business store without a sync engine. */
 export async function openTestStore(keyValueStorage = createFakeKeyValueStorage()) {
   const clock = createFakeClock(NOW);
-  const store = await openBusinessStore({ keyValueStorage, clock, generateId: generateTestId }, SESSION);
+  const services = { keyValueStorage, photoFiles: createFakePhotoFiles(), clock, generateId: generateTestId };
+  const store = await openBusinessStore(services, SESSION);
 
   function pullChanges(changes, cursor = 'cursor') {
     return store.savePage({ changes, cursor, hasMore: false, serverTime: NOW }, clock.getTime());

@@ -12,6 +12,8 @@ import { haptics } from './haptics';
 import { linking } from './linking';
 import { localization } from './localization';
 import { createNetwork } from './network';
+import { photoFiles } from './photoFiles';
+import { createPhotoPicker } from './photoPicker';
 import { createPushService } from './pushService';
 import { textSharing } from './textSharing';
 import { tokenStorage } from './tokenStorage';
@@ -32,6 +34,8 @@ export function createDeviceServices({ apiUrl }) {
     linking,
     localization,
     network: createNetwork(apiUrl),
+    photoFiles,
+    photoPicker: createPhotoPicker(photoFiles),
     push: createPushService(),
     textSharing,
     tokenStorage,

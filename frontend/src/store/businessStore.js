@@ -9,11 +9,13 @@ import { buildRecordKey, openRecordStorage } from '../services/recordStorage';
 import { buildNamespace } from '../services/sessionStorage';
 import { openChangeQueue } from './changeQueue';
 import { applyChange, buildChange } from './changes';
+import { openPhotoCollection } from './photoCollection';
 
 const INITIAL_STATE = {
   records: createRecords(),
   pendingChangeCount: 0,
   failedChangeCount: 0,
+  unsentPhotoCount: 0,
   hasUnreadableChanges: false,
   hasCompletedFirstSync: false,
   firstSyncRecordCount: 0,
@@ -30,12 +32,16 @@ const EPOCH = new Date(0).toISOString();
 export const EMPTY_BUSINESS_STORE = {
   ...createStore(() => INITIAL_STATE),
   listQueuedChanges: () => NO_CHANGES,
+  photos: { getUri: () => undefined, listUnsent: () => [] },
   saveEdits: () => Promise.reject(new Error('saveEdits needs an open business')),
 };
 
 const getTarget = ({ entity, payload }) => ({ entity, id: payload.id });
 
-/** Resolves to a zustand store with the actions below. `services` needs keyValueStorage, clock and generateId. */
+/**
+ * Resolves to a zustand store with the actions below. `services` needs keyValueStorage, photoFiles, clock and
+ * generateId.
+ */
 export async function openBusinessStore(services, { user, business }) {
   const namespace = buildNamespace({ user, business });
   const recordStorage = await openRecordStorage(services.keyValueStorage, namespace);
@@ -43,10 +49,17 @@ export async function openBusinessStore(services, { user, business }) {
     namespace,
     onUpdate: (changes) => refreshRecords(changes.map(getTarget)),
   });
+  const photos = await openPhotoCollection(services, {
+    user,
+    business,
+    onUpdate: () => publishRecords(store.getState().records),
+  });
   // The sign-in response provides the business until a pull does.
   const initialBusiness = { editedAt: EPOCH, ...business };
   const mutex = new Mutex();
   let isClosed = false;
+
+  const hasChanges = () => queue.countPending() + queue.countFailed() > 0;
 
   function loadServerRecords() {
     const recordLists = Object.fromEntries(
@@ -67,6 +80,7 @@ export async function openBusinessStore(services, { user, business }) {
       records,
       pendingChangeCount: queue.countPending(),
       failedChangeCount: queue.countFailed(),
+      unsentPhotoCount: photos.listUnsent(records).length,
       hasCompletedFirstSync,
       firstSyncRecordCount,
       lastSyncAt,
@@ -111,6 +125,13 @@ export async function openBusinessStore(services, { user, business }) {
     refreshRecords(await recordStorage.savePage(page, receivedAtMs));
   }
 
+  /** Does nothing while the rest of the first sync, or discarding a change, could restore a reference. */
+  async function deleteUnreferencedPhotos(options) {
+    if (store.getState().hasCompletedFirstSync && !hasChanges()) {
+      await photos.deleteUnreferenced(store.getState().records, options);
+    }
+  }
+
   /** Waits for the write in progress, and refuses every later one. */
   function close() {
     return mutex.runExclusive(() => {
@@ -121,10 +142,11 @@ export async function openBusinessStore(services, { user, business }) {
   async function erase({ shouldKeepChanges }) {
     await close();
     await recordStorage.erase();
-    const hasChanges = queue.countPending() + queue.countFailed() > 0;
-    if (!shouldKeepChanges || !hasChanges) {
+    if (!shouldKeepChanges || !hasChanges()) {
       await queue.erase();
     }
+    await deleteUnreferencedPhotos({ shouldKeepDrafts: false });
+    await photos.erase({ shouldKeepUnsent: shouldKeepChanges });
   }
 
   function serializeWrite(write) {
@@ -169,6 +191,16 @@ export async function openBusinessStore(services, { user, business }) {
     getCursor: () => recordStorage.getCheckpoint().cursor,
     resetCursor: serializeWrite(recordStorage.resetCursor),
     savePage: serializeWrite(savePage),
+    /** See photoCollection.js. */
+    photos: {
+      getUri: photos.getUri,
+      listUnsent: () => photos.listUnsent(store.getState().records),
+      listUnsyncedIds: () => photos.listUnsyncedIds(store.getState().records),
+      addDraft: serializeWrite(photos.addDraft),
+      saveFile: serializeWrite(photos.saveFile),
+      markUploaded: serializeWrite(photos.markUploaded),
+      deleteUnreferenced: serializeWrite(deleteUnreferencedPhotos),
+    },
     close,
     erase,
   };

@@ -1,6 +1,7 @@
 import { isAccessError, isUnreachableError } from '../services/api/ApiError';
 import { createRetryTimer } from './backoff';
 import { createEventConnection } from './eventConnection';
+import { createPhotoSync } from './photoSync';
 import { runSyncCycle } from './syncCycle';
 
 /**
@@ -8,7 +9,9 @@ import { runSyncCycle } from './syncCycle';
  * return to the foreground. One cycle runs at a time. When the token loses access, the engine awaits
  * `onAccessError(error)`, which must stop it.
  */
-export function startSyncEngine({ api, appState, clock, network }, { token, businessStore, onAccessError }) {
+export function startSyncEngine(services, { token, businessStore, onAccessError }) {
+  const { api, appState, clock, network } = services;
+  const photoSync = createPhotoSync(services, { token, businessStore, requestCycle: syncNow });
   const retryTimer = createRetryTimer(syncNow);
   const eventConnection = createEventConnection({
     api,
@@ -41,6 +44,8 @@ export function startSyncEngine({ api, appState, clock, network }, { token, busi
       retryTimer.reset();
       isCycleRequested ||= businessStore.getState().pendingChangeCount > 0;
       setStatus({ isOffline: !isConnected, hasSyncError: false });
+      // Not awaited, so that a slow photo transfer never delays the next cycle.
+      photoSync.syncPhotos();
     } catch (error) {
       await recoverFromRefusal(error);
     }
@@ -130,6 +135,7 @@ export function startSyncEngine({ api, appState, clock, network }, { token, busi
     subscriptions.forEach((unsubscribe) => unsubscribe());
     retryTimer.reset();
     eventConnection.disconnect();
+    photoSync.stop();
   }
 
   return { syncNow, stop };

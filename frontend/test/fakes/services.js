@@ -2,6 +2,7 @@ import { createFakeAddressBook } from './addressBook';
 import DateTimePicker from './DateTimePicker';
 import { createFakeFilePicker } from './filePicker';
 import { createFakeFileSharing } from './fileSharing';
+import { createFakePhotoPicker } from './photoPicker';
 import { createFakePush } from './push';
 import { createFakeSyncServices } from './syncServices';
 
@@ -26,6 +27,7 @@ export function createFakeServices({ server, clock, localeTag = 'en-US' }) {
     haptics: { notifySuccess: jest.fn() },
     linking: { openUrl: jest.fn().mockResolvedValue(), openSettings: jest.fn().mockResolvedValue() },
     localization: createFakeLocalization(localeTag),
+    photoPicker: createFakePhotoPicker(),
     push: createFakePush({ clock }),
     textSharing: { shareText: jest.fn().mockResolvedValue() },
   };

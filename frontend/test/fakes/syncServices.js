@@ -2,6 +2,7 @@ import { generateTestId } from '../factories';
 import { createFakeAppState } from './appState';
 import { createFakeKeyValueStorage } from './keyValueStorage';
 import { createFakeNetwork } from './network';
+import { createFakePhotoFiles } from './photoFiles';
 import { createFakeTokenStorage } from './tokenStorage';
 
 /** Returns the services that the store and the sync engine of one device need. */
@@ -14,6 +15,7 @@ export function createFakeSyncServices({ server, clock }) {
     generateId: generateTestId,
     keyValueStorage: createFakeKeyValueStorage(),
     network,
+    photoFiles: createFakePhotoFiles(),
     tokenStorage: createFakeTokenStorage(),
   };
 }

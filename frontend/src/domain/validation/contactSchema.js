@@ -13,6 +13,7 @@ import {
   nameField,
   selectionField,
 } from './fields';
+import { photoField } from './photoField';
 
 export const CONTACT_TYPES = ['client', 'prospect', 'partner'];
 export const DEFAULT_FOLLOW_UP_DAYS = 30;
@@ -58,6 +59,7 @@ export function buildContactFormSchema(records, { localeTag, original }) {
   const schema = buildContactSchema({ localeTag, countryCode }).extend({
     phone: makeOptional(buildEditedPhoneField(countryCode, original?.phone)),
     sponsorId: makeOptional(buildSponsorField(records, original)),
+    photoId: photoField,
   });
   return z.discriminatedUnion('type', [
     schema.extend({ type: z.literal('partner'), monthlyPoints: makeOptional(buildDecimalField(localeTag)) }),

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { MAX_DAY_COUNT } from '../../constants/limits';
 import { buildDecimalField, buildIntegerField, makeOptional, nameField } from './fields';
 import { buildFirstLotSchema } from './lotSchema';
+import { photoField } from './photoField';
 
 export function buildProductSchema({ localeTag }) {
   return z.object({
@@ -14,7 +15,10 @@ export function buildProductSchema({ localeTag }) {
   });
 }
 
-/** The fields of a product, and `firstLot`: the stock that a new product starts with, or null. */
+/** The fields of a product, its photo, and `firstLot`: the stock that a new product starts with, or null. */
 export function buildProductFormSchema({ localeTag, today }) {
-  return buildProductSchema({ localeTag }).extend({ firstLot: buildFirstLotSchema({ localeTag, today }) });
+  return buildProductSchema({ localeTag }).extend({
+    photoId: photoField,
+    firstLot: buildFirstLotSchema({ localeTag, today }),
+  });
 }

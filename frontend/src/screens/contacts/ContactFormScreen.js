@@ -8,6 +8,7 @@ import { CONTACT_TYPES } from '../../domain/validation/contactSchema';
 import ContactField from '../shared/ContactField';
 import FormScreen from '../shared/FormScreen';
 import PartnerFields from '../shared/PartnerFields';
+import PhotoField from '../shared/PhotoField';
 import { useContactForm } from './useContactForm';
 
 /** Route params: those of useRecordForm, `draft: {name, type, sponsorId}` and `shouldFocusPhone`. */
@@ -25,6 +26,7 @@ export default function ContactFormScreen({ route }) {
       title={t(original ? 'form.editTitle' : 'form.newTitle')}
       submitLabel={t('form.save')}
     >
+      <FormInput as={PhotoField} control={control} name="photoId" entity="contact" />
       <FormInput
         control={control}
         name="name"

@@ -30,6 +30,7 @@ export function useContactForm({ id, newId, draft = {} }) {
 
   function getDefaultValues(contact = draft) {
     return {
+      photoId: contact.photoId ?? null,
       name: contact.name ?? '',
       type: contact.type ?? 'client',
       phone: formatPhone(contact.phone ?? ''),

@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import FormInput from '../../components/form/FormInput';
 import MoneyField from '../../components/form/MoneyField';
 import { spacing } from '../../constants/theme';
+import PhotoField from '../shared/PhotoField';
 
 const MIN_COLUMN_WIDTH = 140;
 
@@ -21,6 +22,7 @@ export default function ProductFields({ form: { control, original, setFocus } })
 
   return (
     <>
+      <FormInput as={PhotoField} control={control} name="photoId" entity="product" />
       <FormInput
         control={control}
         name="name"

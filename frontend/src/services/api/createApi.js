@@ -4,6 +4,7 @@ import { createHttpClient } from './httpClient';
  * @typedef {import('./schema').components['schemas']} Schemas
  * @typedef {{businessId: string, changes: Schemas['Change'][]}} PushRequest
  * @typedef {{businessId: string, since: string | null}} PullRequest
+ * @typedef {{businessId: string, photoId: string, file: object}} UploadRequest
  */
 
 const ASSISTANT_TIMEOUT_MS = 20_000;
@@ -11,6 +12,12 @@ const SYNC_TIMEOUT_MS = 60_000;
 
 // A 422 response lists each change's result, as a 200 does.
 const hasPushResults = (status) => status === 200 || status === 422;
+
+/** The response type applies to an error too, so its JSON body also arrives as an ArrayBuffer. */
+function decodeBinaryResponse(arrayBuffer, headers) {
+  const bytes = new Uint8Array(arrayBuffer);
+  return headers.hasContentType('application/json') ? JSON.parse(new TextDecoder().decode(bytes)) : bytes;
+}
 
 /** Returns one function per endpoint. Each throws an ApiError on failure. */
 export function createApi(baseUrl) {
@@ -55,6 +62,27 @@ export function createApi(baseUrl) {
     /** @type {(token: string, request: PullRequest) => Promise<Schemas['PullResponse']>} */
     pullChanges: (token, { businessId, since }) =>
       sendRequest('GET', '/sync/pull', { token, params: { businessId, since }, timeout: SYNC_TIMEOUT_MS }),
+
+    /** @type {(token: string, request: UploadRequest) => Promise<void>} */
+    uploadPhoto(token, { businessId, photoId, file }) {
+      const data = new FormData();
+      data.append('photo', file);
+      return sendRequest('PUT', `/photos/${photoId}`, {
+        token,
+        params: { businessId },
+        data,
+        timeout: SYNC_TIMEOUT_MS,
+      });
+    },
+
+    /** @type {(token: string, photoId: string) => Promise<Uint8Array>} */
+    downloadPhoto: (token, photoId) =>
+      sendRequest('GET', `/photos/${photoId}`, {
+        token,
+        responseType: 'arraybuffer',
+        transformResponse: decodeBinaryResponse,
+        timeout: SYNC_TIMEOUT_MS,
+      }),
 
     /** @type {(token: string, data: Schemas['AssistantRequest']) => Promise<Schemas['AssistantResponse']>} */
     sendAssistantMessage: (token, data) =>

@@ -74,6 +74,8 @@ export function createBusinessData({ getServerTime }) {
   return {
     mergeChange,
 
+    photoBytesById: new Map(),
+
     getCursor: () => `${epoch}.${revision}`,
 
     /** Stores an in-memory record as it is, without validation. */

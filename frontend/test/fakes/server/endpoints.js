@@ -76,6 +76,18 @@ export function createEndpoints({ accounts, clock, getServerTime, signInCodesByE
       return { ...data.pullPage({ since, user, pageSize: behavior.pageSize }), serverTime: getServerTime() };
     },
 
+    uploadPhoto(token, { businessId, photoId, file }) {
+      accounts.authorize(token, { businessId }).data.photoBytesById.set(photoId, file);
+    },
+
+    downloadPhoto(token, photoId) {
+      const { photoBytesById } = accounts.authorize(token).data;
+      if (!photoBytesById.has(photoId)) {
+        throw new ApiError({ code: 'not_found' });
+      }
+      return photoBytesById.get(photoId);
+    },
+
     sendAssistantMessage(token, request) {
       accounts.authorize(token);
       return behavior.getAssistantReply(request);

@@ -85,6 +85,10 @@ export function createFakeServer({ clock = systemClock, pageSize = 5000 } = {}) 
 
     listRecords: (session, entity) => getBusinessData(session).listRecords(entity),
 
+    /** Returns the bytes of each uploaded photo as text. */
+    listPhotoContents: (session) =>
+      [...getBusinessData(session).photoBytesById.values()].map((bytes) => Buffer.from(bytes).toString()),
+
     /** Returns a function that restores the business's present state and invalidates all cursors. */
     createBackup: (session) => getBusinessData(session).createBackup(),
 
