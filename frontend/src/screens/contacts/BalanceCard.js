@@ -1,21 +1,17 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { Button, IconTile, ListRow, RowGroup } from '../../components';
+import { IconTile, ListRow, RowGroup } from '../../components';
 import { getBalance } from '../../domain/balances';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useRecords } from '../../hooks/useRecords';
 import { isZeroDecimal } from '../../utils/decimal';
-import { useContactActions } from '../shared/useContactActions';
+import BalanceActions from '../shared/BalanceActions';
 
 /** What `contact` owes or has overpaid. A settled balance has no card. */
 export default function BalanceCard({ contact }) {
   const { t } = useTranslation('contacts');
   const { formatCurrency, formatShortDate } = useFormatters();
-  const navigation = useNavigation();
   const records = useRecords();
-  const { messageContact } = useContactActions();
   const { owedAmount, creditAmount, unpaidSales } = getBalance(records, contact.id);
   const hasDebt = unpaidSales.length > 0;
 
@@ -40,27 +36,7 @@ export default function BalanceCard({ contact }) {
           subtitle={t('balance.creditHint')}
         />
       )}
-      <View style={styles.actions}>
-        <Button
-          variant="text"
-          label={t('balance.recordPayment')}
-          onPress={() => navigation.navigate('PaymentForm', { draft: { contactId: contact.id } })}
-          style={styles.action}
-        />
-        {hasDebt && (
-          <Button
-            variant="text"
-            label={t('balance.sendReminder')}
-            onPress={() => messageContact(contact, { reason: 'unpaidBalance', amount: owedAmount })}
-            style={styles.action}
-          />
-        )}
-      </View>
+      <BalanceActions contact={contact} owedAmount={owedAmount} />
     </RowGroup>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap' },
-  action: { flexGrow: 1 },
-});

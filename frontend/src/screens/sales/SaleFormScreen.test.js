@@ -16,14 +16,7 @@ import {
   selectClient,
 } from '../../../test/flows/sales';
 import { renderApp } from '../../../test/renderApp';
-import {
-  enterDateTime,
-  enterText,
-  pressButton,
-  pressElement,
-  runAndFlush,
-  selectChip,
-} from '../../../test/screenActions';
+import { enterDateTime, enterText, pressButton, runAndFlush, selectChip } from '../../../test/screenActions';
 
 const ana = buildContact({ name: 'Ana Robles' });
 const shake = buildProduct({ name: 'Vanilla Shake', price: '20', cost: '12', points: '5', daysPerUnit: 10 });

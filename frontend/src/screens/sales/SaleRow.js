@@ -28,7 +28,7 @@ function SaleRow({ sale, contact, owedAmount }) {
     >
       {isPositiveDecimal(owedAmount) && (
         <Badge
-          tone="amber"
+          tone={contact ? 'amber' : 'gray'}
           label={t('unpaidAmount', { amount: formatShortCurrency(owedAmount) })}
           style={styles.badge}
         />
