@@ -59,8 +59,4 @@ test('goal of 0 and a loss', async ({ openApp, backend, t, captureScreen }) => {
   await createScreenActions(page, t).openMoreTile('dashboard');
   await expect(page.getByText(t('dashboard:chart.title'))).toBeVisible();
   await captureScreen(page, 'no-goal-and-loss');
-
-  await page.context().setOffline(true);
-  await expect(page.getByText(t('sync:states.offline.title')).last()).toBeVisible();
-  await captureScreen(page, 'offline');
 });

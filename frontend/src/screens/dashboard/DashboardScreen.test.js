@@ -161,6 +161,18 @@ describe('partner row', () => {
     expect(screen.getByText('480.5')).toBeOnTheScreen();
   });
 
+  test('shows points saved offline as a pending change', async () => {
+    const phone = await renderDashboard(records);
+    await phone.setConnected(false);
+    await openPartnerForm();
+
+    await enterText('March points (optional)', '480');
+    await pressButton('Save');
+
+    expect(screen.getByText('480')).toBeOnTheScreen();
+    expect(screen.getByText('Offline · 1 pending change')).toBeOnTheScreen();
+  });
+
   test('refuses negative points', async () => {
     await renderDashboard(records);
     await openPartnerForm();

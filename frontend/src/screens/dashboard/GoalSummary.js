@@ -12,7 +12,7 @@ export default function GoalSummary({ progress, month, onMonthChange, isLoading 
     <View style={styles.row}>
       {isLoading ? <ProgressRing progress={0} /> : <GoalRing progress={progress} />}
       <View style={styles.figures}>
-        <MonthSelector month={month} onChange={onMonthChange} style={styles.monthSelector} />
+        <MonthSelector isCompact month={month} onChange={onMonthChange} style={styles.monthSelector} />
         {isLoading ? (
           <View style={styles.skeleton}>
             <SkeletonBlock color="headerTrack" width="60%" height={26} />
