@@ -3,6 +3,7 @@ function toPickedFile(file) {
     name: file.name,
     size: file.size,
     readBytes: async () => new Uint8Array(await file.arrayBuffer()),
+    deleteCopy: () => {},
   };
 }
 

@@ -2,6 +2,7 @@
 import { detectColumnFormats } from '../src/domain/import/columnFormats';
 import { planImport } from '../src/domain/import/importPlan';
 import { createRowReader } from '../src/domain/import/rowReader';
+import { listPossibleTotalFields } from '../src/domain/import/rowTotalColumns';
 import { createRecords, getRecord, updateRecords } from '../src/domain/records';
 import { readTables } from '../src/services/spreadsheets/readTables';
 import { applyChange } from '../src/store/changes';
@@ -45,13 +46,14 @@ export async function readImportFile(kind, content, localeTag = 'en-US') {
 
 /** Returns the plan, the status of each row in file order, and the `records` after the import. */
 export async function importFile(records, kind, content, options) {
-  const { rows } = await readImportFile(kind, content);
+  const { table, rows } = await readImportFile(kind, content);
   const plan = planImport(kind, rows, {
     records,
     today: TODAY,
     generateId: generateTestId,
     contactType: 'client',
     month: '2027-03',
+    possibleTotalFields: listPossibleTotalFields(kind, table.headers, table.suggestedMapping),
     ...options,
   });
   const outcomes = Object.values(plan.outcomesByStatus)

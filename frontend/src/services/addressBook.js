@@ -1,6 +1,6 @@
 import { Contact, ContactField, getPermissionsAsync, requestPermissionsAsync } from 'expo-contacts';
 
-const MOBILE_LABEL_PATTERN = /mobile|m[oó]vil|cel|iphone/i;
+import { sortMobileFirst } from '../utils/phone';
 
 /** @returns {'granted' | 'limited' | 'requestable' | 'blocked'} Only the system settings can lift `blocked`. */
 function toAccess({ granted, canAskAgain, accessPrivileges }) {
@@ -11,11 +11,8 @@ function toAccess({ granted, canAskAgain, accessPrivileges }) {
 }
 
 function toEntry({ id, fullName, phones }) {
-  const getRank = ({ label }) => (MOBILE_LABEL_PATTERN.test(label) ? 0 : 1);
-  const sortedPhones = (phones ?? [])
-    .filter(({ number }) => number)
-    .sort((left, right) => getRank(left) - getRank(right));
-  return { id, name: fullName ?? '', phones: sortedPhones.map(({ number }) => number) };
+  const numbers = sortMobileFirst(phones ?? []).map(({ number }) => number);
+  return { id, name: fullName ?? '', phones: numbers.filter(Boolean) };
 }
 
 export const addressBook = {

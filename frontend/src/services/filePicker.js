@@ -11,7 +11,10 @@ const SPREADSHEET_MIME_TYPES = [
 ];
 
 export const filePicker = {
-  /** Resolves to `{name, size, readBytes}`, or to null when the user cancels. */
+  /**
+   * Resolves to `{name, size, readBytes, deleteCopy}`, or to null when the user cancels. The caller must delete
+   * the picker's copy, which holds personal data.
+   */
   async pickSpreadsheet() {
     const { canceled, assets } = await getDocumentAsync({ type: SPREADSHEET_MIME_TYPES });
     if (canceled) {
@@ -19,13 +22,11 @@ export const filePicker = {
     }
     const [{ name, uri }] = assets;
     const cachedCopy = new File(uri);
-
-    /** Can be called once: it removes the picker's copy, which holds personal data. */
-    async function readBytes() {
-      const bytes = await cachedCopy.bytes();
-      cachedCopy.delete();
-      return bytes;
-    }
-    return { name, size: cachedCopy.size, readBytes };
+    return {
+      name,
+      size: cachedCopy.size,
+      readBytes: () => cachedCopy.bytes(),
+      deleteCopy: () => cachedCopy.delete(),
+    };
   },
 };

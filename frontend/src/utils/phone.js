@@ -7,6 +7,9 @@ const PARENTHESIZED_CALLING_CODE_PATTERN = /^\((\+\d{1,3})\)/;
 // Mexico retired these prefixes in 2019. They are still common in address books, and libphonenumber-js rejects them.
 const RETIRED_MEXICAN_PREFIX_PATTERN = /^\+52(?:1|521|01|044|045)(\d{10})$/;
 
+const MOBILE_LABEL_PATTERN = /mobile|m[oó]vil|cel|iphone|whatsapp/i;
+const FAX_LABEL_PATTERN = /fax/i;
+
 /**
  * Returns `text` in E.164, or null when it is not one complete phone number.
  * `countryCode` (ISO 3166-1 alpha-2, optional) applies to a number without a calling code.
@@ -31,4 +34,16 @@ export function normalizePhone(text, countryCode) {
 export function formatPhone(phone) {
   const normalizedPhone = normalizePhone(phone);
   return normalizedPhone ? parsePhoneNumberFromString(normalizedPhone).formatInternational() : phone;
+}
+
+function getLabelRank({ label }) {
+  if (MOBILE_LABEL_PATTERN.test(label ?? '')) {
+    return 0;
+  }
+  return FAX_LABEL_PATTERN.test(label ?? '') ? 2 : 1;
+}
+
+/** Returns a copy of `phones` ordered by their optional `label`: mobiles first and faxes last. */
+export function sortMobileFirst(phones) {
+  return [...phones].sort((left, right) => getLabelRank(left) - getLabelRank(right));
 }

@@ -8,6 +8,8 @@ import { listMappedFields } from './columnMapping';
 import { parseDateCell, parseExpiryCell, parseMonthCell } from './dateCells';
 import { parseNumberCell } from './numberCells';
 
+const AMBIGUOUS_VALUES_PER_TYPO = 3;
+
 function getDateOrder(localeTag) {
   const november22 = new Date(2000, 10, 22);
   const sample = new Intl.DateTimeFormat(localeTag, { month: 'numeric', day: 'numeric' }).format(november22);
@@ -46,27 +48,33 @@ export function parseFormattedCell(cell, fieldType, format) {
 }
 
 function detectColumnFormat(distinctCells, notation, localeTag) {
-  const provenFormats = new Set();
-  let ambiguity = null;
+  const decisiveFormats = [];
+  const ambiguities = [];
   for (const cell of distinctCells) {
     const readings = notation.formats
       .map((format) => ({ format, value: notation.parse(cell, format) }))
       .filter(({ value }) => value !== null);
     if (readings.length === 1) {
-      provenFormats.add(readings[0].format);
+      decisiveFormats.push(readings[0].format);
     } else if (readings.length === 2 && readings[0].value !== readings[1].value) {
-      ambiguity ??= { notation: notation.name, text: getCellText(cell), readings };
+      ambiguities.push({ notation: notation.name, text: getCellText(cell), readings });
     }
   }
-  if (provenFormats.size === 1) {
-    return { format: [...provenFormats][0], ambiguity: null };
+
+  const localeFormat = notation.getLocaleFormat(localeTag);
+  if (new Set(decisiveFormats).size !== 1) {
+    return { format: localeFormat, ambiguity: ambiguities[0] };
   }
-  return { format: notation.getLocaleFormat(localeTag), ambiguity };
+  const [format] = decisiveFormats;
+  const isPossibleTypo =
+    format !== localeFormat && ambiguities.length >= decisiveFormats.length * AMBIGUOUS_VALUES_PER_TYPO;
+  return { format, ambiguity: isPossibleTypo ? ambiguities[0] : undefined };
 }
 
 /**
  * A value that is valid in only one format, such as 25/11/2026 or 12,50, decides its column. Without such a
  * value, or with values for both formats, the column takes the locale's format and is listed as ambiguous.
+ * It is also listed when a few values, which could be typos, overrule the locale for many others.
  *
  * @returns {{formats: Record<string, string>, ambiguities: object[]}} `formats` is keyed by field name. An
  *   ambiguity is `{fieldName, notation, text, readings: [{format, value}]}`, for one example cell.

@@ -48,3 +48,11 @@ test('reports a column that mixes two formats as ambiguous', async () => {
 
   expect(ambiguities).toMatchObject([{ fieldName: 'date', text: '03/04/2026' }]);
 });
+
+test('asks when one mistyped price overrules the locale for the others', async () => {
+  const content = buildPriceList('32.990', '18.990', '24.500', '12.99');
+
+  const { ambiguities } = await readImportFile('products', content, 'es-CL');
+
+  expect(ambiguities).toMatchObject([{ fieldName: 'price', text: '32.990' }]);
+});

@@ -1,6 +1,8 @@
 /** A `mapping` gives each field of a kind its column indexes, such as `{name: [0, 2], phone: []}`. */
-import { HEADER_PATTERNS, normalizeHeader } from './headerPatterns';
-import { acceptsSeveralColumns, FIELDS_BY_KIND } from './importFields';
+import { getCellText } from './cellText';
+import { HEADER_PATTERNS } from './headerPatterns';
+import { normalizeHeader } from './headerText';
+import { FIELDS_BY_KIND } from './importFields';
 
 /** Returns the indexes of the headers that match, best pattern first. */
 function findColumns(headers, patterns) {
@@ -27,12 +29,24 @@ function findNameColumns(headers) {
   ];
 }
 
+function findPersonColumns({ lastResortHeaders = [] }, headers) {
+  const lastResortIndexes = findColumns(headers, lastResortHeaders);
+  const preferredIndexes = findNameColumns(
+    headers.map((header, index) => (lastResortIndexes.includes(index) ? '' : header)),
+  );
+  return preferredIndexes.length > 0 ? preferredIndexes : findNameColumns(headers);
+}
+
 function findFieldColumns(field, headers) {
-  if (field.type === 'personName') {
-    return findNameColumns(headers);
+  switch (field.type) {
+    case 'personName':
+      return findPersonColumns(field, headers);
+    case 'phone':
+    case 'longText':
+      return findColumns(headers, field.headers);
+    default:
+      return findColumns(headers, field.headers).slice(0, 1);
   }
-  const columnIndexes = findColumns(headers, field.headers);
-  return acceptsSeveralColumns(field) ? columnIndexes : columnIndexes.slice(0, 1);
 }
 
 /** Returns the mapping that `headers` suggest. No column is given to two fields. */
@@ -46,6 +60,25 @@ export function matchColumns(kind, headers) {
     }
   }
   return mapping;
+}
+
+/** Returns the flavor or size columns that tell apart rows with one product name. */
+function findVariantColumns(headers, rows, nameIndexes) {
+  const namedRows = rows.filter(({ cells }) => nameIndexes.some((index) => getCellText(cells[index])));
+  const countDistinctValues = (indexes) =>
+    new Set(namedRows.map(({ cells }) => indexes.map((index) => getCellText(cells[index])).join('\n'))).size;
+  return findColumns(headers.map(normalizeHeader), HEADER_PATTERNS.productVariant).filter(
+    (index) => countDistinctValues([...nameIndexes, index]) > countDistinctValues(nameIndexes),
+  );
+}
+
+/** Returns the mapping that `headers` and the `rows` below them suggest. */
+export function suggestMapping(kind, headers, rows) {
+  const mapping = matchColumns(kind, headers);
+  if (kind !== 'products') {
+    return mapping;
+  }
+  return { ...mapping, name: [...mapping.name, ...findVariantColumns(headers, rows, mapping.name)] };
 }
 
 export function listMappedFields(kind, mapping) {

@@ -12,6 +12,10 @@ test.each([
   ],
   [['Apellidos', 'NOMBRE COMPLETO '], [1]],
   [['Sponsor Name', 'customer_name'], [1]],
+  [['Consultora', 'Clienta'], [1]],
+  [['Consultant Name', 'Customer Name'], [1]],
+  [['Socio'], [0]],
+  [['Customer #', 'Customer'], [1]],
   [['Phonetic First Name', 'Nickname'], []],
 ])('assembles the name of %j from columns %j', (headers, expected) => {
   expect(matchColumns('contacts', headers).name).toEqual(expected);
@@ -27,6 +31,22 @@ test('tells the selling price from the distributor’s price', () => {
   const mapping = matchColumns('products', ['Precio de distribuidor', 'Precio al público (MXN)']);
 
   expect(mapping).toMatchObject({ cost: [0], price: [1] });
+});
+
+test.each([
+  ['products', ['Precio (distribuidor)', 'Precio (público)'], { cost: [0], price: [1] }],
+  ['products', ['Price (wholesale)', 'Price (retail)'], { cost: [0], price: [1] }],
+  ['products', ['Precio (con IVA)'], { price: [0] }],
+  ['products', ['Item #', 'Item'], { sku: [0], name: [1] }],
+  ['products', ['Stock #', 'On hand'], { sku: [0], quantity: [1] }],
+  ['products', ['Valor', 'F. Venc.'], { price: [0], expiresOn: [1] }],
+  ['products', ['Cad.'], { expiresOn: [0] }],
+  ['contacts', ['Teléfono (casa)', 'Teléfono (celular)'], { phone: [1, 0] }],
+  ['contacts', ['Fax particular', 'Particular'], { phone: [1] }],
+  ['sales', ['Distribuidor', 'Cliente', 'Detalle'], { contactName: [1], productName: [2] }],
+  ['partners', ['Distribuidor', 'Clientes'], { name: [0] }],
+])('maps the %s headers %j to %j', (kind, headers, expected) => {
+  expect(matchColumns(kind, headers)).toMatchObject(expected);
 });
 
 test('takes personal points, not group points', () => {

@@ -3,9 +3,9 @@ import { weakMapMemoize } from 'reselect';
 
 import { groupBy } from '../../utils/collections';
 import { normalizePhone } from '../../utils/phone';
-import { normalizeSearchText } from '../../utils/searchText';
 import { sortByName } from '../ordering';
 import { getBusiness, getRecord, listRecords } from '../records';
+import { buildNameKey } from './nameKey';
 
 /**
  * @typedef {object} MatchQuestion A match that the user should confirm.
@@ -36,7 +36,7 @@ const MATCH_RULES = [
 
 /** Rows whose people have the same `key` are about one person. */
 export function buildPerson({ name, phone, notes = null, externalId = null }) {
-  const nameKey = normalizeSearchText(name);
+  const nameKey = buildNameKey(name);
   const discriminator = phone ?? externalId ?? notes;
   return { key: joinKey(nameKey, discriminator), name, nameKey, phone, notes, hasOnlyName: !discriminator };
 }
@@ -79,7 +79,8 @@ function findNamesakeKeys(people, matchedContacts) {
   return namesakeKeys;
 }
 
-function createCandidateFinder(storedPeople) {
+function createCandidateFinder(people, storedPeople) {
+  const peopleByName = groupBy(people, getName);
   const storedByPhone = groupBy(storedPeople.filter(getPhone), getPhone);
   const storedByName = groupBy(storedPeople, getName);
 
@@ -87,8 +88,9 @@ function createCandidateFinder(storedPeople) {
   return (person, matchedContact) => {
     const samePhone = storedByPhone.get(person.phone) ?? [];
     const sameName = storedByName.get(person.nameKey) ?? [];
-    const hasMatchedName = matchedContact && normalizeSearchText(matchedContact.name) === person.nameKey;
-    if (hasMatchedName && (sameName.length === 1 || (person.phone && matchedContact.phone))) {
+    const hasMatchedName = matchedContact && buildNameKey(matchedContact.name) === person.nameKey;
+    const isUniqueName = sameName.length === 1 && peopleByName.get(person.nameKey).length === 1;
+    if (hasMatchedName && (isUniqueName || (person.phone && matchedContact.phone))) {
       return [];
     }
     const contacts = [samePhone, sameName].flatMap((group) =>
@@ -112,12 +114,13 @@ export function matchContacts(rowPeople, { records, decisions = {}, generateId }
     describeContact(contact, countryCode),
   );
   const matchedContacts = applyMatchRules(people, storedPeople);
-  const findCandidates = createCandidateFinder(storedPeople);
   const namesakeKeys = findNamesakeKeys(people, matchedContacts);
+  const distinctPeople = people.filter(({ key }) => !namesakeKeys.has(key));
+  const findCandidates = createCandidateFinder(distinctPeople, storedPeople);
   const contactIdsByKey = new Map();
   const questions = [];
 
-  for (const person of people.filter(({ key }) => !namesakeKeys.has(key))) {
+  for (const person of distinctPeople) {
     const { key, name, phone } = person;
     const candidates = findCandidates(person, matchedContacts.get(key));
     const contact =

@@ -49,10 +49,24 @@ test('fills in a missing phone and keeps the stored notes', async () => {
   ]);
 });
 
-test('adds a namesake with another phone, and asks', async () => {
-  const { statuses, questions } = await importContacts([ana], 'Ana Robles,202 555 0111');
+test('matches a name written family name first', async () => {
+  const { statuses } = await importContacts([ana], '"ROBLES, Ana",');
 
-  expect(statuses).toEqual(['new']);
+  expect(statuses).toEqual(['duplicate']);
+});
+
+test('asks about both people of a file who have the name of a contact without a phone', async () => {
+  const { questions } = await importContacts(
+    [buildContact({ name: 'Luz' })],
+    'Luz,202 555 0111\nLuz,202 555 0122',
+  );
+
+  expect(questions).toMatchObject([{ phone: '+12025550111' }, { phone: '+12025550122' }]);
+});
+
+test('proposes a namesake with another phone as a new contact', async () => {
+  const { questions } = await importContacts([ana], 'Ana Robles,202 555 0111');
+
   expect(questions).toMatchObject([{ candidates: [ana], selectedId: null }]);
 });
 

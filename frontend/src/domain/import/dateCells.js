@@ -25,6 +25,8 @@ const NAMED_MONTH_FORMATS = ['MMM', 'MMMM'].flatMap((month) => [
   `YYYY ${month} DD`,
 ]);
 const MONTH_FORMATS = ['YYYY MM', 'MM YYYY', 'MMM YYYY', 'MMMM YYYY'];
+// Excel shows a month as Mar-28. In a title, those digits are more likely to be a day.
+const MONTH_CELL_FORMATS = [...MONTH_FORMATS, 'MM YY', 'MMM YY', 'MMMM YY'];
 
 /** Reduces a date to zero-padded tokens: 'Wed, 9th of Dec. 2026 10:30' becomes '09 dec 2026'. */
 function simplifyDateText(text) {
@@ -64,20 +66,20 @@ export function parseDateCell(cell, order) {
   return parseDateTokens(simplifyDateText(text), order);
 }
 
-function parseMonthText(text) {
-  const firstDate = parseInEitherLanguage(simplifyDateText(text), MONTH_FORMATS);
+function parseMonthText(text, formats) {
+  const firstDate = parseInEitherLanguage(simplifyDateText(text), formats);
   return firstDate && getMonth(firstDate);
 }
 
 /** Returns the month of a cell that holds a month or a date, or null. */
 export function parseMonthCell(cell, order) {
   const date = parseDateCell(cell, order);
-  return date ? getMonth(date) : parseMonthText(getCellText(cell));
+  return date ? getMonth(date) : parseMonthText(getCellText(cell), MONTH_CELL_FORMATS);
 }
 
 /** Like parseDateCell, but a month alone, as printed on packaging, means its last day. */
 export function parseExpiryCell(cell, order) {
-  const month = parseMonthText(getCellText(cell));
+  const month = parseMonthText(getCellText(cell), MONTH_CELL_FORMATS);
   return month ? `${month}-${countDaysInMonth(month)}` : parseDateCell(cell, order);
 }
 
@@ -87,7 +89,7 @@ export function findMonthInTitle(title) {
   for (const [index, token] of tokens.entries()) {
     // A month that follows a number belongs to a full date, which is usually the day of printing.
     const isPartOfDate = /^\d+$/.test(tokens[index - 1]) || /^\d+$/.test(tokens[index + 2]);
-    const month = isPartOfDate ? null : parseMonthText(`${token} ${tokens[index + 1]}`);
+    const month = isPartOfDate ? null : parseMonthText(`${token} ${tokens[index + 1]}`, MONTH_FORMATS);
     if (month) {
       return month;
     }

@@ -26,7 +26,7 @@ test.each(['31/02/2026', '12/25/2026', '9/12', '2026', '42', 'soon'])(
   },
 );
 
-test.each(['02/2028', '2028-02', 'febrero 2028'])(
+test.each(['02/2028', '2028-02', 'febrero 2028', 'Feb-28', '2/28'])(
   'reads the expiry %s as the last day of that month',
   (cell) => {
     expect(parseExpiryCell(cell, 'dayFirst')).toBe('2028-02-29');
@@ -37,6 +37,7 @@ test.each([
   ['Genealogy report, December 2026', '2026-12'],
   ['Volumen de diciembre de 2026', '2026-12'],
   ['Printed 05/01/2027', null],
+  ['Report of December 31', null],
   ['Printed 2027-01-05', null],
 ])('finds in the title "%s" the month %s', (title, expected) => {
   expect(findMonthInTitle(title)).toBe(expected);

@@ -15,7 +15,7 @@ import {
   selectionField,
 } from '../validation/fields';
 import { buildProductSchema } from '../validation/productSchema';
-import { getCellText } from './cellText';
+import { getCellText, isErrorCell } from './cellText';
 import { parseFormattedCell } from './columnFormats';
 import { pickPhone } from './phoneCells';
 
@@ -24,7 +24,8 @@ import { pickPhone } from './phoneCells';
 // The forms' schemas receive numbers that are already parsed, with a decimal point.
 const DECIMAL_POINT_LOCALE = 'en-US';
 
-const NO_VALUE_PATTERN = /^([-–—]*|n\/a|null)$/i;
+// "Null" is also a family name.
+const NO_VALUE_PATTERN = /^([-–—"“”]*|[Nn]\/[Aa]|null|NULL)$/;
 const NO_EXPIRY_PATTERN =
   /^(never|none|nunca|no|no (expiry|caduca|vence|aplica)|(doesn.t|does not) expire|sin .*)$/;
 const CONTACT_TYPE_PATTERNS = {
@@ -53,6 +54,11 @@ function readContactType([cell]) {
   return type ? { value: type } : { error: { code: 'invalidType' } };
 }
 
+/** 10 can be a percentage or an amount, so the value says only whether the row has a discount. */
+function readDiscount([cell]) {
+  return { value: /[1-9]/.test(getCellText(cell)) };
+}
+
 function readPhone(cells, countryCode) {
   const { phone, otherPhones } = pickPhone(cells.map(getCellText), countryCode);
   const hasOnlyInvalidPhones = phone === null && otherPhones.length > 0;
@@ -72,6 +78,7 @@ function createTypeReader(type, { format, countryCode, today }) {
 
   switch (type) {
     case 'personName':
+    case 'productName':
     case 'shortText':
       return readShortText;
     case 'longText':
@@ -80,6 +87,8 @@ function createTypeReader(type, { format, countryCode, today }) {
       return readContactType;
     case 'phone':
       return (cells) => readPhone(cells, countryCode);
+    case 'discount':
+      return readDiscount;
     case 'decimal':
       return createNumberReader(buildDecimalField(localeTag));
     case 'quantity':
@@ -119,11 +128,18 @@ export function createFieldReader(field, context) {
   const blankReading = isRequired ? { error: { code: 'required' } } : { value: null };
   const readingsByKey = new Map();
 
+  function readField(cells) {
+    if (cells.some(isErrorCell)) {
+      return { error: { code: 'formulaError' } };
+    }
+    const filledCells = cells.filter((cell) => hasValue(field, cell));
+    return filledCells.length > 0 ? readCells(filledCells) : blankReading;
+  }
+
   return (cells) => {
     const key = cells.length === 1 ? cells[0] : JSON.stringify(cells);
     if (!readingsByKey.has(key)) {
-      const filledCells = cells.filter((cell) => hasValue(field, cell));
-      readingsByKey.set(key, filledCells.length > 0 ? readCells(filledCells) : blankReading);
+      readingsByKey.set(key, readField(cells));
     }
     return readingsByKey.get(key);
   };

@@ -2,22 +2,6 @@
  * English and Spanish column headers. Each list is in order of preference, and each pattern must match
  * a whole header as normalizeHeader returns it.
  */
-import { normalizeSearchText } from '../../utils/searchText';
-
-const CAMEL_CASE_BOUNDARY = /([a-z])([A-Z])/g;
-const BRACKETED_TEXT = /\(.*?\)|\[.*?\]/g;
-const FILLER_WORDS = /\b(de|del|la|el|al|en|of|the|usd|eur|mxn|cop|clp|ars|pen)\b/g;
-const MAX_HEADER_LENGTH = 100;
-
-/** 'Precio de Venta (€)' becomes 'precio venta', and 'unitPrice' becomes 'unit price'. */
-export function normalizeHeader(header) {
-  return normalizeSearchText(header.slice(0, MAX_HEADER_LENGTH).replace(CAMEL_CASE_BOUNDARY, '$1 $2'))
-    .replace(BRACKETED_TEXT, '')
-    .replace(/[^a-z0-9]+/g, ' ')
-    .replace(FILLER_WORDS, '')
-    .replace(/ +/g, ' ')
-    .trim();
-}
 
 /** Spaces are optional in the result, so that 'FIRSTNAME' matches 'first name'. */
 function compilePatterns(...sources) {
@@ -27,6 +11,7 @@ function compilePatterns(...sources) {
 const PERSON =
   '(customers?|clients?|contacts?|buyer|partner|member|distributor|consultant|associate|prospect|person|' +
   'client[ea]s?|contactos?|compradora?|soci[oa]|distribuidora?|consultora?|asociad[oa]|miembro|prospecto|persona)';
+const SELLER = '(distributor|consultant|associate|partner|distribuidora?|consultora?|asociad[oa]|soci[oa])';
 const PRODUCT = '(products?|items?|productos?|articulos?)';
 const SPONSOR = '(sponsor|upline|enroller|patrocinadora?|auspiciadora?)';
 const NUMBER = '(number|numero|num|nro|no|n)';
@@ -40,6 +25,7 @@ export const HEADER_PATTERNS = {
     `${PERSON} name|nombre ${PERSON}|(full|display) name|nombre completo|nombres? y apellidos?|apellidos? y nombres?`,
   ),
   personRole: compilePatterns(`${PERSON}|sold to|vendido a`),
+  seller: compilePatterns(`(nombre )?${SELLER}( name)?`),
   bareName: compilePatterns('names?|nombres?'),
   givenName: compilePatterns('(first|given) name|first|primer nombre|nombre pila'),
   middleName: compilePatterns('(middle|additional) name|segundo nombre'),
@@ -48,16 +34,19 @@ export const HEADER_PATTERNS = {
   ),
   secondFamilyName: compilePatterns('segundo apellido|apellido (materno|2)'),
   phone: compilePatterns(
-    buildPhoneSource('(mobile|cell)( phone)?|(telefono |tel )?(movil|celular|cel)|whats app'),
+    buildPhoneSource('(phone )?(mobile|cell)( phone)?|(telefono |tel )?(movil|celular|cel)|whats app'),
     buildPhoneSource('(primary |main )?phones?|telephone|tel|tlf|tfno|telefonos?( principal)?|fono'),
-    buildPhoneSource('home phone|(telefono|tel) (particular|casa|fijo)'),
+    buildPhoneSource('home phone|(telefono|tel) (particular|casa|fijo)|particular'),
     buildPhoneSource('(business|work|other) phone|(telefono|tel) (trabajo|oficina)|otro telefono'),
     buildPhoneSource('(phone|telefono|tel|celular) (o |or )?whats app|contact number|numero contacto'),
   ),
   contactType: compilePatterns(`(${PERSON} )?type|tipo( ${PERSON})?`),
   notes: compilePatterns('notes?|notas?|comments?|comentarios?|observacion(es)?|remarks'),
   followUpDays: compilePatterns('follow up (days|interval)|dias seguimiento'),
-  externalId: compilePatterns(`${PERSON} id|(id|codigo) ${PERSON}`, 'id|codigo'),
+  externalId: compilePatterns(
+    `${PERSON} (id|${NUMBER})|(id|codigo|${NUMBER}) ${PERSON}`,
+    `id( ${NUMBER})?|codigo`,
+  ),
   sponsorExternalId: compilePatterns(`${SPONSOR} (id|${NUMBER})|(id|codigo|${NUMBER}) ${SPONSOR}`),
   sponsorName: compilePatterns(`${SPONSOR} name|nombre ${SPONSOR}`, SPONSOR),
   rank: compilePatterns('(current |paid |paid as )?rank|rango( actual)?'),
@@ -71,20 +60,25 @@ export const HEADER_PATTERNS = {
     `${PRODUCT} name|nombre ${PRODUCT}`,
     PRODUCT,
     'name|nombre',
-    `(${PRODUCT} )?description|descripcion( ${PRODUCT})?|concepto`,
+    `(${PRODUCT} )?description|descripcion( ${PRODUCT})?|concepto|detalle`,
+  ),
+  productVariant: compilePatterns(
+    'flavou?r|sabor|scent|aroma|shade|tono|colou?r|variante?',
+    'size|tamano|talla|presentacion',
   ),
   sku: compilePatterns(
-    'sku',
-    `(${PRODUCT} )?code|${PRODUCT} (${NUMBER}|id)|(codigo|cod|clave)( ${PRODUCT})?|ref|reference|referencia`,
+    `sku( ${NUMBER})?`,
+    `(${PRODUCT} )?code|(${PRODUCT}|stock|part) (${NUMBER}|id)|${NUMBER} ${PRODUCT}|(codigo|cod|clave)( ${PRODUCT})?|ref|reference|referencia`,
   ),
   price: compilePatterns(
-    `(unit|retail|sales?|selling|customer) price|precio (unitario|unit|venta|publico|venta publico|cliente)|p v p`,
+    `(unit|retail|sales?|selling|customer) price|price retail|(precio|p) (unitario|unit|u|venta|publico|venta publico|cliente)|p v p`,
     `(price|precio)${PER_UNIT}`,
     'retail|list price|msrp|suggested retail( price)?|precio (lista|sugerido|catalogo)',
+    `valor${PER_UNIT}`,
   ),
   cost: compilePatterns(
     `(unit |my )?cost|(cost|costo|coste|mi costo)${PER_UNIT}`,
-    'wholesale|(cost|wholesale|purchase|distributor|member) price|precio (costo|coste|compra|distribuidor|mayoreo|mayorista|socio)',
+    'wholesale|(cost|wholesale|purchase|distributor|member) price|price (cost|wholesale|distributor|member)|(precio|p) (costo|coste|compra|distribuidor|mayoreo|mayorista|socio)',
   ),
   unitPoints: compilePatterns(`(unit |volume )?(points|puntos|puntos volumen|p v|v p|pts)${PER_UNIT}`),
   daysPerUnit: compilePatterns(
@@ -95,7 +89,7 @@ export const HEADER_PATTERNS = {
     'quantity|qty|units|cantidad|cant|unidades|uds|piezas|pzas',
   ),
   expiresOn: compilePatterns(
-    '(expiry|expiration|exp)( date)?|expires( on)?|best (before|by)|use by|(fecha )?(caducidad|vencimiento|expiracion)|caduca|vence',
+    '(expiry|expiration|exp)( date)?|expires( on)?|best (before|by)|use by|(fecha |f )?(caducidad|cad|vencimiento|venc|vc?to|expiracion)|caduca|vence|consumo preferente',
   ),
   archivedOn: compilePatterns('archived on|archivado'),
   saleDate: compilePatterns(
@@ -105,6 +99,9 @@ export const HEADER_PATTERNS = {
   ),
   qty: compilePatterns('(quantity|qty|units)( sold)?|(cantidad|cant|unidades|uds|piezas|pzas)( vendidas?)?'),
   lineTotal: compilePatterns(
-    '(line |sub )?total|total (price|amount|venta)|amount|(importe|monto)( total)?|precio total',
+    '(line |net )?total|total (price|amount|venta|neto|a pagar)|(importe|monto|precio|valor) total',
+    'amount|importe|monto',
+    'sub total',
   ),
+  discount: compilePatterns('discount( amount)?|disc|descuento|dcto|dscto|dto'),
 };

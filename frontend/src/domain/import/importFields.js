@@ -5,6 +5,7 @@ import { HEADER_PATTERNS } from './headerPatterns';
  * @property {string} name The key in a row's values.
  * @property {string} type Selects the reader in fieldReaders.js.
  * @property {RegExp[]} [headers] Absent for a personName, which columnMapping.js assembles from parts.
+ * @property {RegExp[]} [lastResortHeaders] A personName takes these columns only when no other has a name.
  * @property {boolean} [isRequired] The file must have this column.
  * @property {boolean} [isRequiredWhenMapped] The column is optional, but a blank cell in it is invalid.
  */
@@ -23,7 +24,7 @@ const NETWORK_FIELDS = [
 /** @type {Record<string, ImportField[]>} An earlier field has the first choice of columns. */
 export const FIELDS_BY_KIND = {
   contacts: [
-    NAME,
+    { ...NAME, lastResortHeaders: HEADER_PATTERNS.seller },
     PHONE,
     { name: 'type', type: 'contactType', headers: HEADER_PATTERNS.contactType },
     { name: 'notes', type: 'longText', headers: HEADER_PATTERNS.notes },
@@ -31,7 +32,7 @@ export const FIELDS_BY_KIND = {
     ...NETWORK_FIELDS,
   ],
   products: [
-    { name: 'name', type: 'shortText', headers: HEADER_PATTERNS.productName, isRequired: true },
+    { name: 'name', type: 'productName', headers: HEADER_PATTERNS.productName, isRequired: true },
     SKU,
     { name: 'price', type: 'decimal', headers: HEADER_PATTERNS.price, isRequired: true },
     { name: 'cost', type: 'decimal', headers: HEADER_PATTERNS.cost },
@@ -43,11 +44,12 @@ export const FIELDS_BY_KIND = {
   ],
   sales: [
     { name: 'date', type: 'pastDate', headers: HEADER_PATTERNS.saleDate, isRequired: true },
-    { name: 'contactName', type: 'personName', isRequired: true },
-    { name: 'productName', type: 'shortText', headers: HEADER_PATTERNS.productName, isRequired: true },
+    { name: 'contactName', type: 'personName', lastResortHeaders: HEADER_PATTERNS.seller, isRequired: true },
+    { name: 'productName', type: 'productName', headers: HEADER_PATTERNS.productName, isRequired: true },
     { name: 'qty', type: 'quantity', headers: HEADER_PATTERNS.qty, isRequiredWhenMapped: true },
     { name: 'unitPrice', type: 'decimal', headers: HEADER_PATTERNS.price },
     { name: 'lineTotal', type: 'decimal', headers: HEADER_PATTERNS.lineTotal },
+    { name: 'discount', type: 'discount', headers: HEADER_PATTERNS.discount },
     { name: 'unitCost', type: 'decimal', headers: HEADER_PATTERNS.cost },
     UNIT_POINTS,
     PHONE,
@@ -66,5 +68,5 @@ export const IMPORT_KINDS = Object.keys(FIELDS_BY_KIND);
 
 /** A name joins its parts, a phone takes the first valid number, and notes are concatenated. */
 export function acceptsSeveralColumns(field) {
-  return ['personName', 'phone', 'longText'].includes(field.type);
+  return ['personName', 'productName', 'phone', 'longText'].includes(field.type);
 }

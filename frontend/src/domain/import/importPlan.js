@@ -10,6 +10,7 @@ import { planSales } from './salePlan';
  * @property {Record<string, RowOutcome[]>} outcomesByStatus In file order, for each of ROW_STATUSES.
  * @property {object[]} edits A record is created before any edit that refers to it.
  * @property {import('./contactMatching').MatchQuestion[]} questions
+ * @property {import('./rowTotalColumns').RowTotalQuestion[]} rowTotalQuestions
  */
 
 export const ROW_STATUSES = ['new', 'updated', 'duplicate', 'invalid'];
@@ -27,10 +28,16 @@ const PLANNERS_BY_KIND = {
  * @param {import('./rowReader').ImportRow[]} rows
  * @param {object} options `records`, `today`, `generateId` and `decisions` (see matchContacts). For contacts,
  *   `contactType` applies to rows without a type; for partners, `month` applies to rows without a month.
+ *   For sales, see listRowTotalQuestions.
  * @returns {ImportPlan}
  */
 export function planImport(kind, rows, options) {
-  const { outcomes, edits, questions } = PLANNERS_BY_KIND[kind](
+  const {
+    outcomes,
+    edits,
+    questions,
+    rowTotalQuestions = [],
+  } = PLANNERS_BY_KIND[kind](
     rows.filter((row) => !row.error),
     options,
   );
@@ -41,5 +48,5 @@ export function planImport(kind, rows, options) {
   const outcomesByStatus = Object.fromEntries(
     ROW_STATUSES.map((status) => [status, allOutcomes.filter((outcome) => outcome.status === status)]),
   );
-  return { outcomesByStatus, edits, questions };
+  return { outcomesByStatus, edits, questions, rowTotalQuestions };
 }

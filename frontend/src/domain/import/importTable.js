@@ -1,10 +1,10 @@
 import { findMax } from '../../utils/collections';
-import { getCellText, isBlankCell } from './cellText';
-import { listMappedFields, matchColumns } from './columnMapping';
+import { getCellText } from './cellText';
+import { listMissingFields, suggestMapping } from './columnMapping';
 import { findMonthInTitle } from './dateCells';
+import { findHeader, guessMapping, isTitleRow } from './headerRow';
 import { ImportFileError } from './ImportFileError';
-import { HEADER_SEARCH_ROW_COUNT, MAX_COLUMN_COUNT, MAX_ROW_COUNT } from './importLimits';
-import { parseNumberCell } from './numberCells';
+import { MAX_COLUMN_COUNT, MAX_ROW_COUNT } from './importLimits';
 
 /**
  * @typedef {{rowNumber: number, cells: Array}} SheetRow `rowNumber` is the row that a spreadsheet shows.
@@ -20,64 +20,21 @@ import { parseNumberCell } from './numberCells';
  */
 
 const EXAMPLE_SEARCH_ROW_COUNT = 200;
-const PHONE_LIKE_PATTERN = /^[+(]*\d[\d\s().-]{6,}$/;
+const SHEET_NAME_PATTERNS_BY_KIND = {
+  contacts: /contact|client|customer|prospect|directori/i,
+  products: /product|invent|stock|price|precio|cat[aá]log/i,
+  sales: /\b(sale|order|venta|pedido)/i,
+  partners: /partner|downline|team|soci[oa]|equipo|\bred\b/i,
+};
 
-const isNumberCell = (cell) => parseNumberCell(cell, '.') !== null || parseNumberCell(cell, ',') !== null;
-const isPhoneCell = (cell) => PHONE_LIKE_PATTERN.test(getCellText(cell));
-const isWordCell = (cell) => !isBlankCell(cell) && !isNumberCell(cell) && !isPhoneCell(cell);
 const findWidestRow = (rows) => findMax(rows, (left, right) => left.cells.length - right.cells.length);
-
-const listFilledCells = (row) => row.cells.filter((cell) => !isBlankCell(cell));
-
-function countMatchedFields(kind, row) {
-  return listMappedFields(kind, matchColumns(kind, row.cells.map(getCellText))).length;
-}
-
-/** One match is weak evidence: "Clients" is also a title, and "Client" a value in a type column. */
-function isTitleOrData(kind, row, nextRow = { cells: [] }) {
-  const filledCells = listFilledCells(row);
-  const isAboveTable = listFilledCells(nextRow).length > 1 || countMatchedFields(kind, nextRow) > 0;
-  return (filledCells.length === 1 && isAboveTable) || !filledCells.every(isWordCell);
-}
-
-/** Returns the first of the top rows that names the most fields of `kind`. `rowIndex` is -1 when none names any. */
-export function findHeader(kind, rows) {
-  let header = { rowIndex: -1, matchedFieldCount: 0 };
-  for (const [rowIndex, row] of rows.slice(0, HEADER_SEARCH_ROW_COUNT).entries()) {
-    const matchedFieldCount = countMatchedFields(kind, row);
-    const isFalseMatch = matchedFieldCount === 1 && isTitleOrData(kind, row, rows[rowIndex + 1]);
-    if (matchedFieldCount > header.matchedFieldCount && !isFalseMatch) {
-      header = { rowIndex, matchedFieldCount };
-    }
-  }
-  return header;
-}
-
-/** Without a header, only a name and the phone or price after it can be told from the values. */
-function guessMapping(kind, cells) {
-  const nameIndex = cells.findIndex(isWordCell);
-  const guessedIndexes = {
-    name: nameIndex,
-    phone: cells.findIndex((cell, index) => index > nameIndex && isPhoneCell(cell)),
-    price: cells.findIndex((cell, index) => index > nameIndex && isNumberCell(cell)),
-  };
-  const mapping = matchColumns(kind, []);
-  for (const [fieldName, columnIndex] of Object.entries(guessedIndexes)) {
-    if (fieldName in mapping && columnIndex >= 0) {
-      mapping[fieldName] = [columnIndex];
-    }
-  }
-  return mapping;
-}
 
 function buildTableWithoutHeader(kind, sheet) {
   const widestRow = findWidestRow(sheet.rows);
-  const [firstRow] = sheet.rows;
-  const hasTitle = listFilledCells(firstRow).length === 1 && countMatchedFields(kind, firstRow) === 1;
   return {
     sheetName: sheet.name,
     headers: widestRow.cells.map(() => ''),
-    rows: sheet.rows.slice(hasTitle ? 1 : 0),
+    rows: sheet.rows.slice(isTitleRow(kind, sheet.rows[0]) ? 1 : 0),
     titleMonth: null,
     matchedFieldCount: 0,
     suggestedMapping: guessMapping(kind, widestRow.cells),
@@ -98,14 +55,23 @@ function buildTable(kind, sheet) {
   // A report of several pages repeats its header on each.
   const isRepeatedHeader = (row) =>
     headers.every((header, index) => header === getCellText(row.cells[index]));
+  const rows = sheet.rows.slice(rowIndex + 1).filter((row) => !isRepeatedHeader(row));
   return {
     sheetName: sheet.name,
     headers,
-    rows: sheet.rows.slice(rowIndex + 1).filter((row) => !isRepeatedHeader(row)),
+    rows,
     titleMonth: titles.map(findMonthInTitle).find(Boolean) ?? null,
     matchedFieldCount,
-    suggestedMapping: matchColumns(kind, headers),
+    suggestedMapping: suggestMapping(kind, headers, rows),
   };
+}
+
+/** A sales sheet can have more contact or product columns than the sheet that lists those. */
+function isNamedForKind(kind, { sheetName, suggestedMapping }) {
+  return (
+    SHEET_NAME_PATTERNS_BY_KIND[kind].test(sheetName) &&
+    listMissingFields(kind, suggestedMapping).length === 0
+  );
 }
 
 /**
@@ -126,7 +92,11 @@ export function buildTables(kind, sheets) {
   if (tables.some((table) => table.rows.length > MAX_ROW_COUNT)) {
     throw new ImportFileError('tooManyRows', `row count exceeds ${MAX_ROW_COUNT}`);
   }
-  return tables.sort((left, right) => right.matchedFieldCount - left.matchedFieldCount);
+  return tables.sort(
+    (left, right) =>
+      Number(isNamedForKind(kind, right)) - Number(isNamedForKind(kind, left)) ||
+      right.matchedFieldCount - left.matchedFieldCount,
+  );
 }
 
 /** Returns `table` with its first row as the header, for a header that was not recognized. */

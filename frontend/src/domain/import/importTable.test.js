@@ -17,3 +17,18 @@ test.each([
     { values: { name: 'Luz' }, error: null },
   ]);
 });
+
+test('adds the flavor to a product name that several rows share', async () => {
+  const { values } = await readImportFile(
+    'products',
+    'Producto,Sabor,Precio\nBatido,Fresa,890\nBatido,Vainilla,890',
+  );
+
+  expect(values).toMatchObject([{ name: 'Batido Fresa' }, { name: 'Batido Vainilla' }]);
+});
+
+test('leaves the size out of product names that already differ', async () => {
+  const { values } = await readImportFile('products', 'Product,Size,Price\nShake,550 g,42\nTea,50 g,28');
+
+  expect(values).toMatchObject([{ name: 'Shake' }, { name: 'Tea' }]);
+});

@@ -6,9 +6,11 @@ import { getCellText } from './cellText';
 const CURRENCY =
   '[a-z]{0,3}\\$|[€£¥₡₲₱₹]|s/\\.?|bs\\.?|gs\\.?|usd|eur|gbp|cad|mxn|cop|clp|ars|pen|brl|gtq|dop|crc|bob|uyu|pyg|hnl';
 const UNIT =
-  'm\\.?n\\.?|pesos|euros?|pts?\\.?|points?|puntos?|pv|vp|days?|d[ií]as?|units?|unidad(?:es)?|uds?\\.?|pcs|pzas?';
+  'm\\.?n\\.?|pesos|euros?|pts?\\.?|points?|puntos?|pv|vp|days?|d[ií]as?|units?|unidad(?:es)?|uds?\\.?|pcs|pzas?|c/u';
 const PREFIX_PATTERN = new RegExp(`^(-?)(?:(?:${CURRENCY}|q|l)\\s*){1,2}`, 'i');
 const SUFFIX_PATTERN = new RegExp(`(?:${CURRENCY}|${UNIT})$`, 'i');
+// Chilean prices end in a point and a dash: $32.990.-
+const CLOSING_DASH_PATTERN = /[.,]-$/;
 const ACCOUNTING_NEGATIVE_PATTERN = /^\((.*)\)$/;
 const EXPONENT_PATTERN = /^\d+([.,]\d+)?e[+-]?\d{1,2}$/i;
 
@@ -17,6 +19,7 @@ function parseAmountText(text, decimalSeparator) {
     .replace(ACCOUNTING_NEGATIVE_PATTERN, '-$1')
     .replace(PREFIX_PATTERN, '$1')
     .replace(SUFFIX_PATTERN, '')
+    .replace(CLOSING_DASH_PATTERN, '')
     .trim();
   // Excel's accounting format writes zero as a currency sign and a dash.
   if (amountText === '-' && text !== '-') {

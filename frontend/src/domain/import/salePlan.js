@@ -11,6 +11,7 @@ import { splitIntoBatches } from './batches';
 import { buildPerson, matchContacts } from './contactMatching';
 import { createOccurrenceCounter } from './occurrenceCounter';
 import { createProductCatalog } from './productCatalog';
+import { convertRowTotals, listRowTotalQuestions } from './rowTotalColumns';
 
 // An export gives this name to the buyer of a sale whose contact was deleted.
 const DELETED_CONTACT_NAMES = [englishCommon.deletedContact, spanishCommon.deletedContact];
@@ -100,7 +101,9 @@ function buildBuyerEdits(contactId, items, { records, generateId }) {
 
 /** Adds the lines that are not stored yet, as one sale per contact and date. The sales deduct no stock. */
 export function planSales(rows, options) {
-  const { items, invalidOutcomes } = matchProducts(rows, options.records);
+  const { items: writtenItems, invalidOutcomes } = matchProducts(rows, options.records);
+  const rowTotalQuestions = listRowTotalQuestions(writtenItems, options);
+  const items = writtenItems.map((item) => ({ ...item, row: convertRowTotals(item.row, rowTotalQuestions) }));
   const { contactIdsByKey, questions } = matchContacts(
     items.map(({ buyer }) => buyer),
     options,
@@ -132,5 +135,5 @@ export function planSales(rows, options) {
   const edits = [...itemsByContactId].flatMap(([contactId, buyerItems]) =>
     buildBuyerEdits(contactId, buyerItems, options),
   );
-  return { outcomes, edits, questions };
+  return { outcomes, edits, questions, rowTotalQuestions };
 }

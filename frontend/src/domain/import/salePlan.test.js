@@ -106,14 +106,24 @@ describe('with two contacts of one name', () => {
     expect(questions).toMatchObject([{ candidates: contact, selectedId: null }]);
   });
 
-  test('adds nothing the second time, without the earlier answer', async () => {
+  async function importWithAnswer(contactId) {
     const { questions } = await importSales(line, createStoredRecords({ contact }));
-    const decisions = { [questions[0].key]: contact[1].id };
-    const { records } = await importSales(line, createStoredRecords({ contact }), { decisions });
+    return importSales(line, createStoredRecords({ contact }), {
+      decisions: { [questions[0].key]: contactId },
+    });
+  }
+
+  test('gives the sale to the contact that the user chose', async () => {
+    const { records } = await importWithAnswer(contact[1].id);
+
+    expect(listRecords(records, 'sale')).toMatchObject([{ contactId: contact[1].id }]);
+  });
+
+  test('adds nothing the second time, without the earlier answer', async () => {
+    const { records } = await importWithAnswer(contact[1].id);
 
     const { edits } = await importSales(line, records);
 
-    expect(listRecords(records, 'sale')).toMatchObject([{ contactId: contact[1].id }]);
     expect(edits).toEqual([]);
   });
 });

@@ -1,8 +1,7 @@
 import { groupBy } from '../../utils/collections';
-import { normalizeSearchText } from '../../utils/searchText';
-import { getNormalizedName } from '../ordering';
 import { listRecords, updateRecords } from '../records';
 import { findSponsorError } from '../sponsorTree';
+import { buildNameKey } from './nameKey';
 
 function replaceContacts(records, contacts) {
   return updateRecords(
@@ -24,14 +23,14 @@ export function findSponsorIds(records, drafts) {
     drafts.map(({ contact }) => contact),
   );
   const partners = listRecords(draftRecords, 'contact').filter(({ type }) => type === 'partner');
-  const partnersByName = groupBy(partners, getNormalizedName);
+  const partnersByName = groupBy(partners, ({ name }) => buildNameKey(name));
   const idsByExternalId = new Map(drafts.map(({ contact, values }) => [values.externalId, contact.id]));
 
   function findSponsorId({ contact, values: { sponsorExternalId, sponsorName } }) {
     if (sponsorExternalId && idsByExternalId.has(sponsorExternalId)) {
       return idsByExternalId.get(sponsorExternalId);
     }
-    const namedPartners = partnersByName.get(normalizeSearchText(sponsorName ?? '')) ?? [];
+    const namedPartners = partnersByName.get(buildNameKey(sponsorName ?? '')) ?? [];
     const candidates = namedPartners.filter(({ id }) => id !== contact.id);
     return candidates.length === 1 ? candidates[0].id : null;
   }

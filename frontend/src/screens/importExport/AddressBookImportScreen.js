@@ -22,6 +22,7 @@ export default function AddressBookImportScreen({ navigation }) {
     () => buildAddressBookRows(addressBook.entries, countryCode),
     [addressBook.entries, countryCode],
   );
+  const planOptions = useMemo(() => ({ contactType }), [contactType]);
   const flow = { kind: 'contacts', title: t('addressBook.title'), steps: STEPS, hasRowNumbers: false };
   const fileAction = {
     label: t('addressBook.useFile'),
@@ -33,7 +34,7 @@ export default function AddressBookImportScreen({ navigation }) {
       <ReviewSteps
         flow={flow}
         rows={selectedRows}
-        planOptions={{ contactType }}
+        planOptions={planOptions}
         onBack={() => setSelectedRows(null)}
       />
     );

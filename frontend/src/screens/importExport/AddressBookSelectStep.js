@@ -17,7 +17,6 @@ import { createSearchMatcher } from '../../utils/searchText';
 import AddressBookRow from './AddressBookRow';
 import ContactTypeField from './ContactTypeField';
 import StepScreen from './StepScreen';
-import { useCountText } from './useCountText';
 
 /** `addressBook` comes from useAddressBook, and `selection` from useSelection. */
 export default function AddressBookSelectStep({
@@ -32,7 +31,6 @@ export default function AddressBookSelectStep({
 }) {
   const { selectedKeys, setSelected } = selection;
   const { t } = useTranslation('importExport');
-  const getCountText = useCountText();
   const [query, setQuery] = useState('');
   const visibleRows = useMemo(() => {
     const matchesQuery = createSearchMatcher(query);
@@ -68,7 +66,7 @@ export default function AddressBookSelectStep({
       )}
       {visibleRows.length > 0 && (
         <GroupLabel
-          label={getCountText('addressBook.entryCount', visibleRows.length)}
+          label={t('addressBook.entryCount', { count: visibleRows.length })}
           action={{
             label: t(isEveryRowSelected ? 'selectNone' : 'selectAll'),
             onPress: () => setSelected(visibleIds, !isEveryRowSelected),
@@ -94,7 +92,7 @@ export default function AddressBookSelectStep({
       />
       <ScreenFooter>
         <Button
-          label={hasSelection ? getCountText('addressBook.continueWith', selectedKeys.size) : t('continue')}
+          label={hasSelection ? t('addressBook.continueWith', { count: selectedKeys.size }) : t('continue')}
           isDisabled={!hasSelection}
           onPress={onContinue}
         />

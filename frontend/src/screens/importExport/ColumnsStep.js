@@ -16,14 +16,12 @@ import ContactTypeField from './ContactTypeField';
 import HintRow from './HintRow';
 import MonthField from './MonthField';
 import StepScreen from './StepScreen';
-import { useCountText } from './useCountText';
 
 /** @param {object} props.settings From useFileSettings. */
 export default function ColumnsStep({ flow, file, settings, onBack, onContinue }) {
   const { kind } = flow;
   const { table, mapping, planOptions } = settings;
   const { t } = useTranslation('importExport');
-  const getCountText = useCountText();
   const missingLabels = listMissingFields(kind, mapping).map((field) => t(`fields.${field.name}`));
   const isIncomplete = missingLabels.length > 0;
 
@@ -46,7 +44,7 @@ export default function ColumnsStep({ flow, file, settings, onBack, onContinue }
           <ListRow
             leading={<IconTile icon="document-text-outline" tone="gray" />}
             title={file.fileName}
-            subtitle={getCountText('columns.rowCount', table.rows.length)}
+            subtitle={t('columns.rowCount', { count: table.rows.length })}
           />
           {!settings.isHeaderRecognized && (
             <SwitchRow

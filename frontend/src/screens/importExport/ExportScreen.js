@@ -6,18 +6,17 @@ import { useRecords } from '../../hooks/useRecords';
 import SyncBanner from '../shared/SyncBanner';
 import SyncedScrollView from '../shared/SyncedScrollView';
 import CheckRow from './CheckRow';
+import ExportFilesSheet from './ExportFilesSheet';
 import FirstSyncButton from './FirstSyncButton';
 import { APPEARANCE_BY_KIND } from './tileAppearance';
-import { useCountText } from './useCountText';
-import { useExportWorkbook } from './useExportWorkbook';
+import { useExportFiles } from './useExportFiles';
 import { useSelection } from './useSelection';
 
 export default function ExportScreen({ navigation }) {
   const { t } = useTranslation('importExport');
-  const getCountText = useCountText();
   const records = useRecords();
   const { selectedKeys, setSelected } = useSelection(EXPORT_TABLE_NAMES);
-  const { exportWorkbook, isExporting } = useExportWorkbook();
+  const { files, isExporting, isListVisible, exportTables, shareFile, closeList } = useExportFiles();
   const tableNames = EXPORT_TABLE_NAMES.filter((name) => countTableRecords(records, name) > 0);
   const selectedNames = tableNames.filter((name) => selectedKeys.has(name));
 
@@ -27,7 +26,7 @@ export default function ExportScreen({ navigation }) {
       label={t(isExporting ? 'export.preparing' : 'export.share')}
       isLoading={isExporting}
       isDisabled={selectedNames.length === 0}
-      onPress={() => exportWorkbook(records, selectedNames)}
+      onPress={() => exportTables(records, selectedNames)}
     />
   );
 
@@ -60,7 +59,7 @@ export default function ExportScreen({ navigation }) {
                 key={name}
                 leading={<IconTile {...APPEARANCE_BY_KIND[name]} />}
                 title={t(`workbook.sheets.${name}`)}
-                subtitle={getCountText('export.recordCount', countTableRecords(records, name))}
+                subtitle={t('export.recordCount', { count: countTableRecords(records, name) })}
                 isChecked={selectedKeys.has(name)}
                 onPress={() => setSelected([name], !selectedKeys.has(name))}
               />
@@ -68,6 +67,7 @@ export default function ExportScreen({ navigation }) {
           </RowGroup>
         </FormLayout>
       )}
+      <ExportFilesSheet isVisible={isListVisible} files={files} onShare={shareFile} onClose={closeList} />
     </Screen>
   );
 }

@@ -25,6 +25,20 @@ test('shares a workbook with a sheet for each selected list', async () => {
   expect(await readXlsx(bytes)).toMatchObject([{ name: 'Contacts' }, { name: 'Products and lots' }]);
 });
 
+test('shares the second file of an export that one file cannot hold', async () => {
+  const contact = Array.from({ length: 650 }, (_, index) =>
+    buildContact({ name: `Person ${index}`, notes: String(index).padEnd(5000, '.') }),
+  );
+  const phone = await openExport({ contact });
+
+  await pressButton('Share Excel file');
+  await pressButton('File 2');
+
+  expect(phone.services.fileSharing.sharedWorkbooks).toMatchObject([
+    { fileName: 'holadia-2027-03-10_2.xlsx' },
+  ]);
+});
+
 test('says when the file cannot be shared', async () => {
   const phone = await openExport(RECORDS);
   jest.spyOn(console, 'warn').mockImplementation(() => {});

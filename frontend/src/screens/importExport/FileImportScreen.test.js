@@ -11,6 +11,7 @@ import {
   selectChip,
 } from '../../../test/screenActions';
 import { buildUpdate } from '../../domain/edits';
+import { writeXlsx } from '../../services/spreadsheets/writeXlsx';
 
 const CONTACTS = 'Contacts';
 const PRODUCTS = 'Products and stock';
@@ -20,11 +21,12 @@ const LONG_LIST = ['Name', ...Array.from({ length: 1200 }, (_, index) => `Person
 
 async function pickFile(kindName, content, options) {
   const phone = await renderApp(options);
-  phone.services.filePicker.setNextFile(buildPickedFile('list.csv', content));
+  const file = { ...buildPickedFile('list.csv', content), deleteCopy: jest.fn() };
+  phone.services.filePicker.setNextFile(file);
   await openMoreScreen('Import and export');
   await pressButton(kindName);
   await pressButton('Choose a file');
-  return phone;
+  return { ...phone, file };
 }
 
 async function previewFile(kindName, content, options) {
@@ -50,6 +52,12 @@ test('says why a file is refused', async () => {
   await pickFile(CONTACTS, 'Name\n"Ana');
 
   expect(screen.getByRole('alert')).toHaveTextContent(/Row 2 has a stray quotation mark/);
+});
+
+test('deletes the picker’s copy of a refused file', async () => {
+  const { file } = await pickFile(CONTACTS, '%PDF-1.7');
+
+  expect(file.deleteCopy).toHaveBeenCalledTimes(1);
 });
 
 test('does not continue without a required column', async () => {
@@ -114,6 +122,33 @@ test('lets the user switch the reading of an ambiguous date', async () => {
   await pressButton('Import 1 row');
 
   expect(phone.listServerRecords('sale')).toMatchObject([{ date: '2027-02-01', deductsStock: false }]);
+});
+
+test('lets the user say that a price is for the whole row', async () => {
+  const phone = await previewFile(SALES, 'Date,Client,Product,Qty,Price\n2027-01-15,Ana,Tea,3,54', {
+    records: TEA_RECORDS,
+  });
+
+  await selectChip('All units');
+  await pressButton('Import 1 row');
+
+  expect(phone.listServerRecords('sale')).toMatchObject([{ lines: [{ unitPrice: '18' }] }]);
+});
+
+test('continues with the next sheet of the same layout', async () => {
+  const columns = [{ header: 'Name', type: 'text' }];
+  const workbook = await writeXlsx([
+    { name: 'January', columns, rows: [['Ana']] },
+    { name: 'February', columns, rows: [['Luz']] },
+  ]);
+  const phone = await previewFile(CONTACTS, workbook);
+  await pressButton('Import 1 contact');
+
+  await pressButton('Import the next sheet, “February”');
+  await pressButton('Continue');
+  await pressButton('Import 1 contact');
+
+  expect(phone.listServerRecords('contact')).toMatchObject([{ name: 'Ana' }, { name: 'Luz' }]);
 });
 
 test('adds a person with a shared phone when the user says it is someone else', async () => {

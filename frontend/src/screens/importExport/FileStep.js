@@ -6,7 +6,6 @@ import { AppText, Banner, Button, FormLayout, IconTile } from '../../components'
 import { spacing } from '../../constants/theme';
 import { MAX_COLUMN_COUNT, MAX_FILE_MEGABYTES, MAX_ROW_COUNT } from '../../domain/import/importLimits';
 import { listRecords } from '../../domain/records';
-import { useFormatters } from '../../hooks/useFormatters';
 import { useRecords } from '../../hooks/useRecords';
 import ExampleSheet from './ExampleSheet';
 import HintRow from './HintRow';
@@ -14,18 +13,14 @@ import { APPEARANCE_BY_KIND } from './tileAppearance';
 import StepScreen from './StepScreen';
 import { usePickSpreadsheet } from './usePickSpreadsheet';
 
+const LIMITS = { megabytes: MAX_FILE_MEGABYTES, rowCount: MAX_ROW_COUNT, columnCount: MAX_COLUMN_COUNT };
+
 export default function FileStep({ flow, onRead }) {
   const { kind } = flow;
   const { t } = useTranslation('importExport');
   const navigation = useNavigation();
-  const { formatNumber } = useFormatters();
   const hasProducts = useRecords((records) => listRecords(records, 'product').length > 0);
   const { pickSpreadsheet, isReading, failure } = usePickSpreadsheet(kind, onRead);
-  const limits = {
-    megabytes: MAX_FILE_MEGABYTES,
-    rowCount: formatNumber(MAX_ROW_COUNT),
-    columnCount: MAX_COLUMN_COUNT,
-  };
 
   const footer = (
     <>
@@ -33,7 +28,7 @@ export default function FileStep({ flow, onRead }) {
         <Banner
           tone="red"
           icon="alert-circle-outline"
-          text={t(`fileErrors.${failure.code}`, { ...limits, rowNumber: failure.rowNumber })}
+          text={t(`fileErrors.${failure.code}`, { ...LIMITS, rowNumber: failure.rowNumber })}
         />
       )}
       <Button
@@ -65,7 +60,7 @@ export default function FileStep({ flow, onRead }) {
           </AppText>
         </View>
         <ExampleSheet kind={kind} />
-        <HintRow icon="document-outline" text={t('file.formatsHint', limits)} />
+        <HintRow icon="document-outline" text={t('file.formatsHint', LIMITS)} />
         <HintRow icon="shuffle-outline" text={t('file.columnsHint')} />
         <HintRow icon="shield-checkmark-outline" text={t('file.safetyHint')} />
       </FormLayout>

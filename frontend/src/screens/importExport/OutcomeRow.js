@@ -16,7 +16,7 @@ function listValueDetails(kind, values, t, { formatCurrency, formatMonth, format
     case 'products':
       return [
         formatCurrency(values.price),
-        values.quantity && t('preview.stock', { quantity: formatNumber(values.quantity) }),
+        values.quantity && t('preview.stock', { quantity: values.quantity }),
         values.quantity &&
           values.expiresOn &&
           t('preview.expiry', { date: formatShortDate(values.expiresOn) }),
@@ -41,8 +41,8 @@ function listValueDetails(kind, values, t, { formatCurrency, formatMonth, format
   }
 }
 
-function describeError({ field, code, limit = 0, text = '' }, t, { formatNumber }) {
-  const cause = t(`rowErrors.${code}`, { text: shortenText(text), limit: formatNumber(limit) });
+function describeError({ field, code, limit, text = '' }, t) {
+  const cause = t(`rowErrors.${code}`, { text: shortenText(text), limit });
   return field ? `${t(`fields.${field}`)}: ${cause}` : cause;
 }
 
@@ -63,7 +63,7 @@ export default function OutcomeRow({ flow, outcome }) {
     >
       {error && (
         <AppText variant="caption" color="error">
-          {describeError(error, t, formatters)}
+          {describeError(error, t)}
         </AppText>
       )}
       {hasOtherName && (

@@ -1,3 +1,5 @@
+import { useTranslation } from 'react-i18next';
+
 import ColumnsStep from './ColumnsStep';
 import FormatQuestion from './FormatQuestion';
 import ProgressStep from './ProgressStep';
@@ -7,13 +9,23 @@ import { useRowReading } from './useRowReading';
 
 /** The steps after a file was read. `file` is `{fileName, tables}`. */
 export default function PickedFileSteps({ flow, file, onBack }) {
-  const settings = useFileSettings(file.tables);
-  const { table, mapping, planOptions } = settings;
+  const { t } = useTranslation('importExport');
+  const settings = useFileSettings(flow.kind, file.tables);
+  const { table, nextTable, mapping, planOptions } = settings;
   const { reading, isReading, progress, startReading, changeFormat, clearReading } = useRowReading({
     kind: flow.kind,
     table,
     mapping,
   });
+
+  function openNextTable() {
+    settings.selectTable(file.tables.indexOf(nextTable));
+    clearReading();
+  }
+  const nextAction = nextTable && {
+    label: t('summary.nextSheet', { name: nextTable.sheetName }),
+    onPress: openNextTable,
+  };
 
   if (isReading) {
     return <ProgressStep flow={flow} step="preview" activity="reading" progress={progress} />;
@@ -24,7 +36,13 @@ export default function PickedFileSteps({ flow, file, onBack }) {
     );
   }
   return (
-    <ReviewSteps flow={flow} rows={reading.rows} planOptions={planOptions} onBack={clearReading}>
+    <ReviewSteps
+      flow={flow}
+      rows={reading.rows}
+      planOptions={planOptions}
+      nextAction={nextAction}
+      onBack={clearReading}
+    >
       {reading.ambiguities.map((ambiguity) => (
         <FormatQuestion
           key={ambiguity.fieldName}

@@ -7,7 +7,6 @@ import { spacing } from '../../constants/theme';
 import MatchQuestionRow from './MatchQuestionRow';
 import OutcomeRow from './OutcomeRow';
 import StatusTiles from './StatusTiles';
-import { useCountText } from './useCountText';
 
 // The preview opens on the first of these that has items.
 const SECTION_PRIORITY = ['questions', 'invalid', 'new', 'updated', 'duplicate'];
@@ -15,7 +14,6 @@ const SECTION_PRIORITY = ['questions', 'invalid', 'new', 'updated', 'duplicate']
 /** The counts of `plan`, and the rows or questions behind one of them. `children` go under the counts. */
 export default function PreviewList({ flow, plan, onQuestionPress, children }) {
   const { t } = useTranslation('importExport');
-  const getCountText = useCountText();
   const { outcomesByStatus, questions } = plan;
   const itemsBySection = { ...outcomesByStatus, questions };
   const [section, setSection] = useState(
@@ -43,7 +41,7 @@ export default function PreviewList({ flow, plan, onQuestionPress, children }) {
       {questions.length > 0 && !isQuestionSection && (
         <Banner
           icon="help-circle-outline"
-          text={getCountText('questions.banner', questions.length)}
+          text={t('questions.banner', { count: questions.length })}
           onPress={() => setSection('questions')}
         />
       )}

@@ -11,36 +11,31 @@ import FirstSyncButton from './FirstSyncButton';
 import HintRow from './HintRow';
 import MatchQuestionSheet from './MatchQuestionSheet';
 import PreviewList from './PreviewList';
+import RowTotalQuestion from './RowTotalQuestion';
 import StepScreen from './StepScreen';
-import { useCountText } from './useCountText';
 
-/** Shows what importing `rows` would do. `onImport` receives the plan and the records that it was made for. */
-export default function PreviewStep({
-  flow,
-  rows,
-  planOptions: { contactType, month },
-  onBack,
-  onImport,
-  children,
-}) {
+/**
+ * Shows what importing `rows` would do. `onImport` receives the plan and the records that it was made for.
+ * @param {object} props.planOptions For planImport. A new object plans all rows again.
+ */
+export default function PreviewStep({ flow, rows, planOptions, onBack, onImport, children }) {
   const { kind } = flow;
   const { t } = useTranslation('importExport');
-  const getCountText = useCountText();
   const navigation = useNavigation();
   const { generateId } = useServices();
   const records = useRecords();
   const today = useToday();
   const [decisions, setDecisions] = useState({});
+  const [rowTotalAnswers, setRowTotalAnswers] = useState({});
   const [sheet, setSheet] = useState(null);
   const plan = useMemo(
-    () => planImport(kind, rows, { records, today, generateId, decisions, contactType, month }),
-    [kind, rows, records, today, generateId, decisions, contactType, month],
+    () => planImport(kind, rows, { ...planOptions, records, today, generateId, decisions, rowTotalAnswers }),
+    [kind, rows, planOptions, records, today, generateId, decisions, rowTotalAnswers],
   );
   const rowCount = plan.outcomesByStatus.new.length + plan.outcomesByStatus.updated.length;
-  const importLabel = getCountText(
-    kind === 'contacts' ? 'preview.importContacts' : 'preview.importRows',
-    rowCount,
-  );
+  const importLabel = t(kind === 'contacts' ? 'preview.importContacts' : 'preview.importRows', {
+    count: rowCount,
+  });
   const closeSheet = () => setSheet({ ...sheet, isVisible: false });
 
   function answerQuestion(contactId) {
@@ -56,6 +51,15 @@ export default function PreviewStep({
         onQuestionPress={(question) => setSheet({ question, isVisible: true })}
       >
         {children}
+        {plan.rowTotalQuestions.map((question) => (
+          <RowTotalQuestion
+            key={question.fieldName}
+            question={question}
+            onChange={(isRowTotal) =>
+              setRowTotalAnswers({ ...rowTotalAnswers, [question.fieldName]: isRowTotal })
+            }
+          />
+        ))}
       </PreviewList>
       <ScreenFooter>
         {rowCount > 0 ? (

@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 
 import { Card, DetailRow, EmptyState, ProgressBar, ScreenScrollView } from '../../components';
 import { spacing } from '../../constants/theme';
-import { useFormatters } from '../../hooks/useFormatters';
 import StepScreen from './StepScreen';
 
 const ICONS_BY_ACTIVITY = {
@@ -15,10 +14,9 @@ const ICONS_BY_ACTIVITY = {
 /** @param {'reading'|'saving'|'undoing'} props.activity */
 export default function ProgressStep({ flow, step, activity, progress: { doneCount, totalCount } }) {
   const { t } = useTranslation('importExport');
-  const { formatNumber } = useFormatters();
   const title = t(`progress.${activity}`);
   const fraction = totalCount > 0 ? doneCount / totalCount : 0;
-  const countText = t('progress.count', { done: formatNumber(doneCount), total: formatNumber(totalCount) });
+  const countText = t('progress.count', { done: doneCount, total: totalCount });
 
   return (
     <StepScreen flow={flow} step={step} isBusy>

@@ -4,7 +4,7 @@ import SummaryStep from './SummaryStep';
 import { useImportRun } from './useImportRun';
 
 /** Preview, import and summary: the last steps of every import. Other props go to PreviewStep. */
-export default function ReviewSteps({ flow, ...previewProps }) {
+export default function ReviewSteps({ flow, nextAction, ...previewProps }) {
   const { run, progress, startImport, resumeImport, undoImport } = useImportRun();
 
   if (!run) {
@@ -13,5 +13,7 @@ export default function ReviewSteps({ flow, ...previewProps }) {
   if (run.status === 'saving' || run.status === 'undoing') {
     return <ProgressStep flow={flow} step="import" activity={run.status} progress={progress} />;
   }
-  return <SummaryStep flow={flow} run={run} onResume={resumeImport} onUndo={undoImport} />;
+  return (
+    <SummaryStep flow={flow} run={run} nextAction={nextAction} onResume={resumeImport} onUndo={undoImport} />
+  );
 }

@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { IconTile, ListRow, RowGroup } from '../../components';
 import { summarizeEdits } from '../../domain/import/importSummary';
 import { APPEARANCE_BY_KIND, APPEARANCE_BY_STATUS } from './tileAppearance';
-import { useCountText } from './useCountText';
 
 const SKIPPED_STATUSES = ['duplicate', 'invalid'];
 
@@ -17,7 +17,7 @@ const APPEARANCE_BY_ITEM = {
 
 /** The records that the first `savedCount` edits of `plan` saved, and the rows that it skipped. */
 export default function SummaryCounts({ plan, savedCount }) {
-  const getCountText = useCountText();
+  const { t } = useTranslation('importExport');
   const savedItems = useMemo(() => summarizeEdits(plan.edits.slice(0, savedCount)), [plan, savedCount]);
   const skippedItems = SKIPPED_STATUSES.map((name) => ({ name, count: plan.outcomesByStatus[name].length }));
 
@@ -27,7 +27,7 @@ export default function SummaryCounts({ plan, savedCount }) {
         <ListRow
           key={name}
           leading={<IconTile {...APPEARANCE_BY_ITEM[name]} />}
-          title={getCountText(`summary.items.${name}`, count)}
+          title={t(`summary.items.${name}`, { count })}
         />
       ))}
     </RowGroup>

@@ -2,13 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button, EmptyState, FormLayout } from '../../components';
+import { Banner, Button, EmptyState, FormLayout } from '../../components';
 import { spacing } from '../../constants/theme';
 import { useConfirm } from '../../hooks/useConfirm';
 import SyncBanner from '../shared/SyncBanner';
 import StepScreen from './StepScreen';
 import SummaryCounts from './SummaryCounts';
-import { useCountText } from './useCountText';
 
 const APPEARANCE_BY_RUN_STATUS = {
   saved: { icon: 'checkmark', tone: 'teal' },
@@ -16,18 +15,20 @@ const APPEARANCE_BY_RUN_STATUS = {
   undone: { icon: 'arrow-undo-outline', tone: 'orange' },
 };
 
-/** @param {object} props.run From useImportRun, with the status 'saved', 'stopped' or 'undone'. */
-export default function SummaryStep({ flow, run, onResume, onUndo }) {
+/**
+ * @param {object} props.run From useImportRun, with the status 'saved', 'stopped' or 'undone'.
+ * @param {{label: string, onPress: Function}} [props.nextAction] Offered after a complete import.
+ */
+export default function SummaryStep({ flow, run, nextAction, onResume, onUndo }) {
   const { status, plan, savedCount, keptCount = 0 } = run;
   const { t } = useTranslation('importExport');
-  const getCountText = useCountText();
   const navigation = useNavigation();
   const confirm = useConfirm();
   const hasImportedRecords = status !== 'undone' && savedCount > 0;
   const messagesByStatus = {
     saved: t(`kinds.${flow.kind}.savedMessage`),
     stopped: t('common:saveFailed'),
-    undone: keptCount > 0 ? getCountText('summary.keptRecords', keptCount) : t('summary.nothingKept'),
+    undone: keptCount > 0 ? t('summary.keptRecords', { count: keptCount }) : t('summary.nothingKept'),
   };
 
   async function confirmUndo() {
@@ -46,6 +47,9 @@ export default function SummaryStep({ flow, run, onResume, onUndo }) {
 
   const footer = (
     <>
+      {status === 'saved' && nextAction && (
+        <Banner tone="blue" icon="documents-outline" text={nextAction.label} onPress={nextAction.onPress} />
+      )}
       {status === 'stopped' ? (
         <Button icon="refresh" label={t('common:retry')} onPress={onResume} />
       ) : (

@@ -1,11 +1,16 @@
+import isEqual from 'fast-deep-equal';
 import { useMemo, useState } from 'react';
 
 import { promoteFirstRow } from '../../domain/import/importTable';
+import { listPossibleTotalFields } from '../../domain/import/rowTotalColumns';
 import { useToday } from '../../hooks/useToday';
 import { getMonth } from '../../utils/dates';
 
-/** Holds the choices of the Columns step. `planOptions` go to planImport. */
-export function useFileSettings(tables) {
+/**
+ * Holds the choices of the Columns step. `planOptions` go to planImport. `nextTable` is the next sheet with the
+ * same headers, as in a workbook with a sheet for each month.
+ */
+export function useFileSettings(kind, tables) {
   const currentMonth = getMonth(useToday());
   const [tableIndex, setTableIndex] = useState(0);
   const [isFirstRowHeader, setIsFirstRowHeader] = useState(false);
@@ -20,11 +25,22 @@ export function useFileSettings(tables) {
   );
   const { titleMonth } = table;
   const month = chosenMonth ?? (titleMonth && titleMonth < currentMonth ? titleMonth : currentMonth);
+  const planOptions = useMemo(
+    () => ({
+      contactType,
+      month,
+      possibleTotalFields: listPossibleTotalFields(kind, table.headers, mapping),
+    }),
+    [contactType, month, kind, table, mapping],
+  );
+  const hasSameHeaders = ({ headers, matchedFieldCount }) =>
+    matchedFieldCount > 0 && isEqual(headers, table.headers);
 
   function selectTable(index) {
     setTableIndex(index);
     setIsFirstRowHeader(false);
-    setMapping(tables[index].suggestedMapping);
+    setMonth(null);
+    setMapping(hasSameHeaders(tables[index]) ? mapping : tables[index].suggestedMapping);
   }
 
   return {
@@ -33,7 +49,8 @@ export function useFileSettings(tables) {
     mapping,
     isFirstRowHeader,
     isHeaderRecognized: table.matchedFieldCount > 0,
-    planOptions: { contactType, month },
+    planOptions,
+    nextTable: tables.slice(tableIndex + 1).find(hasSameHeaders),
     selectTable,
     setIsFirstRowHeader,
     setMapping,

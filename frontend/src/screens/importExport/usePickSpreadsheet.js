@@ -16,7 +16,8 @@ export function usePickSpreadsheet(kind, onRead) {
     try {
       const file = await filePicker.pickSpreadsheet();
       if (file) {
-        onRead({ fileName: file.name, tables: await readTables(kind, file) });
+        const tables = await readTables(kind, file).finally(file.deleteCopy);
+        onRead({ fileName: file.name, tables });
       }
     } catch (error) {
       if (error instanceof ImportFileError) {

@@ -1,9 +1,9 @@
 import Papa from 'papaparse';
 
 import { isBlankCell } from '../../domain/import/cellText';
+import { findHeader } from '../../domain/import/headerRow';
 import { ImportFileError } from '../../domain/import/ImportFileError';
 import { HEADER_SEARCH_ROW_COUNT, MAX_ROW_COUNT } from '../../domain/import/importLimits';
-import { findHeader } from '../../domain/import/importTable';
 import { decodeText } from './decodeText';
 
 // In order of preference: a comma is the most likely of these to be part of a value.

@@ -80,14 +80,14 @@ describe('workbooks', () => {
   test('starts with the sheet whose headers match best', async () => {
     const bytes = await buildWorkbook([
       {
-        sheet: 'Clients',
+        sheet: 'Sheet1',
         data: [
           ['Name', 'Phone'],
           ['Ana', '202 555 0143'],
         ],
       },
       {
-        sheet: 'Prices',
+        sheet: 'Sheet2',
         data: [
           ['Name', 'Price'],
           ['Tea', 28],
@@ -97,7 +97,33 @@ describe('workbooks', () => {
 
     const { table } = await readImportFile('products', bytes);
 
-    expect(table.sheetName).toBe('Prices');
+    expect(table.sheetName).toBe('Sheet2');
+  });
+
+  test('prefers the sheet named Clientes to a sales sheet with more contact columns', async () => {
+    const bytes = await buildWorkbook([
+      {
+        sheet: 'Ventas',
+        data: [
+          ['Cliente', 'Producto', 'Notas'],
+          ['Ana', 'Té', 'Pagado'],
+        ],
+      },
+      { sheet: 'Clientes', data: [['Nombre'], ['Ana']] },
+    ]);
+
+    const { table } = await readImportFile('contacts', bytes);
+
+    expect(table.sheetName).toBe('Clientes');
+  });
+
+  test('reports an error cell', async () => {
+    const errorRow = '<row r="3"><c r="A3" t="e"><f>NA()</f><v>#N/A</v></c></row>';
+    const bytes = await buildEditedWorkbook((xml) => xml.replace('</sheetData>', `${errorRow}$&`));
+
+    const { errors } = await readImportFile('contacts', bytes);
+
+    expect(errors).toEqual([{ rowNumber: 3, field: 'name', code: 'formulaError', text: '#N/A' }]);
   });
 
   test('reads a sheet above 512 kB, which the library would inflate in a Worker', async () => {

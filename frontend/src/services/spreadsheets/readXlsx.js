@@ -1,4 +1,4 @@
-import { strFromU8, unzipSync, zipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import readXlsxFile from 'read-excel-file/universal';
 
 import { isBlankCell } from '../../domain/import/cellText';
@@ -8,6 +8,7 @@ import { MAX_CELL_COUNT, MAX_FILE_BYTES } from '../../domain/import/importLimits
 const XML_PATH_PATTERN = /\.(xml|rels)$/;
 // A self-closing <c/> has a style but no value.
 const FILLED_CELL_PATTERN = /<(?:\w+:)?c [^<>]*?\br="([A-Z]+)(\d+)"[^<>/]*>/g;
+const ERROR_CELL_TYPE_PATTERN = /(<(?:\w+:)?c [^<>]*?\bt=)"e"/g;
 const LETTER_COUNT = 26;
 
 /** Checks the declared sizes before it inflates an entry; fflate never writes past a declared size. */
@@ -49,10 +50,19 @@ function checkCellCount(xml) {
   }
 }
 
+/** The parser reads an error cell as empty. As a text cell, it keeps its value, such as #N/A. */
+function convertErrorCellsToText(xml) {
+  return xml.replace(ERROR_CELL_TYPE_PATTERN, '$1"str"');
+}
+
 async function parseWorkbook(bytes) {
   try {
     const files = unzipXmlFiles(bytes);
-    Object.values(files).forEach((content) => checkCellCount(strFromU8(content)));
+    for (const [path, content] of Object.entries(files)) {
+      const xml = strFromU8(content);
+      checkCellCount(xml);
+      files[path] = strToU8(convertErrorCellsToText(xml));
+    }
     // read-excel-file inflates large entries in a Worker, which Hermes lacks. Stored entries need none.
     return await readXlsxFile(zipSync(files, { level: 0 }));
   } catch (error) {

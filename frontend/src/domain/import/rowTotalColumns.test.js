@@ -1,0 +1,32 @@
+import { buildProduct } from '../../../test/factories';
+import { createBusinessRecords, importFile } from '../../../test/importHelpers';
+import { getMonthTotals } from '../saleTotals';
+
+const storedRecords = createBusinessRecords({
+  product: [buildProduct({ name: 'Tea', price: '20', cost: '12', points: '5' })],
+});
+
+const importThreeTeas = (headers, cells) =>
+  importFile(storedRecords, 'sales', `Date,Client,Product,Qty,${headers}\n2027-01-05,Ana,Tea,3,${cells}`);
+
+test('does not multiply columns that already hold the quantity times the product’s value', async () => {
+  const { records } = await importThreeTeas('Price,Cost,Points', '60,36,15');
+
+  expect(getMonthTotals(records, '2027-01')).toMatchObject({ amount: '60', profit: '24', points: '15' });
+});
+
+test('asks about a price that is only near the row’s total', async () => {
+  const { rowTotalQuestions } = await importThreeTeas('Price', '54');
+
+  expect(rowTotalQuestions).toMatchObject([{ fieldName: 'unitPrice', isRowTotal: false }]);
+});
+
+test.each([
+  ['near the product’s', 'Price', '22'],
+  ['whose header says it is per unit', 'Unit price', '60'],
+  ['beside a total column', 'Price,Total', '60,180'],
+])('does not ask about a price %s', async (_, headers, cells) => {
+  const { rowTotalQuestions } = await importThreeTeas(headers, cells);
+
+  expect(rowTotalQuestions).toEqual([]);
+});
