@@ -12,5 +12,4 @@ export const localization = {
   /** 0 is Sunday and 1 is Monday. */
   getFirstWeekdayIndex: () => (getCalendars()[0].firstWeekday ?? Weekday.SUNDAY) - Weekday.SUNDAY,
   getRegionCode: () => getPrimaryLocale().regionCode,
-  getCurrencyCode: () => getPrimaryLocale().currencyCode,
 };

@@ -12,7 +12,6 @@ function createFakeLocalization(localeTag) {
     getTimeZone: () => new Intl.DateTimeFormat().resolvedOptions().timeZone,
     getFirstWeekdayIndex: () => 0,
     getRegionCode: () => new Intl.Locale(localeTag).region,
-    getCurrencyCode: () => 'USD',
   };
 }
 
