@@ -10,7 +10,7 @@ test('history', async ({ demoPage: page, t, captureScreen }) => {
   await actions.scrollBy(480);
   await captureScreen(page, 'history');
 
-  await actions.pressRow(`· ${t('inventory:unitCount', { count: 1, unitCount: 1 })}`);
+  await actions.pressRow(`· ${t('inventory:unitCount', { count: 1 })}`);
   await captureScreen(page, 'edit');
 
   await actions.pressButton('consumption:form.delete');
@@ -20,7 +20,7 @@ test('history', async ({ demoPage: page, t, captureScreen }) => {
 test('new business', async ({ emptyPage: page, t, captureScreen }) => {
   const actions = createInventoryActions(page, t);
   await actions.openMoreTile('consumption');
-  await expect(page.getByText(t('consumption:emptyTitle'))).toBeVisible();
+  await expect(page.getByRole('heading', { name: t('consumption:emptyTitle') })).toBeVisible();
   await captureScreen(page, 'empty');
 
   await actions.pressButton('consumption:logUse');

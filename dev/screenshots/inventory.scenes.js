@@ -30,10 +30,12 @@ test('list', async ({ demoPage: page, t, captureScreen }) => {
   await actions.pressRow(t('inventory:removal.writeOff'));
   await captureScreen(page, 'write-off');
 
-  await actions.pressClose();
-  await actions.goBack();
   await page.context().setOffline(true);
+  await actions.pressButton('save');
+  await expect(page.getByText(t('inventory:removal.reason'))).toHaveCount(0);
+  await actions.goBack();
   await actions.searchProducts('Zinc');
+  await expect(page.getByRole('button', { name: t('sync:states.offline.title') }).last()).toBeVisible();
   await captureScreen(page, 'list-no-results-offline');
 });
 
@@ -53,7 +55,7 @@ test('detail', async ({ demoPage: page, t, captureScreen }) => {
   await actions.pressRow(`${t('inventory:lot.label')}, `);
   await captureScreen(page, 'count-lot-picker');
 
-  await actions.pressRow(t('inventory:lot.remainingCount', { count: 3, unitCount: 3 }));
+  await actions.pressRow(t('inventory:lot.remainingCount', { count: 3 }));
   await expect(page.getByRole('dialog')).toHaveCount(0);
   await actions.pressClose();
   await actions.pressButton('inventory:addStock');
@@ -118,9 +120,7 @@ test('new business', async ({ emptyPage: page, emptyAccount, t, captureScreen })
 
   const sale = buildProductSale(product, { contactId: contact.id, qty: 2, date: '2026-12-01' });
   await pushRecords(emptyAccount, { sale: [sale] });
-  await expect(
-    page.getByText(t('inventory:detail.oversoldNotice', { count: 2, unitCount: 2 })),
-  ).toBeVisible();
+  await expect(page.getByText(t('inventory:detail.oversoldNotice', { count: 2 }))).toBeVisible();
   await captureScreen(page, 'detail-oversold');
 
   await actions.goBack();

@@ -5,14 +5,12 @@ import { countUnitsUsedInMonth } from '../../domain/consumption';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useToday } from '../../hooks/useToday';
 import { getMonth } from '../../utils/dates';
-import { useUnitText } from '../shared/useUnitText';
 
 /** The header figures of My Consumption. `summaries` has the soonest restock first. */
 export default function ConsumptionFigures({ summaries, history }) {
   const { t } = useTranslation('consumption');
   const { formatShortDate } = useFormatters();
   const today = useToday();
-  const getUnitText = useUnitText();
   const monthUnitCount = countUnitsUsedInMonth(history, getMonth(today));
 
   function describeNextRestock() {
@@ -25,7 +23,11 @@ export default function ConsumptionFigures({ summaries, history }) {
 
   return (
     <HeaderTileRow>
-      <HeaderTile isLarge label={t('usedThisMonth')} value={getUnitText('unitCount', monthUnitCount)} />
+      <HeaderTile
+        isLarge
+        label={t('usedThisMonth')}
+        value={t('inventory:unitCount', { count: monthUnitCount })}
+      />
       <HeaderTile isLarge label={t('nextRestock')} value={describeNextRestock()} />
     </HeaderTileRow>
   );

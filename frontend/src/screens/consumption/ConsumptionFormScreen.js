@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { DateField, Stepper } from '../../components';
+import { DateField } from '../../components';
 import FormInput from '../../components/form/FormInput';
 import { buildConsumptionSchema } from '../../domain/validation/consumptionSchema';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -8,6 +8,7 @@ import { useRecordForm } from '../../hooks/useRecordForm';
 import { useToday } from '../../hooks/useToday';
 import FormScreen from '../shared/FormScreen';
 import ProductField from '../shared/ProductField';
+import StepperCard from '../shared/StepperCard';
 import { useDeleteActions } from '../shared/useDeleteActions';
 
 /** Route params: those of useRecordForm, and `draft: {productId}`. */
@@ -39,7 +40,7 @@ export default function ConsumptionFormScreen({ route }) {
     >
       <FormInput as={ProductField} control={control} name="productId" label={t('inventory:product')} />
       <FormInput
-        as={Stepper}
+        as={StepperCard}
         control={control}
         name="qty"
         label={t('common:quantity')}

@@ -4,25 +4,23 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, IconButton, ListRow } from '../../components';
-import { spacing } from '../../constants/theme';
+import { sizes, spacing } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import ProductTile from '../shared/ProductTile';
 import SupplyBar from '../shared/SupplyBar';
-import { useUnitText } from '../shared/useUnitText';
 
 /** @param {import('../../domain/consumption').ConsumptionSummary} props.summary */
 function SummaryRow({ summary: { product, usedCount, lastIntakeDate, supply } }) {
   const { t } = useTranslation('consumption');
   const { formatShortDate } = useFormatters();
   const navigation = useNavigation();
-  const getUnitText = useUnitText();
 
   return (
     <>
       <ListRow
         leading={<ProductTile product={product} />}
         title={product.name}
-        subtitle={getUnitText('consumption:usedCount', usedCount)}
+        subtitle={t('usedCount', { count: usedCount })}
         onPress={() => navigation.navigate('ProductDetail', { id: product.id })}
         action={
           <IconButton
@@ -60,5 +58,10 @@ export default memo(SummaryRow);
 const styles = StyleSheet.create({
   row: { paddingTop: spacing.lg },
   logButton: { marginEnd: 6 },
-  supply: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg + spacing.xs },
+  // Starts under the row's title, like the divider.
+  supply: {
+    paddingStart: spacing.lg + sizes.avatar + spacing.md,
+    paddingEnd: spacing.lg,
+    paddingBottom: spacing.lg + spacing.xs,
+  },
 });

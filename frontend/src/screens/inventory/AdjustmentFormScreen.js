@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { ChoiceField, DateField, Stepper } from '../../components';
+import { ChoiceField, DateField } from '../../components';
 import FormInput from '../../components/form/FormInput';
 import { REMOVAL_REASONS } from '../../domain/validation/adjustmentSchema';
 import { useToday } from '../../hooks/useToday';
 import DeletedRecordScreen from '../shared/DeletedRecordScreen';
 import FormScreen from '../shared/FormScreen';
+import StepperCard from '../shared/StepperCard';
 import { useDeleteActions } from '../shared/useDeleteActions';
-import { useUnitText } from '../shared/useUnitText';
 import LotField from './LotField';
 import ProductSummary from './ProductSummary';
 import { useAdjustmentForm } from './useAdjustmentForm';
@@ -19,7 +19,6 @@ import { useAdjustmentForm } from './useAdjustmentForm';
 export default function AdjustmentFormScreen({ route }) {
   const { t } = useTranslation('inventory');
   const today = useToday();
-  const getUnitText = useUnitText();
   const form = useAdjustmentForm(route.params);
   const deleteActions = useDeleteActions(form, {
     entity: 'stockAdjustment',
@@ -47,7 +46,7 @@ export default function AdjustmentFormScreen({ route }) {
           name="qty"
           label={t('count.quantity')}
           icon="clipboard-outline"
-          hint={getUnitText('count.quantityHint', lotStatus.remainingCount)}
+          hint={t('count.quantityHint', { count: lotStatus.remainingCount })}
           autoFocus={!original}
           inputMode="numeric"
           enterKeyHint="done"
@@ -63,11 +62,11 @@ export default function AdjustmentFormScreen({ route }) {
             options={REMOVAL_REASONS.map((value) => ({ value, label: t(`removal.reasons.${value}`) }))}
           />
           <FormInput
-            as={Stepper}
+            as={StepperCard}
             control={control}
             name="qty"
             label={t('common:quantity')}
-            hint={getUnitText('removal.quantityHint', lotStatus.remainingCount)}
+            hint={t('removal.quantityHint', { count: lotStatus.remainingCount })}
           />
         </>
       )}

@@ -2,20 +2,18 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components';
-import { useUnitText } from '../shared/useUnitText';
 import ProductCardFrame from './ProductCardFrame';
 import { useArchiveActions } from './useArchiveActions';
 
 /** @param {import('../../domain/stock').ProductStock} props.stock */
 function ArchivedProductCard({ stock: { product, onHandCount } }) {
   const { t } = useTranslation('inventory');
-  const getUnitText = useUnitText();
   const { restoreProduct } = useArchiveActions(product);
 
   return (
     <ProductCardFrame
       product={product}
-      subtitle={getUnitText('common:inStock', onHandCount)}
+      subtitle={t('common:inStock', { unitCount: onHandCount })}
       action={
         <Button
           variant="text"

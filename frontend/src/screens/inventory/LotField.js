@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 
 import { Icon, IconTile, ListRow, SelectField, Sheet } from '../../components';
 import { joinDetails } from '../../utils/text';
-import { useUnitText } from '../shared/useUnitText';
 import { useLotTexts } from './useLotTexts';
 
 /**
@@ -13,7 +12,6 @@ import { useLotTexts } from './useLotTexts';
  */
 export default function LotField({ lots, value, onChange }) {
   const { t } = useTranslation('inventory');
-  const getUnitText = useUnitText();
   const { describeExpiry, describeReceipt } = useLotTexts();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const isSelected = (status) => status.lot.id === value;
@@ -31,7 +29,7 @@ export default function LotField({ lots, value, onChange }) {
         leading={<IconTile icon="layers-outline" tone={status.isExpired ? 'red' : 'teal'} />}
         title={describeExpiry(status)}
         subtitle={joinDetails([
-          getUnitText('lot.remainingCount', status.remainingCount),
+          t('lot.remainingCount', { count: status.remainingCount }),
           describeReceipt(status),
         ])}
         trailing={isSelected(status) && <Icon name="checkmark-circle" size={24} color="primaryText" />}

@@ -1,7 +1,7 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { DateField, Stepper } from '../../components';
+import { DateField } from '../../components';
 import FormInput from '../../components/form/FormInput';
 import { buildLotSchema } from '../../domain/validation/lotSchema';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -9,7 +9,7 @@ import { useRecordForm } from '../../hooks/useRecordForm';
 import { useToday } from '../../hooks/useToday';
 import FormScreen from '../shared/FormScreen';
 import ProductField from '../shared/ProductField';
-import { useUnitText } from '../shared/useUnitText';
+import StepperCard from '../shared/StepperCard';
 import ExpiryField from './ExpiryField';
 import ProductSummary from './ProductSummary';
 import { useProductStock } from './useProductStock';
@@ -19,7 +19,6 @@ export default function LotFormScreen({ route }) {
   const { t } = useTranslation('inventory');
   const { localeTag } = useFormatters();
   const today = useToday();
-  const getUnitText = useUnitText();
   const { id, draft } = route.params ?? {};
   const isNew = !id;
 
@@ -39,14 +38,14 @@ export default function LotFormScreen({ route }) {
   });
   const { control } = form;
   const stock = useProductStock(useWatch({ control, name: 'productId' }));
-  const oversoldHint = stock?.oversoldCount > 0 && getUnitText('lotForm.oversoldHint', stock.oversoldCount);
+  const oversoldHint = stock?.oversoldCount > 0 && t('lotForm.oversoldHint', { count: stock.oversoldCount });
 
   return (
     <FormScreen form={form} title={t(isNew ? 'addStock' : 'lot.edit')} submitLabel={t('lotForm.save')}>
       {isNew && <FormInput as={ProductField} control={control} name="productId" label={t('product')} />}
       {!isNew && stock && <ProductSummary stock={stock} />}
       <FormInput
-        as={Stepper}
+        as={StepperCard}
         control={control}
         name="quantity"
         label={t('common:quantity')}

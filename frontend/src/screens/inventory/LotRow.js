@@ -26,11 +26,10 @@ function LotRow({ lotStatus, onOpenMenu }) {
       title={describeExpiry(lotStatus)}
       subtitle={describeReceipt(lotStatus)}
       trailing={<UnitFigure unitCount={remainingCount} caption={t('lot.left', { count: remainingCount })} />}
+      chevron="forward"
       onPress={() => onOpenMenu(lot.id)}
     >
-      {isExpiring && (
-        <ExpiryBadge unitCount={remainingCount} daysToExpiry={daysToExpiry} style={styles.badge} />
-      )}
+      {isExpiring && <ExpiryBadge daysToExpiry={daysToExpiry} style={styles.badge} />}
     </ListRow>
   );
 }

@@ -32,7 +32,7 @@ function MovementRow({ entity, record, date, unitChange, onOpenLotMenu }) {
       case 'consumption':
         return t('history.consumption');
       case 'count':
-        return t('history.count', { unitCount: formatNumber(record.qty) });
+        return t('history.count', { count: record.qty });
       default:
         return t(`removal.reasons.${kind}`);
     }

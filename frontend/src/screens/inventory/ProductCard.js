@@ -7,12 +7,16 @@ import ProductCardFrame from './ProductCardFrame';
 import StockBadges from './StockBadges';
 import UnitFigure from './UnitFigure';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 /** @param {import('../../domain/stock').ProductStock} props.stock */
 function ProductCard({ stock }) {
   const { t } = useTranslation('inventory');
   const { formatCurrency, formatShortDate } = useFormatters();
   const { product, onHandCount, nextExpiry } = stock;
-  const expiryText = nextExpiry && t('list.expiresOn', { date: formatShortDate(nextExpiry.date) });
+  const expiryText =
+    nextExpiry &&
+    t('list.expiresOn', { date: formatShortDate(nextExpiry.date) }).replaceAll(' ', NO_BREAK_SPACE);
 
   return (
     <ProductCardFrame

@@ -67,14 +67,14 @@ describe('stock', () => {
     });
     await recordSale({ qty: 3 });
     await openProductDetail('Vanilla Shake');
-    expect(queryRow('Expires Dec 1')).toHaveTextContent(/4left$/);
+    expect(queryRow('Expires Dec 1')).toHaveTextContent(/4left/);
 
     await pressButton('Ana Robles');
     await pressButton('Delete sale');
     await pressButton('Delete');
 
-    expect(queryRow('Expires Dec 1')).toHaveTextContent(/5left$/);
-    expect(queryRow('Expires Aug 1')).toHaveTextContent(/2left$/);
+    expect(queryRow('Expires Dec 1')).toHaveTextContent(/5left/);
+    expect(queryRow('Expires Aug 1')).toHaveTextContent(/2left/);
   });
 
   test('deducts an offline sale and another phone’s sale', async () => {
@@ -97,7 +97,7 @@ describe('lots', () => {
 
     await pressButton('Show 1 empty lot');
 
-    expect(queryRow('Expires Dec 1')).toHaveTextContent(/0left$/);
+    expect(queryRow('Expires Dec 1')).toHaveTextContent(/0left/);
   });
 
   test('adds a lot that does not expire', async () => {

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { Divider, Field, Stepper } from '../../components';
+import { Field } from '../../components';
 import FormInput from '../../components/form/FormInput';
 import { useToday } from '../../hooks/useToday';
 import FormScreen from '../shared/FormScreen';
+import StepperCard from '../shared/StepperCard';
 import ExpiryField from './ExpiryField';
 import ProductFields from './ProductFields';
 import { useProductForm } from './useProductForm';
@@ -28,9 +29,8 @@ export default function ProductFormScreen({ navigation, route }) {
       <ProductFields form={form} />
       {!original && !isLotFormOpen && (
         <>
-          <Divider />
           <FormInput
-            as={Stepper}
+            as={StepperCard}
             control={control}
             name="firstLot.quantity"
             label={t('productForm.firstLotQuantity')}

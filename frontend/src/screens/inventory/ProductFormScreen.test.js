@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildContact, buildProduct } from '../../../test/factories';
 import {
+  addLot,
   fillProductForm,
   openNewProductForm,
   openProductDetail,
@@ -45,6 +46,16 @@ test('saves the first stock with a new product', async () => {
   expect(phone.listServerRecords('stockLot')).toMatchObject([
     { productId: product.id, quantity: 6, receivedOn: '2027-03-10', expiresOn: '2027-11-12' },
   ]);
+});
+
+test('offers to add stock after saving a product without any', async () => {
+  await renderNewProductForm();
+  await fillProductForm();
+  await saveProduct();
+
+  await addLot({ quantity: 6 });
+
+  expect(screen.getByLabelText('Units, 6')).toBeOnTheScreen();
 });
 
 test('asks for the expiry of the first stock', async () => {

@@ -20,7 +20,7 @@ export default function ProductOverview({ stock }) {
   return (
     <View style={styles.container}>
       <TileRow style={styles.actions}>
-        <ActionTile {...buildAddStockAction(product)} />
+        <ActionTile {...buildAddStockAction(product.id)} />
         <ActionTile
           icon="bag-add-outline"
           label={t('detail.newSale')}

@@ -1,17 +1,18 @@
+import { useTranslation } from 'react-i18next';
+
 import { ListRow, RowGroup } from '../../components';
 import ProductTile from '../shared/ProductTile';
-import { useUnitText } from '../shared/useUnitText';
 
 /** Names the product of a form in which it cannot be changed. */
 export default function ProductSummary({ stock: { product, onHandCount } }) {
-  const getUnitText = useUnitText();
+  const { t } = useTranslation();
 
   return (
     <RowGroup>
       <ListRow
         leading={<ProductTile product={product} />}
         title={product.name}
-        subtitle={getUnitText('common:inStock', onHandCount)}
+        subtitle={t('inStock', { unitCount: onHandCount })}
       />
     </RowGroup>
   );

@@ -4,18 +4,16 @@ import { Button, ScreenFooter } from '../../components';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useToday } from '../../hooks/useToday';
 import { useShareText } from '../shared/useShareText';
-import { useUnitText } from '../shared/useUnitText';
 
 /** @param {import('../../domain/toOrder').OrderItem[]} props.items Shared as one line of text each. */
 export default function ShareOrderFooter({ items }) {
   const { t } = useTranslation('inventory');
   const { formatLongDate } = useFormatters();
   const today = useToday();
-  const getUnitText = useUnitText();
   const shareText = useShareText();
 
   function formatLine({ product: { name, sku }, orderCount }) {
-    return getUnitText(sku ? 'order.lineWithSku' : 'order.line', orderCount, { name, sku });
+    return t(sku ? 'order.lineWithSku' : 'order.line', { count: orderCount, name, sku });
   }
 
   function handleShare() {

@@ -2,13 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Badge } from '../../components';
-import { useUnitText } from '../shared/useUnitText';
 import ExpiryBadge from './ExpiryBadge';
 
 /** What needs attention in a ProductStock, as the children of a ListRow. */
 export default function StockBadges({ stock: { onHandCount, oversoldCount, expiredCount, nextExpiry } }) {
   const { t } = useTranslation('inventory');
-  const getUnitText = useUnitText();
   const isOutOfStock = onHandCount === 0 && oversoldCount === 0;
 
   return (
@@ -24,7 +22,7 @@ export default function StockBadges({ stock: { onHandCount, oversoldCount, expir
         <Badge
           tone="red"
           icon="alert-circle"
-          label={getUnitText('badges.expired', expiredCount)}
+          label={t('badges.expired', { count: expiredCount })}
           style={styles.badge}
         />
       )}
@@ -32,7 +30,7 @@ export default function StockBadges({ stock: { onHandCount, oversoldCount, expir
         <Badge
           tone="amber"
           icon="warning"
-          label={getUnitText('badges.oversold', oversoldCount)}
+          label={t('badges.oversold', { count: oversoldCount })}
           style={styles.badge}
         />
       )}

@@ -61,12 +61,13 @@ export default function StockList({ stock: { lots, history }, ...listProps }) {
         sections={lots.length > 0 ? [lotSection, ...historySections] : historySections}
         getItemKey={(item) => item.key}
         renderItem={renderItem}
-        skeleton={<ListSkeleton leading="tile" rowCount={3} style={styles.skeleton} />}
+        skeleton={<ListSkeleton leading="tile" rowCount={3} style={styles.placeholder} />}
         emptyState={
           <EmptyState
             icon="layers-outline"
             title={t('detail.emptyTitle')}
             message={t('detail.emptyMessage')}
+            style={styles.placeholder}
           />
         }
       />
@@ -82,5 +83,5 @@ export default function StockList({ stock: { lots, history }, ...listProps }) {
 }
 
 const styles = StyleSheet.create({
-  skeleton: { marginTop: spacing.cardGap },
+  placeholder: { marginTop: spacing.cardGap },
 });

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components';
 import { findLotToCount, findLotToWriteOff } from '../../domain/stock';
-import { useUnitText } from '../shared/useUnitText';
 import { useArchiveActions } from './useArchiveActions';
 import { useStockActions } from './useStockActions';
 
@@ -10,13 +9,12 @@ import { useStockActions } from './useStockActions';
 export default function StockNotices({ stock }) {
   const { t } = useTranslation('inventory');
   const { product, oversoldCount, expiredCount } = stock;
-  const getUnitText = useUnitText();
   const { restoreProduct } = useArchiveActions(product);
   const { buildAddStockAction, buildCountAction, buildWriteOffAction } = useStockActions();
 
   const lotToCount = findLotToCount(stock);
   const lotToWriteOff = findLotToWriteOff(stock);
-  const oversoldAction = lotToCount ? buildCountAction(lotToCount) : buildAddStockAction(product);
+  const oversoldAction = lotToCount ? buildCountAction(lotToCount) : buildAddStockAction(product.id);
   const writeOffAction = lotToWriteOff && buildWriteOffAction(lotToWriteOff);
 
   return (
@@ -33,8 +31,8 @@ export default function StockNotices({ stock }) {
       {oversoldCount > 0 && (
         <Banner
           icon="warning"
-          text={getUnitText('detail.oversoldNotice', oversoldCount)}
-          actionLabel={oversoldAction.label}
+          text={t('detail.oversoldNotice', { count: oversoldCount })}
+          actionLabel={t(lotToCount ? 'count.action' : 'detail.addStock')}
           onPress={oversoldAction.onPress}
         />
       )}
@@ -42,7 +40,7 @@ export default function StockNotices({ stock }) {
         <Banner
           tone="red"
           icon="alert-circle"
-          text={getUnitText('detail.expiredNotice', expiredCount)}
+          text={t('detail.expiredNotice', { count: expiredCount })}
           actionLabel={writeOffAction.label}
           onPress={writeOffAction.onPress}
         />

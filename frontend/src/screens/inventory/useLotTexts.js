@@ -1,13 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks/useFormatters';
-import { useUnitText } from '../shared/useUnitText';
 
 /** Returns the two functions that name a LotStatus: "Expires Mar 16" and "10 received Jan 4". */
 export function useLotTexts() {
   const { t } = useTranslation('inventory');
   const { formatShortDate } = useFormatters();
-  const getUnitText = useUnitText();
 
   return {
     describeExpiry({ lot, isExpired }) {
@@ -17,6 +15,6 @@ export function useLotTexts() {
       return t(isExpired ? 'lot.expiredOn' : 'lot.expiresOn', { date: formatShortDate(lot.expiresOn) });
     },
     describeReceipt: ({ lot }) =>
-      getUnitText('lot.receipt', lot.quantity, { date: formatShortDate(lot.receivedOn) }),
+      t('lot.receipt', { count: lot.quantity, date: formatShortDate(lot.receivedOn) }),
   };
 }

@@ -21,10 +21,10 @@ export function useStockActions() {
   }
 
   return {
-    buildAddStockAction: (product) => ({
+    buildAddStockAction: (productId) => ({
       ...MOVEMENT_STYLES.stockLot,
       label: t('addStock'),
-      onPress: () => navigation.navigate('LotForm', { draft: { productId: product.id } }),
+      onPress: () => navigation.navigate('LotForm', { draft: { productId } }),
     }),
     buildCountAction: (lotStatus) => buildAdjustmentAction(lotStatus, 'count.action', { reason: 'count' }),
     buildRemovalAction: (lotStatus) =>
