@@ -38,5 +38,4 @@ sql:
         out: internal/assistant/assistantdb
         # pgx scans uuid.UUID through its text form, which is slow for thousands of rows per request.
         overrides:
-          - { column: contacts.id, go_type: github.com/jackc/pgx/v5/pgtype.UUID }
           - { column: products.id, go_type: github.com/jackc/pgx/v5/pgtype.UUID }

@@ -28,17 +28,20 @@ var unrelatedField = &nameField{pattern: wildcardPattern}
 type fieldAnalyzer struct {
 	rules          matchRules
 	messageWords   []string
+	prefixFilter   *token.PrefixFilter
 	compactMessage string
 	fieldsByText   map[string]*nameField
 	exactWords     map[string]bool
 }
 
-func newFieldAnalyzer(message []token.Token, rules matchRules, entryCount int) *fieldAnalyzer {
+func newFieldAnalyzer(message []token.Token, rules matchRules) *fieldAnalyzer {
+	messageWords := listDistinctWords(message)
 	return &fieldAnalyzer{
 		rules:          rules,
-		messageWords:   listDistinctWords(message),
+		messageWords:   messageWords,
+		prefixFilter:   token.NewPrefixFilter(strings.Join(messageWords, " ")),
 		compactMessage: joinTokens(message),
-		fieldsByText:   make(map[string]*nameField, entryCount/2),
+		fieldsByText:   map[string]*nameField{},
 		exactWords:     map[string]bool{},
 	}
 }
@@ -51,6 +54,16 @@ func listDistinctWords(message []token.Token) []string {
 		}
 	}
 	return words
+}
+
+// resemblesMessage reports whether some word of name is similar to one of the message.
+func (analyzer *fieldAnalyzer) resemblesMessage(name string) bool {
+	for text := range strings.SplitSeq(name, " ") {
+		if analyzer.prefixFilter.MayMatch(text) && len(analyzer.getField(text).typedWords) > 0 {
+			return true
+		}
+	}
+	return false
 }
 
 func (analyzer *fieldAnalyzer) getField(text string) *nameField {

@@ -30,19 +30,19 @@ type nameIndex struct {
 
 // buildNameIndex visits every entry of the business, so its loop reuses the buffers.
 func buildNameIndex(entries []Entry, message []token.Token, rules matchRules) nameIndex {
-	analyzer := newFieldAnalyzer(message, rules, len(entries))
+	analyzer := newFieldAnalyzer(message, rules)
 	index := nameIndex{rules: rules, entriesBySKU: indexSKUs(entries, message), exactWords: analyzer.exactWords}
 	groupsByPattern := map[string]*nameGroup{}
 	var pattern []byte
 	var typedWords []string
 	for _, entry := range entries {
+		if !analyzer.resemblesMessage(entry.Name) {
+			continue
+		}
 		pattern, typedWords = pattern[:0], typedWords[:0]
 		for text := range strings.SplitSeq(entry.Name, " ") {
 			field := analyzer.getField(text)
 			pattern, typedWords = append(pattern, field.pattern...), append(typedWords, field.typedWords...)
-		}
-		if len(typedWords) == 0 {
-			continue
 		}
 		group, ok := groupsByPattern[string(pattern)]
 		if !ok {

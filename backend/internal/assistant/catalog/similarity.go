@@ -67,7 +67,9 @@ func isFeminineForm(feminine, masculine string) bool {
 
 // hasSameLetters reports whether the words differ only in the order or the doubling of letters.
 func hasSameLetters(a, b string) bool {
-	return strings.Trim(a, b) == "" && strings.Trim(b, a) == ""
+	return !strings.ContainsFunc(a+b, func(letter rune) bool {
+		return !strings.ContainsRune(a, letter) || !strings.ContainsRune(b, letter)
+	})
 }
 
 func compareProductWords(typed, word string) similarity {

@@ -16,7 +16,10 @@ const (
 	spokenMinuteStep = 5
 )
 
-var clockPattern = regexp.MustCompile(`^(\d{1,2})(?:[:.]?([0-5]\d)(?::[0-5]\d)?)?$`)
+var (
+	clockPattern = regexp.MustCompile(`^(\d{1,2})(?:[:.]?([0-5]\d)(?::[0-5]\d)?)?$`)
+	phonePattern = regexp.MustCompile(`^(\d{3}-){1,2}\d{4}$`)
+)
 
 // readClock reads any form of a time of day, without its preposition.
 func readClock(cursor *token.Cursor) fields {
@@ -78,7 +81,7 @@ func readHour(cursor *token.Cursor) fields {
 		return fields{hourField: hour}
 	}
 	parts := captureIntegers(clockPattern, current.Text)
-	if parts == nil || parts[0] > maxHour || current.Role != token.Unassigned {
+	if parts == nil || parts[0] > maxHour || current.Role != token.Unassigned || isPhoneNumber(*cursor) {
 		return nil
 	}
 	cursor.Index++
@@ -90,6 +93,11 @@ func readHour(cursor *token.Cursor) fields {
 		stated[meridiemField] = 0
 	}
 	return stated
+}
+
+// isPhoneNumber tells "555-1234" from the range "930-1030am".
+func isPhoneNumber(lookahead token.Cursor) bool {
+	return phonePattern.MatchString(readJoinedNumbers(&lookahead)) && !lookahead.IsAt(vocabulary.Meridiem)
 }
 
 // readTrailingMinutes reads what follows the hour in "four thirty", "4 y media" or "5 menos 10".

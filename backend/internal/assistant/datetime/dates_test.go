@@ -132,7 +132,7 @@ func TestResolveIgnoresTheDateOfALaterPayment(t *testing.T) {
 	assert.Empty(t, resolve("sold 2, she will pay friday", datetime.Past).Date)
 }
 
-func TestResolveMonth(t *testing.T) {
+func TestResolveMonthFindsTheLatestMatchingMonth(t *testing.T) {
 	t.Parallel()
 	for text, expected := range map[string]string{
 		"points":        "2027-03",

@@ -86,7 +86,7 @@ func Recognize(sentence *token.Sentence, isMonthFirst bool) Expressions {
 func readLongest(sentence *token.Sentence, start int, rules []rule) expression {
 	cursor := sentence.NewCursor(start)
 	ruleStarts := []int{start}
-	if cursor.Accept(vocabulary.DatePreposition) {
+	if cursor.Accept(vocabulary.DatePreposition, vocabulary.Recurrence) {
 		ruleStarts = append(ruleStarts, cursor.Index)
 	}
 	for cursor.Accept(vocabulary.DateArticle) {

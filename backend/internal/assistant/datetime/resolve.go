@@ -2,6 +2,7 @@ package datetime
 
 import (
 	"cmp"
+	"slices"
 	"time"
 
 	"holadia/backend/internal/assistant/token"
@@ -43,6 +44,8 @@ type Moment struct {
 	HasInvalidDate bool
 	// HasVagueDate reports a week or a month without a day, such as "last week".
 	HasVagueDate bool
+	// IsRecurring reports that the moment is the first of a series: "every Monday".
+	IsRecurring bool
 	// DaySign is -1 before today, 1 after today, and 0 for today or no date.
 	DaySign int
 	// Spans are the tokens that state the moment.
@@ -52,7 +55,11 @@ type Moment struct {
 // Resolve returns the moment that the sentence refers to. now is in the user's time zone.
 func (found Expressions) Resolve(now time.Time, direction Direction) Moment {
 	stated, spans := found.selectFields(direction)
-	moment, today := Moment{Spans: spans, HasHour: stated.hasAny(hourField)}, truncateToDate(now)
+	isRecurring := slices.ContainsFunc(spans, func(span token.Span) bool {
+		return found.snapshot.ContainsBetween(span.Start, span.End, vocabulary.Recurrence)
+	})
+	moment := Moment{Spans: spans, HasHour: stated.hasAny(hourField), IsRecurring: isRecurring}
+	today := truncateToDate(now)
 	if minutes, ok := stated[addedMinutesField]; ok {
 		now = now.Add(time.Duration(minutes) * time.Minute)
 		moment.Time = now.Format(timeLayout)

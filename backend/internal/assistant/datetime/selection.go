@@ -19,6 +19,7 @@ func (found Expressions) selectFields(direction Direction) (fields, []token.Span
 	groups := groupAdjacent(found.expressions)
 	if direction == Past {
 		groups = slices.DeleteFunc(groups, found.isDeferred)
+		groups = slices.DeleteFunc(groups, found.isPurpose)
 	}
 	slices.SortStableFunc(groups, func(a, b expression) int { return found.rankGroup(a) - found.rankGroup(b) })
 
@@ -50,7 +51,7 @@ func groupAdjacent(expressions []expression) []expression {
 }
 
 // rankGroup sorts two kinds of date last: one that describes a noun ("Friday's demo", "el pedido del
-// lunes"), and one in the story before a command ("she was out today, remind me tomorrow").
+// lunes"), and one in the statement before a command ("she was out today, remind me tomorrow").
 func (found Expressions) rankGroup(group expression) int {
 	tokens := found.snapshot.Tokens[group.Start:group.End]
 	describesNoun := tokens[0].Has(vocabulary.Of) || found.sentence.At(group.Start-1).Has(vocabulary.Topic) ||
@@ -70,6 +71,14 @@ func (found Expressions) isDeferred(group expression) bool {
 	return found.sentence.ContainsBetween(0, group.Start, vocabulary.SaleVerbs...) &&
 		found.sentence.ContainsEarlierInClause(group.Start,
 			vocabulary.Deferral, vocabulary.Future, vocabulary.Obligation, vocabulary.Hypothetical)
+}
+
+// isPurpose reports whether group is the day that a purchase is for: "ordered 2 for Friday".
+func (found Expressions) isPurpose(group expression) bool {
+	isPast := group.fields[relativeDayField] < 0 || group.fields[weekdayShiftField] < 0 || group.fields[addedDaysField] < 0
+	hasMarker := found.snapshot.At(group.Start).Has(vocabulary.Beneficiary) ||
+		found.snapshot.At(group.Start-1).Has(vocabulary.Occasion)
+	return hasMarker && !isPast && found.sentence.ContainsEarlierInClause(group.Start, vocabulary.SaleVerbs...)
 }
 
 func hasConflict(a, b fields) bool {

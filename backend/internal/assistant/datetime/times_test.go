@@ -10,7 +10,7 @@ import (
 	"holadia/backend/internal/assistant/datetime"
 )
 
-func TestResolvePlacesABareHourInTheWorkingDay(t *testing.T) {
+func TestResolveReadsABareHourAsDaytime(t *testing.T) {
 	t.Parallel()
 	for text, expected := range map[string]string{
 		"at 7":         "19:00",
@@ -49,7 +49,7 @@ func TestResolveGivesEachDayPeriodADefaultHour(t *testing.T) {
 	}
 }
 
-func TestResolvePlacesAnHourInItsDayPeriod(t *testing.T) {
+func TestResolveTakesTheMeridiemFromTheDayPeriod(t *testing.T) {
 	t.Parallel()
 	for text, expected := range map[string]string{
 		"tonight at 8":   "20:00",
@@ -72,12 +72,13 @@ func TestResolveTakesTheStartOfARange(t *testing.T) {
 	}
 }
 
-func TestResolveFindsNoTimeInAmounts(t *testing.T) {
+func TestResolveFindsNoTimeInOtherNumbers(t *testing.T) {
 	t.Parallel()
 	for _, text := range []string{
 		"at 18 each",
 		"for 3 people",
 		"at 20 dollars",
+		"at 555-1234",
 	} {
 		assert.Empty(t, resolve(text, datetime.Future).Time, text)
 	}

@@ -22,6 +22,8 @@ type Facts struct {
 	HasPerson bool
 	// HasContact reports that the person matches at least one contact.
 	HasContact bool
+	// IsAboutRelative reports that the person only identifies someone else: "Ana's kids".
+	IsAboutRelative bool
 	// HasItem reports something that could have been sold, in the catalog or not.
 	HasItem         bool
 	HasKnownProduct bool
@@ -41,6 +43,10 @@ type Facts struct {
 
 func (facts Facts) hasMoment() bool {
 	return facts.HasDate || facts.HasTime
+}
+
+func (facts Facts) isFutureDay() bool {
+	return facts.IsFuture && !facts.HasVagueDate
 }
 
 // ClassifyAction returns the action that sentence requests. A reminder phrase takes precedence
@@ -66,37 +72,4 @@ func ClassifyAction(sentence *token.Sentence, facts Facts) Action {
 		}
 	}
 	return classifyWithoutCue(sentence, facts)
-}
-
-// classifyWithoutCue recognizes a request by its parts alone: "2 shakes to Ana", "Ana tomorrow at 3",
-// "yoga with Ana tomorrow" and "surprise Ana tomorrow".
-func classifyWithoutCue(sentence *token.Sentence, facts Facts) Action {
-	if !facts.HasPerson || isQuestioned(sentence, len(sentence.Tokens)-1) {
-		return NoAction
-	}
-	if facts.IsListOnly && facts.HasQuantity && !facts.IsFuture && (facts.HasContact || facts.HasKnownProduct) {
-		return Sale
-	}
-	if facts.IsPast || sentence.Contains(vocabulary.SaleVerbs...) || sentence.Contains(vocabulary.Negation,
-		vocabulary.Hypothetical, vocabulary.Condition, vocabulary.Cancellation, vocabulary.Past) {
-		return NoAction
-	}
-
-	isUpcoming := facts.IsFuture && !facts.HasVagueDate
-	switch {
-	case !isUpcoming && sentence.Contains(vocabulary.PastForm):
-		return NoAction
-	case facts.HasClockTime && (facts.HasDate || sentence.Contains(vocabulary.CreateVerb)),
-		(isUpcoming || facts.HasDate && facts.HasTime) && sentence.Contains(vocabulary.With):
-		return Appointment
-	case isUpcoming && facts.HasContact && opensWithUnknownVerb(sentence):
-		return Reminder
-	default:
-		return NoAction
-	}
-}
-
-func opensWithUnknownVerb(sentence *token.Sentence) bool {
-	opening := sentence.At(findOpening(sentence, sentence.GetClause(0).End-1))
-	return opening.Role == token.Unassigned && opening.IsUnknownWord() && !opening.IsProductWord
 }

@@ -1,6 +1,8 @@
 package intent
 
 import (
+	"slices"
+
 	"holadia/backend/internal/assistant/token"
 	"holadia/backend/internal/assistant/vocabulary"
 )
@@ -21,7 +23,7 @@ func isAppointmentCue(sentence *token.Sentence, index int, facts Facts) bool {
 		return hasCommand
 	case hasCommand && cursor.IsAt(vocabulary.AppointmentNoun):
 		return true
-	case isOver(sentence, index, facts):
+	case isPastMeeting(sentence, index, facts), !hasCommand && reportsContactActivity(sentence, sentence.GetClause(index)):
 		return false
 	case cursor.IsAt(vocabulary.AppointmentNoun):
 		return facts.HasTime || (facts.HasPerson || facts.HasDate) && isAnnounced(sentence, index)
@@ -57,9 +59,18 @@ func isAgendaNoun(sentence *token.Sentence, cue token.Phrase, facts Facts) bool 
 	return !hasObject
 }
 
-// isOver reports whether the meeting at index already happened: "had coffee with Ana", or
+// reportsContactActivity reports whether span tells of a plan without the user: "Ana works tomorrow at 8".
+func reportsContactActivity(sentence *token.Sentence, span token.Span) bool {
+	return slices.ContainsFunc(sentence.ListPhrases(vocabulary.ContactActivity), func(activity token.Phrase) bool {
+		previous := sentence.At(activity.Start - 1)
+		followsSubject := previous.Role == token.PersonRole || previous.Has(vocabulary.Pronoun, vocabulary.Copula)
+		return followsSubject && activity.Overlaps(span)
+	})
+}
+
+// isPastMeeting reports whether the meeting at index already happened: "had coffee with Ana", or
 // "demo with Ana today, she bought 2 shakes".
-func isOver(sentence *token.Sentence, index int, facts Facts) bool {
+func isPastMeeting(sentence *token.Sentence, index int, facts Facts) bool {
 	clause := sentence.GetClause(index)
 	endedInSale := facts.HasKnownProduct && !facts.HasTime && sentence.Contains(vocabulary.SaleVerbs...)
 	return facts.IsPast ||

@@ -28,7 +28,7 @@ func isDenied(sentence *token.Sentence, index int) bool {
 	return false
 }
 
-// isCommandNegated matches "no need to remind me". Unlike isDenied, it ignores the story before
+// isCommandNegated matches "no need to remind me". Unlike isDenied, it ignores the statement before
 // a dictated command: "she didn't answer remind me to call again".
 func isCommandNegated(sentence *token.Sentence, index int) bool {
 	for _, previous := range slices.Backward(sentence.Tokens[sentence.GetClause(index).Start:index]) {
@@ -81,9 +81,9 @@ func findOpening(sentence *token.Sentence, index int) int {
 	cursor := sentence.NewCursor(sentence.GetClause(index).Start)
 	for ; cursor.Index < index; cursor.Index++ {
 		current := cursor.Peek()
-		isLeadIn := current.Has(vocabulary.Conjunction, vocabulary.Adverb, vocabulary.Clitic, vocabulary.Idiom) &&
+		isPrefix := current.Has(vocabulary.Conjunction, vocabulary.Adverb, vocabulary.Clitic, vocabulary.Idiom) &&
 			!cursor.IsAt(questionOpeners...)
-		if !isLeadIn && !current.IsCourtesy() && !current.IsSymbol() && current.Role != token.DateTimeRole {
+		if !isPrefix && !current.IsCourtesy() && !current.IsSymbol() && current.Role != token.DateTimeRole {
 			break
 		}
 	}

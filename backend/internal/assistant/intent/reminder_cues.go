@@ -23,11 +23,12 @@ func isReminderCue(sentence *token.Sentence, cue token.Phrase, facts Facts) bool
 // isTaskCue accepts something that the user has to do: "call Ana", "tengo que cobrarle a Luz".
 func isTaskCue(sentence *token.Sentence, index int, facts Facts) bool {
 	cursor := sentence.NewCursor(index)
-	startsTask := cursor.IsAt(vocabulary.Obligation, vocabulary.Future, vocabulary.ScheduleVerb) || cursor.IsAt(vocabulary.TaskVerbs...)
+	startsTask := cursor.IsAt(vocabulary.Obligation, vocabulary.Future, vocabulary.ScheduleVerb, vocabulary.ImpliedTask) ||
+		cursor.IsAt(vocabulary.TaskVerbs...)
 	if !startsTask || facts.IsPast || !isAsserted(sentence, index) {
 		return false
 	}
-	if schedulesTask(sentence, index) {
+	if schedulesTask(sentence, index) || cursor.IsAt(vocabulary.ImpliedTask) && facts.HasPerson {
 		return true
 	}
 	if cursor.Accept(vocabulary.Obligation) {
@@ -73,7 +74,7 @@ func isImperativeTask(cursor *token.Cursor, facts Facts) bool {
 		return false
 	case cursor.IsAt(vocabulary.LookupVerb) && verb.Tag != vocabulary.ContactVerb: // check the stock on Friday
 		return facts.HasDate && !cursor.Sentence.Contains(vocabulary.AgendaSubject, vocabulary.TotalsSubject)
-	case next.Has(vocabulary.LookupVerb): // tell me
+	case next.Has(vocabulary.LookupVerb), next.Has(vocabulary.FirstPerson) && !facts.hasMoment(): // tell me, give me
 		return false
 	default:
 		return facts.HasContact || facts.hasMoment() || facts.HasPerson && verb.Tag == vocabulary.ContactVerb

@@ -45,8 +45,10 @@ func hasSaleableObject(sentence *token.Sentence, cue token.Phrase) bool {
 			return true
 		}
 	}
-	followsProduct := cursor.PeekPrevious().IsProductWord || cursor.PeekPrevious().Role == token.ProductRole
-	return cursor.Peek().IsProductWord || cursor.IsAt(vocabulary.Negation) && (followsProduct || cursor.PeekPrevious().Has(vocabulary.Pronoun))
+	previous := cursor.PeekPrevious()
+	followsObject := previous.IsProductWord || previous.Role == token.ProductRole || previous.Has(vocabulary.Pronoun)
+	negatesNextClause := cursor.IsAt(vocabulary.Negation) && followsObject // bought 2 teas didn't pay
+	return cursor.Peek().IsProductWord || negatesNextClause
 }
 
 // isSoldByContact matches a partner's own sale: "Keisha sold 10 shakes".

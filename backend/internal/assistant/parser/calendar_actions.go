@@ -43,6 +43,9 @@ func (message analysis) collectCalendarNotes() reply.Builder {
 	if moment.HasInvalidDate {
 		notes.Add(messages.InvalidDate)
 	}
+	if moment.IsRecurring {
+		notes.Add(messages.NoRecurrence)
+	}
 	if moment.HasUnusualMealHour {
 		notes.Add(messages.UnusualMealHour)
 	}

@@ -16,7 +16,7 @@ func (message analysis) buildFallbackReply() string {
 		return !current.IsCourtesy()
 	})
 	isAboutBusiness := message.person.Name != "" || message.sale.HasKnownProduct ||
-		sentence.Contains(vocabulary.TotalsSubject, vocabulary.RemindVerb, vocabulary.AgendaSubject)
+		sentence.Contains(vocabulary.TotalsSubject, vocabulary.RemindVerb, vocabulary.AgendaSubject, vocabulary.AppointmentNoun)
 	switch {
 	case sentence.Contains(vocabulary.Cancellation) && (isAboutBusiness || sentence.Contains(vocabulary.SaleNoun)):
 		return messages.CannotChange

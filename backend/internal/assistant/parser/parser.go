@@ -84,6 +84,7 @@ func (message analysis) collectFacts() intent.Facts {
 	return intent.Facts{
 		HasPerson:       message.person.Name != "",
 		HasContact:      len(message.person.Contacts) > 0,
+		IsAboutRelative: message.person.IsIndirect,
 		HasItem:         len(message.sale.Lines) > 0,
 		HasKnownProduct: message.sale.HasKnownProduct,
 		HasQuantity:     message.sale.HasQuantity,

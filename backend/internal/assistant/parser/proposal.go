@@ -9,6 +9,7 @@ import (
 	"holadia/backend/internal/api"
 	"holadia/backend/internal/assistant/catalog"
 	"holadia/backend/internal/assistant/reply"
+	"holadia/backend/internal/assistant/vocabulary"
 )
 
 func buildProposal(replyText string, action api.ProposedAction) api.AssistantResponse {
@@ -17,6 +18,9 @@ func buildProposal(replyText string, action api.ProposedAction) api.AssistantRes
 
 // composeReply follows introduction with the notes, or with a prompt to confirm when there are none.
 func (message analysis) composeReply(introduction string, notes reply.Builder) string {
+	if message.sentence.Contains(vocabulary.Correction) {
+		notes.Add(message.messages.CheckCorrection)
+	}
 	return introduction + " " + cmp.Or(notes.String(), message.messages.ConfirmPrompt)
 }
 

@@ -39,7 +39,7 @@ func (message analysis) proposeSale() api.AssistantResponse {
 	})
 }
 
-// describeSale names everything on the card that the user has to settle or check.
+// describeSale names everything on the card that the user has to complete or check.
 func (message analysis) describeSale() string {
 	messages := message.messages
 	var notes reply.Builder

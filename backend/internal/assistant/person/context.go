@@ -53,7 +53,7 @@ func rateContext(sentence *token.Sentence, span token.Span) contextStrength {
 func introducesPerson(sentence *token.Sentence, index int) bool {
 	marker, previous := sentence.At(index), sentence.At(index-1)
 	switch {
-	case marker.Has(vocabulary.With, vocabulary.Honorific, vocabulary.Relation, vocabulary.SaleNoun):
+	case marker.Has(vocabulary.With, vocabulary.Honorific, vocabulary.Relation, vocabulary.SaleNoun, vocabulary.PersonMarker):
 		return true
 	case marker.Has(vocabulary.ContactVerb, vocabulary.MeetVerb, vocabulary.ScheduleVerb):
 		isNoun := previous.Has(vocabulary.Determiner) && !previous.Has(vocabulary.Clitic) // the phone bill
@@ -76,8 +76,9 @@ func isSubject(sentence *token.Sentence, span token.Span) bool {
 	if next.Has(vocabulary.DebtSubject, vocabulary.MeetVerb) {
 		return true
 	}
-	if sentence.GetClause(span.Start).Start < span.Start && previous.Role != token.DateTimeRole &&
-		!previous.Has(vocabulary.Complementizer) || previous.Has(vocabulary.Recipient) {
+	opensClause := sentence.GetClause(span.Start).Start == span.Start || previous.Role == token.DateTimeRole ||
+		previous.Has(vocabulary.Complementizer)
+	if !opensClause || previous.Has(vocabulary.Recipient) {
 		return false
 	}
 	if sentence.At(span.Start).IsContactWord {
@@ -91,8 +92,8 @@ func isSubject(sentence *token.Sentence, span token.Span) bool {
 
 // identifiesRelative matches the X of "X's sister" and of "la hermana de X".
 func identifiesRelative(sentence *token.Sentence, span token.Span) bool {
-	return sentence.At(span.End-1).IsPossessive && sentence.At(span.End).Has(vocabulary.Relation) ||
-		sentence.At(span.Start-1).Has(vocabulary.Of) && sentence.At(span.Start-2).Has(vocabulary.Relation)
+	return sentence.At(span.End-1).IsPossessive && sentence.At(span.End).Has(vocabulary.Relation, vocabulary.Relatives) ||
+		sentence.At(span.Start-1).Has(vocabulary.Of) && sentence.At(span.Start-2).Has(vocabulary.Relation, vocabulary.Relatives)
 }
 
 // isBuyerSubject matches the X of "X just bought" and of "X me compró".

@@ -66,8 +66,8 @@ func Resolve(sentence *token.Sentence, matches []catalog.Match) Person {
 func listMentions(sentence *token.Sentence, matches []catalog.Match) []mention {
 	var mentions []mention
 	addMention := func(candidate mention) {
-		isTaken := slices.ContainsFunc(mentions, func(other mention) bool { return other.Overlaps(candidate.Span) })
-		if candidate.confidence != rejected && !isTaken {
+		isOverlapping := slices.ContainsFunc(mentions, func(other mention) bool { return other.Overlaps(candidate.Span) })
+		if candidate.confidence != rejected && !isOverlapping {
 			mentions = append(mentions, candidate)
 		}
 	}
@@ -99,8 +99,9 @@ func rateMatch(sentence *token.Sentence, match catalog.Match) confidence {
 
 	context := rateContext(sentence, match.Span)
 	isOnlyAName := first.IsUnknownWord() && !first.IsProductWord
-	isEvident := match.Len() > 1 || !match.HasTypo &&
-		(isOnlyAName && match.HasFirstWord || sentence.IsProperNoun(match.Start) && !first.IsProductWord)
+	isFirstName := isOnlyAName && match.HasFirstWord
+	isCapitalizedName := sentence.IsProperNoun(match.Start) && !first.IsProductWord
+	isEvident := match.Len() > 1 || !match.HasTypo && (isFirstName || isCapitalizedName)
 	switch {
 	case isEvident && (sentence.At(match.Start-1).Has(vocabulary.Topic) || identifiesRelative(sentence, match.Span)):
 		return probable

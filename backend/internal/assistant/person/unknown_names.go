@@ -101,7 +101,8 @@ func extendName(sentence *token.Sentence, match catalog.Match) token.Span {
 func isAdjacentNameWord(sentence *token.Sentence, index, boundaryIndex int) bool {
 	current, boundary := sentence.At(index), sentence.At(boundaryIndex)
 	isEvident := sentence.IsProperNoun(index) || vocabulary.IsSurname(current.Text) || current.IsContactWord && current.IsUnknownWord()
-	isSeparate := boundary.Separator != " " || boundary.IsPossessive || boundary.Has(vocabulary.QuestionWord,
-		vocabulary.Hypothetical, vocabulary.Honorific, vocabulary.Relation) && !sentence.IsProperNoun(boundaryIndex)
+	isModalOrTitle := !sentence.IsProperNoun(boundaryIndex) &&
+		boundary.Has(vocabulary.QuestionWord, vocabulary.Hypothetical, vocabulary.Honorific, vocabulary.Relation)
+	isSeparate := boundary.Separator != " " || boundary.IsPossessive || isModalOrTitle
 	return isEvident && !isSeparate && !current.IsProductWord && canBeNameWord(sentence, index)
 }

@@ -24,6 +24,8 @@ var English = &Messages{
 	UnpaidHint:      "If it isn't fully paid, tap Edit to note what's owed.",
 	VagueSaleDate:   "I dated it today. Tap Edit to set the exact day.",
 	SkippedSale:     "To record the sale too, send it in a message of its own.",
+	CheckCorrection: "I may have missed your correction, so check the card.",
+	NoRecurrence:    "I can't make it repeat, so this is just the next one.",
 	MissingDateTime: "What day and time?",
 	MissingDate:     "What day?",
 	MissingTime:     "What time?",
@@ -50,7 +52,7 @@ var English = &Messages{
 		"appointment or reminder to edit or delete it.",
 	NothingToRecord: "Got it, nothing to record for now.",
 	NotUnderstood:   "Sorry, I didn't understand that.",
-	Examples:        "Try “Sold 2 %[1]s to %[2]s” or “Remind me to call %[2]s tomorrow at 10”.",
+	Examples:        "Try “Sold 1 %[1]s to %[2]s” or “Remind me to call %[2]s tomorrow at 10”.",
 	ExampleContact:  "Ana",
-	ExampleProduct:  "shakes",
+	ExampleProduct:  "shake",
 }

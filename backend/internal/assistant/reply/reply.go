@@ -31,6 +31,8 @@ type Messages struct {
 	UnpaidHint      string
 	VagueSaleDate   string
 	SkippedSale     string
+	CheckCorrection string
+	NoRecurrence    string
 	MissingDateTime string
 	MissingDate     string
 	MissingTime     string

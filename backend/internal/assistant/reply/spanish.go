@@ -24,6 +24,8 @@ var Spanish = &Messages{
 	UnpaidHint:      "Si no te pagó todo, toca Editar para anotar lo que debe.",
 	VagueSaleDate:   "Le puse la fecha de hoy. Toca Editar para elegir el día exacto.",
 	SkippedSale:     "Para registrar también la venta, mándamela en otro mensaje.",
+	CheckCorrection: "Puede que no haya entendido tu corrección, así que revisa la tarjeta.",
+	NoRecurrence:    "No puedo hacer que se repita, así que es solo para la próxima vez.",
 	MissingDateTime: "¿Qué día y a qué hora?",
 	MissingDate:     "¿Qué día?",
 	MissingTime:     "¿A qué hora?",
@@ -50,7 +52,7 @@ var Spanish = &Messages{
 		"la cita o el recordatorio para hacerlo.",
 	NothingToRecord: "Entendido, no hay nada que registrar por ahora.",
 	NotUnderstood:   "Perdón, no te entendí.",
-	Examples:        "Prueba con “Vendí 2 %[1]s a %[2]s” o “Recuérdame llamar a %[2]s mañana a las 10”.",
+	Examples:        "Prueba con “Vendí 1 %[1]s a %[2]s” o “Recuérdame llamar a %[2]s mañana a las 10”.",
 	ExampleContact:  "Ana",
-	ExampleProduct:  "batidos",
+	ExampleProduct:  "batido",
 }

@@ -44,8 +44,10 @@ func readItems(sentence *token.Sentence, matches []catalog.Match) []item {
 	reader := itemReader{sentence: sentence, matchesByStart: map[int]catalog.Match{}}
 	for _, match := range matches {
 		reader.matchesByStart[match.Start] = match
-		next := sentence.At(match.End)
-		reader.hasTrailingCounts = next.IsNumber() && next.Role == token.Unassigned
+	}
+	if len(matches) > 0 {
+		afterLastProduct := sentence.At(matches[len(matches)-1].End)
+		reader.hasTrailingCounts = afterLastProduct.IsNumber() && afterLastProduct.Role == token.Unassigned
 	}
 
 	var items []item
@@ -111,7 +113,7 @@ func (reader itemReader) readLeadingCount(cursor *token.Cursor) (*big.Rat, bool)
 func (reader itemReader) skipPackaging(cursor *token.Cursor) {
 	for !reader.isProductAt(cursor.Index) {
 		if !cursor.Accept(vocabulary.Packaging, vocabulary.Times, vocabulary.Of, vocabulary.Determiner,
-			vocabulary.Adverb, vocabulary.DateSeparator) {
+			vocabulary.Adverb, vocabulary.DateSeparator, vocabulary.Distributive) {
 			return
 		}
 	}
@@ -136,7 +138,13 @@ func (reader itemReader) readTrailingCount(cursor *token.Cursor) (*big.Rat, bool
 	count, ok := number.ReadCount(cursor)
 	lookahead := *cursor
 	reader.skipPackaging(&lookahead)
-	startsNextItem := !cursor.PeekPrevious().EndsClause() &&
-		(reader.isProductAt(lookahead.Index) || lookahead.Peek().IsUnknownWord() && lookahead.Peek().Role == token.Unassigned)
-	return count, ok && (hasMarker || !startsNextItem || reader.hasTrailingCounts && reader.isProductAt(lookahead.Index))
+	switch next := lookahead.Peek(); {
+	case !ok, hasMarker, cursor.PeekPrevious().EndsClause():
+		return count, ok
+	case reader.isProductAt(lookahead.Index):
+		return count, reader.hasTrailingCounts
+	default:
+		countsUnknownProduct := next.IsUnknownWord() && next.Role == token.Unassigned
+		return count, !countsUnknownProduct
+	}
 }

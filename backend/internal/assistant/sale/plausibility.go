@@ -19,7 +19,7 @@ func isPlausible(sentence *token.Sentence, candidate item) bool {
 	previousIndex := findIntroducer(sentence, candidate)
 	previous := sentence.At(previousIndex)
 	switch {
-	case sentence.At(candidate.Start).Has(vocabulary.TransferVerb): // placed an order
+	case sentence.At(candidate.Start).Has(vocabulary.TransferVerb, vocabulary.SaleNoun): // placed an order
 		return false
 	case previous.Has(vocabulary.SaleVerbs...), continuesList(sentence, previousIndex, candidate):
 		return true

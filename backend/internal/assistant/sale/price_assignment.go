@@ -1,6 +1,7 @@
 package sale
 
 import (
+	"math"
 	"math/big"
 
 	"holadia/backend/internal/assistant/token"
@@ -16,38 +17,39 @@ const (
 // A price that fits no item is unassigned again, so that the reply can mention it.
 func assignPrices(sentence *token.Sentence, items []item, prices []price) {
 	for _, current := range prices {
-		owner := findOwner(items, current)
-		isSaleTotal := owner != nil && !current.isPerUnit && coversWholeSale(items, *owner, current.amount)
-		if owner == nil || owner.unitPrice != nil || isSaleTotal && len(prices) == 1 {
+		pricedItem := findPricedItem(items, current)
+		isSaleTotal := pricedItem != nil && !current.isPerUnit && coversWholeSale(items, *pricedItem, current.amount)
+		if pricedItem == nil || pricedItem.unitPrice != nil || isSaleTotal && len(prices) == 1 {
 			sentence.AssignRole(current.Span, token.Unassigned)
 			continue
 		}
-		owner.unitPrice = current.amount
-		if !current.isPerUnit && owner.getCount().Sign() > 0 {
-			owner.unitPrice = new(big.Rat).Quo(current.amount, owner.getCount())
+		pricedItem.unitPrice = current.amount
+		if !current.isPerUnit && pricedItem.getCount().Sign() > 0 {
+			pricedItem.unitPrice = new(big.Rat).Quo(current.amount, pricedItem.getCount())
 		}
 	}
 }
 
-func findOwner(items []item, current price) *item {
-	var owner *item
+func findPricedItem(items []item, current price) *item {
+	var pricedItem *item
 	for index := range items {
 		if index == 0 || items[index].Start < current.Start {
-			owner = &items[index]
+			pricedItem = &items[index]
 		}
 	}
-	return owner
+	return pricedItem
 }
 
 // coversWholeSale reports whether the total in "a shake and 2 teas for 80" is closer, as a ratio, to
-// the list price of all items than to that of owner alone.
-func coversWholeSale(items []item, owner item, amount *big.Rat) bool {
+// the list price of all items than to that of pricedItem alone.
+func coversWholeSale(items []item, pricedItem item, amount *big.Rat) bool {
 	saleTotal := 0.0
 	for _, current := range items {
 		saleTotal += estimateListTotal(current)
 	}
 	total, _ := amount.Float64()
-	return len(items) > 1 && total*total > estimateListTotal(owner)*saleTotal
+	geometricMean := math.Sqrt(estimateListTotal(pricedItem) * saleTotal)
+	return len(items) > 1 && total > geometricMean
 }
 
 func estimateListTotal(current item) float64 {

@@ -47,15 +47,17 @@ func readPrice(sentence *token.Sentence, start int, prefixTags []vocabulary.Tag)
 
 	isArticle := cursor.Peek().Has(vocabulary.Determiner) // a una clienta
 	amount, hasCurrency := readAmount(cursor)
-	if amount == nil || cursor.IsAt(vocabulary.Adjustment) && !cursor.PeekPrevious().EndsClause() && !cursor.IsAt(vocabulary.DebtSubject) {
+	if amount == nil || isBeforeAdjustment(cursor) || !hasCurrency && !hasPrefix && cursor.IsAt(vocabulary.Distributive) {
 		return price{}, false
 	}
 	isCount := isArticle || isBeforeItem(cursor) // paid for 2 shakes
 	suffix, hasSuffix := sentence.GetPhrase(cursor.Index, vocabulary.UnitPriceSuffix, vocabulary.TotalSuffix)
-	if hasSuffix && !sentence.At(suffix.End).IsProductWord || suffix.Tag == vocabulary.UnitPriceSuffix {
+	suffixCountsProduct := suffix.Tag == vocabulary.TotalSuffix && sentence.At(suffix.End).IsProductWord // 50 por los dos tés
+	if hasSuffix && !suffixCountsProduct {
 		cursor.Index = suffix.End
 	}
-	if !hasCurrency && !hasSuffix && (isCount || !hasPrefix && !followsPayment) {
+	isIntroduced := (hasPrefix || followsPayment) && !isCount
+	if !hasCurrency && !hasSuffix && !isIntroduced {
 		return price{}, false
 	}
 	isPerUnit := suffix.Tag == vocabulary.UnitPriceSuffix || !hasSuffix && prefix.Tag == vocabulary.UnitPricePrefix
@@ -68,6 +70,11 @@ func isOtherAmount(cursor *token.Cursor) bool {
 	previous := findPreviousWord(cursor.Sentence, cursor.Index)
 	return previous.Has(vocabulary.Adjustment) && !previous.Has(vocabulary.Preposition) ||
 		previous.Has(vocabulary.PaymentVerb) && cursor.Sentence.Contains(vocabulary.DebtSubject)
+}
+
+// isBeforeAdjustment matches the end of the 5 in "$5 off", but not in "paid $5 owes the rest".
+func isBeforeAdjustment(cursor *token.Cursor) bool {
+	return cursor.IsAt(vocabulary.Adjustment) && !cursor.IsAt(vocabulary.DebtSubject) && !cursor.PeekPrevious().EndsClause()
 }
 
 // findPreviousWord returns the "charged" of "charged Ana $56", given the index of the number.
@@ -112,7 +119,9 @@ func readCents(cursor *token.Cursor) int {
 	lookahead := *cursor
 	isSpoken := lookahead.Accept(vocabulary.CentsPrefix) || lookahead.Peek().IsWord()
 	cents, ok := number.ReadInteger(&lookahead, 1, centsPerUnit-1)
-	if !ok || !lookahead.Accept(vocabulary.Cents) && (!isSpoken || cents < minSpokenCents || isBeforeItem(&lookahead)) {
+	isImplicit := isSpoken && cents >= minSpokenCents && !isBeforeItem(&lookahead)
+	isExplicit := lookahead.Accept(vocabulary.Cents)
+	if !ok || !isExplicit && !isImplicit {
 		return 0
 	}
 	*cursor = lookahead

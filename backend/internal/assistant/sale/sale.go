@@ -17,6 +17,14 @@ const (
 	maxUnitPrice = 999_999_999_999
 )
 
+// listTags are those of the words that can accompany a sale without a verb: "ok, 2 teas to Mrs. Hale, cash".
+var listTags = []vocabulary.Tag{
+	vocabulary.Greeting, vocabulary.Thanks, vocabulary.Filler, vocabulary.PoliteRequest, vocabulary.ListWord,
+	vocabulary.Recipient, vocabulary.Beneficiary, vocabulary.Conjunction, vocabulary.Determiner,
+	vocabulary.Honorific, vocabulary.Relation, vocabulary.CreateVerb, vocabulary.PaymentMethod,
+	vocabulary.PaymentVerb, vocabulary.TotalPrefix, vocabulary.Adverb, vocabulary.Packaging, vocabulary.Clitic,
+}
+
 // Line is one product of a sale.
 type Line struct {
 	// Products are the products that the user may mean. It is empty when Name matches none.
@@ -57,7 +65,7 @@ func Read(sentence *token.Sentence, matches []catalog.Match, possiblePrices []to
 	reading := Reading{
 		IgnoredNumbers:   listIgnoredNumbers(sentence),
 		HasInvalidAmount: len(items) > maxLineCount,
-		IsListOnly:       !slices.ContainsFunc(sentence.Tokens, isBeyondList),
+		IsListOnly:       !slices.ContainsFunc(sentence.Tokens, isProseWord),
 	}
 	for _, current := range items {
 		line, ok := buildLine(sentence, current)
@@ -94,10 +102,7 @@ func listIgnoredNumbers(sentence *token.Sentence) []string {
 	return numbers
 }
 
-func isBeyondList(current token.Token) bool {
-	return current.Role == token.Unassigned && current.IsWord() && !current.Has(
-		vocabulary.Greeting, vocabulary.Thanks, vocabulary.Filler, vocabulary.PoliteRequest, vocabulary.ListWord,
-		vocabulary.Recipient, vocabulary.Beneficiary, vocabulary.Conjunction, vocabulary.Determiner,
-		vocabulary.Honorific, vocabulary.Relation, vocabulary.CreateVerb, vocabulary.PaymentMethod,
-		vocabulary.PaymentVerb, vocabulary.TotalPrefix, vocabulary.Adverb, vocabulary.Packaging, vocabulary.Clitic)
+// isProseWord reports whether current is an unassigned word that a bare list of items would not have.
+func isProseWord(current token.Token) bool {
+	return current.Role == token.Unassigned && current.IsWord() && !current.Has(listTags...)
 }

@@ -13,7 +13,8 @@ import (
 // selectSoldItems drops the items that the sentence only mentions, and completes the others from
 // their neighbors.
 func selectSoldItems(sentence *token.Sentence, items []item) []item {
-	sold := slices.DeleteFunc(slices.Clone(items), func(current item) bool { return isOnlyMentioned(sentence, current) })
+	verbs := sentence.ListPhrases(vocabulary.SaleVerbs...)
+	sold := slices.DeleteFunc(slices.Clone(items), func(current item) bool { return isOnlyMentioned(sentence, verbs, current) })
 	if len(sold) == 0 {
 		sold = slices.DeleteFunc(items, func(current item) bool { return len(current.products) == 0 })
 	}
@@ -22,6 +23,9 @@ func selectSoldItems(sentence *token.Sentence, items []item) []item {
 	}
 	for index := 1; index < len(sold); index++ {
 		sold[index].products = narrowVariants(sentence, sold[:index], sold[index])
+		if sold[index].count == nil && sentence.At(sold[0].Start+1).HadTag(vocabulary.Distributive) {
+			sold[index].count = sold[0].count
+		}
 	}
 	if isBreakdown(sold) {
 		return sold[1:]
@@ -31,9 +35,8 @@ func selectSoldItems(sentence *token.Sentence, items []item) []item {
 
 // isOnlyMentioned matches the tea of "bought a shake but not the tea", "asked about the tea",
 // "at the tea party" and "loved the tea and bought 2 shakes".
-func isOnlyMentioned(sentence *token.Sentence, current item) bool {
+func isOnlyMentioned(sentence *token.Sentence, verbs []token.Phrase, current item) bool {
 	start := sentence.GetClause(current.Start).Start
-	verbs := sentence.ListPhrases(vocabulary.SaleVerbs...)
 	for _, verb := range verbs {
 		if verb.End <= current.Start {
 			start = max(start, verb.End)

@@ -7,6 +7,9 @@ import (
 	"golang.org/x/text/unicode/norm"
 )
 
+// droppedRune makes strings.Map omit a character.
+const droppedRune = -1
+
 // foldedLatin1 caches foldRune, because every request folds the names of a whole business.
 var foldedLatin1 = func() (table [unicode.MaxLatin1 + 1]rune) {
 	for character := range rune(len(table)) {
@@ -24,7 +27,7 @@ func foldText(text string) string {
 func CompactText(text string) string {
 	return strings.Map(func(character rune) rune {
 		if !unicode.IsLetter(character) && !isDigit(character) {
-			return -1
+			return droppedRune
 		}
 		return getFoldedRune(character)
 	}, text)
@@ -37,11 +40,10 @@ func getFoldedRune(character rune) rune {
 	return foldRune(character)
 }
 
-// foldRune returns -1 for a character that is dropped.
 func foldRune(character rune) rune {
 	switch {
 	case isAccent(character) || isApostrophe(character):
-		return -1
+		return droppedRune
 	case character == '–':
 		return '-'
 	case unicode.Is(unicode.Latin, character):

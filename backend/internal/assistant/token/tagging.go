@@ -7,11 +7,10 @@ import (
 	"holadia/backend/internal/assistant/vocabulary"
 )
 
-const (
-	minCorrectableLength = 4
-	// A shorter stem is too often that of a name: Fred, Aaron, José.
-	minVerbStemLength = 4
-)
+// A shorter stem is too often that of a name: Fred, Aaron, José.
+const minVerbStemLength = 4
+
+var fixedExpressionTags = []vocabulary.Tag{vocabulary.Idiom, vocabulary.Greeting, vocabulary.Thanks, vocabulary.Correction}
 
 // Tokenize splits text into tokens and tags them with the phrases of every language. A phrase that
 // exists in two languages ("a", "once") takes the meaning of the language that text is written in.
@@ -59,33 +58,14 @@ func (sentence *Sentence) tagVerbForm(index int) {
 	}
 }
 
-// standardizeWord expands an abbreviation or corrects a one-letter typo of a keyword.
-func standardizeWord(word string, languages []*vocabulary.Language) string {
-	for _, language := range languages {
-		if expansion, ok := language.Abbreviations[word]; ok {
-			return expansion
-		}
-		if language.HasWord(word) {
-			return word
-		}
-	}
-	if len(word) < minCorrectableLength {
-		return word
-	}
-	for _, language := range languages {
-		for _, keyword := range language.Keywords {
-			if IsOneEditApart(word, keyword) {
-				return keyword
-			}
-		}
-	}
-	return word
-}
-
 // findPhrases returns the phrases that begin at index start, longest first.
 func findPhrases(start int, words, standardWords []string, languages []*vocabulary.Language) []Phrase {
+	maxEnd := min(start+vocabulary.MaxPhraseLength, len(words))
+	if offset := slices.IndexFunc(standardWords[start:maxEnd], isOutsideVocabulary); offset >= 0 {
+		maxEnd = start + offset
+	}
 	var phrases []Phrase
-	for end := min(start+vocabulary.MaxPhraseLength, len(words)); end > start; end-- {
+	for end := maxEnd; end > start; end-- {
 		meanings := findMeanings(standardWords[start:end], languages)
 		if meanings == nil {
 			meanings = findMeanings(words[start:end], languages)
@@ -95,6 +75,10 @@ func findPhrases(start int, words, standardWords []string, languages []*vocabula
 		}
 	}
 	return phrases
+}
+
+func isOutsideVocabulary(word string) bool {
+	return !slices.ContainsFunc(vocabulary.ListLanguages(), func(language *vocabulary.Language) bool { return language.HasWord(word) })
 }
 
 func findMeanings(words []string, languages []*vocabulary.Language) []vocabulary.Meaning {
@@ -124,24 +108,5 @@ func (sentence *Sentence) addPhrases(start int, phrases []Phrase) int {
 }
 
 func isFixedExpression(phrase Phrase) bool {
-	return phrase.Tag == vocabulary.Idiom || phrase.Tag == vocabulary.Greeting || phrase.Tag == vocabulary.Thanks
-}
-
-// IsOneEditApart reports whether one insertion, deletion, substitution or transposition of adjacent
-// bytes turns a into b.
-func IsOneEditApart(a, b string) bool {
-	if len(a) > len(b) {
-		a, b = b, a
-	}
-	if len(b)-len(a) > 1 || a == b {
-		return false
-	}
-	for a != "" && a[0] == b[0] {
-		a, b = a[1:], b[1:]
-	}
-	if len(a) < len(b) {
-		return a == b[1:]
-	}
-	isTransposition := len(a) > 1 && a[0] == b[1] && a[1] == b[0] && a[2:] == b[2:]
-	return isTransposition || a[1:] == b[1:]
+	return slices.Contains(fixedExpressionTags, phrase.Tag)
 }

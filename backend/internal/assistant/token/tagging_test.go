@@ -59,7 +59,7 @@ func TestGetClauseStopsAtPunctuationAndConjunctions(t *testing.T) {
 	assert.Equal(t, "she called but", sentence.GetSource(sentence.GetClause(3)))
 }
 
-func TestIsOneEditApart(t *testing.T) {
+func TestIsOneEditApartAcceptsExactlyOneEdit(t *testing.T) {
 	t.Parallel()
 	for text, expected := range map[string]bool{
 		"shke":   true,

@@ -8,6 +8,7 @@ const (
 	Determiner        Tag = iota // the, my
 	IndefiniteArticle            // a, an
 	Pronoun                      // she, le
+	FirstPerson                  // me
 	Clitic                       // stands between a subject and its verb: me, se, has
 	Copula                       // is
 	Preposition                  // any preposition without a more specific tag
@@ -26,6 +27,7 @@ const (
 	NameConnector                // optional inside a name: the "de" of Batido de Fresa
 	Honorific                    // Mrs., doña
 	Relation                     // neighbor, client
+	Relatives                    // kids, hijos
 	Homonym                      // a common word that is also a name: bill, luz
 	CommonWord                   // never the name of an unknown person or product
 	Idiom                        // a phrase whose words lose their own tags: sold out
@@ -37,6 +39,7 @@ const (
 	Thanks
 	Help
 	Filler        // hey, um
+	Correction    // no wait, I mean
 	Wish          // I would like
 	PoliteRequest // can you, please
 )
@@ -46,11 +49,13 @@ const (
 	SellVerb        Tag = iota + 200 // sold
 	BuyVerb                          // bought
 	TransferVerb                     // took: a sale only when a product changes hands
+	PersonMarker                     // a person follows: bought by, told
 	SaleNoun                         // sale
 	CreateVerb                       // add, record
 	RemindVerb                       // remind me
 	ReminderNoun                     // reminder
 	Obligation                       // need to
+	ImpliedTask                      // needs a call, said I'd send
 	Future                           // I will
 	ContactVerb                      // call: the object is a person
 	DeliveryVerb                     // send: the object is a person or a thing
@@ -75,16 +80,17 @@ var TaskVerbs = []Tag{ContactVerb, DeliveryVerb, TaskVerb}
 
 // Signs that a sentence is not a request.
 const (
-	Negation      Tag = iota + 300 // not, never
-	Hypothetical                   // might, hope
-	Condition                      // if, at the start of a clause
-	Cancellation                   // cancel, return, reschedule
-	Past                           // had, went
-	PastForm                       // an unlisted verb in the past tense
-	OtherPurchase                  // I bought, on Amazon: not a new sale by the user
-	NonSaleNoun                    // sample, information
-	QuestionWord                   // what, did, at the start of a clause
-	LookupVerb                     // show me
+	Negation        Tag = iota + 300 // not, never
+	Hypothetical                     // might, hope
+	Condition                        // if, at the start of a clause
+	Cancellation                     // cancel, return, reschedule
+	Past                             // had, went
+	PastForm                         // an unlisted verb in the past tense
+	OtherPurchase                    // I bought, on Amazon: not a new sale by the user
+	ContactActivity                  // works, is on vacation: a plan that does not involve the user
+	NonSaleNoun                      // sample, information
+	QuestionWord                     // what, did, at the start of a clause
+	LookupVerb                       // show me
 )
 
 // Subjects of questions.
@@ -111,6 +117,7 @@ const (
 	Half                             // the "half a" of half a dozen
 	AndHalf                          // and a half
 	Times                            // the "x" of x3
+	Distributive                     // 2 each of
 	Packaging                        // bottles, large
 	MeasureUnit                      // ml, oz
 	Currency                         // $, pesos
@@ -124,6 +131,7 @@ const (
 	ListWord                         // fits a sale that has no verb: "product: tea", "came by for"
 	PaymentMethod                    // cash
 	Deferral                         // will pay: what follows is not the date of the sale
+	Occasion                         // for her birthday: a date that follows is not the date of the sale
 	Adjustment                       // discount, shipping: an amount that is not a price
 )
 
@@ -144,6 +152,7 @@ const (
 	OffsetAnchor                     // the "from" of a week from Friday; value: the sign
 	MonthEnd                         // end of
 	DatePreposition                  // on, by
+	Recurrence                       // every
 	DateArticle                      // the
 	DayNumberPrefix                  // makes a bare number a day of the month
 	DateSeparator                    // slash, hyphen

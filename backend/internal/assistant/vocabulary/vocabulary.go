@@ -80,17 +80,18 @@ func ListLanguages() []*Language {
 // RankLanguages orders the supported languages by how many of words each one knows.
 // A tie goes to preferred.
 func RankLanguages(words []string, preferred *Language) []*Language {
-	languages := ListLanguages()
-	scores := map[*Language]int{preferred: 1}
+	others := slices.DeleteFunc(ListLanguages(), func(language *Language) bool { return language == preferred })
+	languages := append([]*Language{preferred}, others...)
+	wordCounts := map[*Language]int{}
 	for _, language := range languages {
 		for _, word := range words {
 			isOnlyAName := slices.Equal(language.meanings[word], []Meaning{{Tag: Homonym}})
 			if language.HasWord(word) && !isOnlyAName {
-				scores[language] += 2
+				wordCounts[language]++
 			}
 		}
 	}
-	slices.SortFunc(languages, func(a, b *Language) int { return scores[b] - scores[a] })
+	slices.SortStableFunc(languages, func(a, b *Language) int { return wordCounts[b] - wordCounts[a] })
 	return languages
 }
 

@@ -1,0 +1,25 @@
+package vocabulary
+
+var englishQuestions = phraseTable{
+	QuestionWord: `what, whats, when, whens, where, wheres, who, whos, whom, whose, which, why, how,
+		hows, did, do, does, is, are, am, was, has, have i|we|you, were there, will, any, anything,
+		anyone, should|can|could i, should we`,
+	LookupVerb: `show, show me, list, tell me, read, look up, find, search, open, view, display, check,
+		check my|if|whether, know, give me my|the|all, go over, repeat,
+		remind me what|who|which|where|how|when, remind me of my reminders, see my|what, let me see,
+		let me know what|who|which|how|when|if|my`,
+	MyDaySubject: `my day, contact, call, text, message, follow up, follow ups, follow - up|ups,
+		reach out, talk to, check in|on, due, overdue, restock, reorder, should i do, priorities`,
+	TotalsSubject: `points, profit, profits, earnings, earn, earned, revenue, income, sales, sell,
+		sold, goal, volume, pv, totals, numbers, i make|made, am i doing, month going`,
+	StockSubject:    `stock, inventory, left, on hand, available, remaining, out of`,
+	ExpirySubject:   `expire, expires, expiring, expired, expiry, expiration, go|going|goes bad`,
+	PurchaseSubject: `buy, bought, purchase, purchased, purchases, order, ordered, get, take, sell, sold, sale`,
+	AgendaSubject: `agenda, schedule, scheduled, calendar, appointment, appointments, meeting, meetings,
+		reminder, reminders, events, plans, planned, booked, i free|busy, seeing, coming up, happening,
+		what|whats on, look|looks|looking like, to do, going on, tasks`,
+	SearchModifier: `last, latest, recent, next, upcoming, current, soon, total, monthly, product, products, list`,
+	DebtSubject: `owe, owes, owed, owing, debt, debts, balance, balances, unpaid, outstanding,
+		hasnt|havent|not paid, didnt pay, needs|has to pay, on credit, pay later, pay me later,
+		will pay, the rest, pending payments`,
+}
