@@ -19,8 +19,8 @@ export function useSessionExit(actionName) {
   const showSnackbar = useSnackbar();
 
   function confirmExit() {
-    const { pendingChangeCount, failedChangeCount } = businessStore.getState();
-    const count = pendingChangeCount + failedChangeCount;
+    const { pendingChangeCount, failedChangeCount, unsentPhotoCount } = businessStore.getState();
+    const count = pendingChangeCount + failedChangeCount + unsentPhotoCount;
     return confirm({
       title: t('title'),
       message: t('message', { count }),
