@@ -57,6 +57,10 @@ test('answers', async ({ demoPage: page, t, captureScreen }) => {
     await chat.askAssistant(question);
     await captureScreen(page, `answer-${name}`);
   }
+
+  await routeApiError(page, ASSISTANT_ROUTE, { status: 401, code: 'unauthorized' });
+  await chat.askAssistant(t('assistant:suggestions.balances'));
+  await captureScreen(page, 'session-expired');
 });
 
 test('first message', async ({ openApp, emptyAccount, t, captureScreen }) => {

@@ -60,5 +60,13 @@ export default function Composer({ unavailableReason, onSend }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: 6 },
   frame: { flex: 1, gap: spacing.sm, paddingHorizontal: spacing.lg, borderRadius: sizes.input / 2 },
-  input: { flex: 1, maxHeight: 116, paddingTop: 14, paddingBottom: 14, fieldSizing: 'content' },
+  input: {
+    flex: 1,
+    minHeight: 44,
+    maxHeight: 114,
+    marginVertical: 2,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.md,
+    fieldSizing: 'content',
+  },
 });

@@ -6,6 +6,7 @@ import { buildReplyMessage, buildUserMessage, getSentAt } from '../../domain/cha
 import { buildCreate } from '../../domain/edits';
 import { useAuthenticatedApi } from '../../hooks/useAuthenticatedApi';
 import { useBusinessStore } from '../../hooks/useBusinessStore';
+import { useFeedback } from '../../hooks/useFeedback';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useServices } from '../../hooks/useServices';
 import { useSnackbar } from '../../hooks/useSnackbar';
@@ -27,6 +28,7 @@ export function useChat() {
   const businessStore = useBusinessStore();
   const callApi = useAuthenticatedApi();
   const showSnackbar = useSnackbar();
+  const clearFeedback = useFeedback((feedback) => feedback.clearFeedback);
   const [statusesByMessageId, setStatusesByMessageId] = useState({});
 
   const saveMessage = (message) => businessStore.saveEdits([buildCreate('chatMessage', message)]);
@@ -65,6 +67,8 @@ export function useChat() {
       { id: generateId(), text },
       clock.getTime(),
     );
+    // The snackbar of an earlier card would seem to be about the next one.
+    clearFeedback();
     // Set before the save, so that the first render of the message does not show a failure.
     setRequestStatus(message, 'pending');
     try {

@@ -21,9 +21,8 @@ export default function ProposalCard({ proposal, children, ...headingProps }) {
       />
       <View style={styles.body}>
         {children}
-        <Field error={proposal.hasErrors && t('sales:form.notSaved')} style={styles.confirm}>
-          <Button label={t('action.confirm')} onPress={proposal.confirmAction} />
-        </Field>
+        {proposal.hasErrors && <Field error={t('sales:form.notSaved')} style={styles.error} />}
+        <Button label={t('action.confirm')} onPress={proposal.confirmAction} style={styles.confirm} />
         <View style={styles.secondaryActions}>
           <Button
             variant="text"
@@ -47,6 +46,7 @@ export default function ProposalCard({ proposal, children, ...headingProps }) {
 const styles = StyleSheet.create({
   heading: { paddingTop: 14, paddingBottom: 6 },
   body: { paddingHorizontal: spacing.lg, paddingBottom: 2 },
+  error: { marginTop: spacing.sm },
   confirm: { marginTop: spacing.sm },
   secondaryActions: { flexDirection: 'row' },
   secondaryAction: { flex: 1 },
