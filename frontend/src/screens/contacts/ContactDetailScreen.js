@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import {
   EmptyState,
@@ -19,20 +19,18 @@ import { useRecords } from '../../hooks/useRecords';
 import DeletedRecordScreen from '../shared/DeletedRecordScreen';
 import EditedBy from '../shared/EditedBy';
 import SectionedList from '../shared/SectionedList';
+import { useIsTallWindow } from '../shared/useIsTallWindow';
 import ContactFigures from './ContactFigures';
 import ContactHeader from './ContactHeader';
 import ContactMenu from './ContactMenu';
 import ContactOverview from './ContactOverview';
 import TimelineRow from './timeline/TimelineRow';
 
-// In a shorter window the figures scroll with the content, so that the header leaves room for it.
-const MIN_TALL_WINDOW_HEIGHT = 700;
-
 /** Route params: `id`. */
 export default function ContactDetailScreen({ route }) {
   const { t } = useTranslation('contacts');
   const { formatMonth } = useFormatters();
-  const isTallWindow = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
+  const isTallWindow = useIsTallWindow();
   const records = useRecords();
   const [isMenuVisible, setIsMenuVisible] = useState(false);
   const contact = getRecord(records, 'contact', route.params.id);

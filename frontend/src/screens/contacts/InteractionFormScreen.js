@@ -4,42 +4,27 @@ import { useTranslation } from 'react-i18next';
 import { ChoiceField, DateField, TimeField } from '../../components';
 import FormInput from '../../components/form/FormInput';
 import { INTERACTION_KINDS } from '../../domain/validation/interactionSchema';
-import { useConfirmedDelete } from '../../hooks/useConfirmedDelete';
 import { useToday } from '../../hooks/useToday';
 import ContactField from '../shared/ContactField';
 import FormScreen from '../shared/FormScreen';
+import { useDeleteActions } from '../shared/useDeleteActions';
 import { useInteractionForm } from './useInteractionForm';
 
 /** Route params: those of useRecordForm, and `draft: {contactId}`. */
 export default function InteractionFormScreen({ route }) {
   const { t } = useTranslation('contacts');
   const today = useToday();
-  const deleteRecord = useConfirmedDelete();
   const form = useInteractionForm(route.params);
+  const deleteActions = useDeleteActions(form, { entity: 'interaction', keyPrefix: 'contacts:interaction' });
   const { control, original } = form;
   const isNote = useWatch({ control, name: 'kind' }) === 'note';
-
-  async function handleDelete() {
-    const isDeleted = await deleteRecord({
-      entity: 'interaction',
-      id: form.id,
-      title: t('interaction.deleteTitle'),
-      message: t('interaction.deleteMessage'),
-      deletedMessage: t('interaction.deleted'),
-    });
-    if (isDeleted) {
-      form.closeScreen();
-    }
-  }
 
   return (
     <FormScreen
       form={form}
       title={t(original ? 'interaction.editTitle' : 'actions.logInteraction')}
       submitLabel={t('interaction.save')}
-      actions={
-        original ? [{ icon: 'trash-outline', label: t('interaction.delete'), onPress: handleDelete }] : []
-      }
+      actions={deleteActions}
     >
       <FormInput as={ContactField} control={control} name="contactId" label={t('interaction.contact')} />
       <FormInput
