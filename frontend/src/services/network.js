@@ -6,6 +6,18 @@ export function createNetwork(baseUrl) {
   configure({ reachabilityUrl: `${baseUrl}/healthz` });
 
   return {
-    subscribe: (listener) => addEventListener((state) => listener(state.isConnected !== false)),
+    /**
+     * Also calls `listener` after a switch between Wi-Fi and mobile data, which breaks open sockets. netinfo's
+     * other reports, such as a new signal strength, are skipped.
+     */
+    subscribe(listener) {
+      let previousState = null;
+      return addEventListener((state) => {
+        if (state.isConnected !== previousState?.isConnected || state.type !== previousState.type) {
+          previousState = state;
+          listener(state.isConnected !== false);
+        }
+      });
+    },
   };
 }

@@ -6,6 +6,14 @@ jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 
+/** Returns what a subscriber receives when netinfo emits `states`. */
+function listReports(states) {
+  const reports = [];
+  addEventListener.mockImplementation((onChange) => states.forEach(onChange));
+  createNetwork('https://api.example.com').subscribe((isConnected) => reports.push(isConnected));
+  return reports;
+}
+
 test('checks reachability against the app’s own server', () => {
   createNetwork('https://api.example.com');
 
@@ -17,10 +25,23 @@ test.each([
   [false, false],
   [null, true],
 ])('reports isConnected %s as %s', (isConnected, expected) => {
-  const listener = jest.fn();
-  addEventListener.mockImplementation((onChange) => onChange({ isConnected }));
+  expect(listReports([{ isConnected }])).toEqual([expected]);
+});
 
-  createNetwork('https://api.example.com').subscribe(listener);
+test('reports a switch from Wi-Fi to mobile data', () => {
+  const reports = listReports([
+    { isConnected: true, type: 'wifi' },
+    { isConnected: true, type: 'cellular' },
+  ]);
 
-  expect(listener).toHaveBeenCalledWith(expected);
+  expect(reports).toEqual([true, true]);
+});
+
+test('does not report a change of signal strength', () => {
+  const reports = listReports([
+    { isConnected: true, type: 'wifi', details: { strength: 80 } },
+    { isConnected: true, type: 'wifi', details: { strength: 60 } },
+  ]);
+
+  expect(reports).toEqual([true]);
 });

@@ -21,7 +21,7 @@ export function startSyncEngine(services, { token, businessStore, onAccessError 
     // A request distinguishes an unreachable server from an expired session and a removed member.
     onClose: syncNow,
   });
-  let isConnected = null;
+  let isConnected = true;
   let isStopped = false;
   let isCycleRequested = false;
   let activeSync = null;
@@ -100,21 +100,29 @@ export function startSyncEngine(services, { token, businessStore, onAccessError 
   }
 
   function resumeSync() {
-    if (isConnected) {
-      eventConnection.connect();
-      syncNow();
-    }
+    eventConnection.connect();
+    syncNow();
   }
 
+  /** iOS reports no connection change that happens in the background, so the last report may be stale. */
+  function handleForeground() {
+    isConnected = true;
+    resumeSync();
+  }
+
+  /** netinfo delivers its first report even to a listener that has been removed since. */
   function handleConnectionChange(isNowConnected) {
-    if (isNowConnected === isConnected) {
+    if (isStopped) {
       return;
     }
     isConnected = isNowConnected;
     retryTimer.reset();
-    eventConnection.disconnect();
     setStatus({ isOffline: !isConnected });
-    resumeSync();
+    if (isConnected) {
+      resumeSync();
+    } else {
+      eventConnection.disconnect();
+    }
   }
 
   function handleStoreChange(state, previousState) {
@@ -125,7 +133,7 @@ export function startSyncEngine(services, { token, businessStore, onAccessError 
 
   const subscriptions = [
     businessStore.subscribe(handleStoreChange),
-    appState.subscribeToForeground(resumeSync),
+    appState.subscribeToForeground(handleForeground),
     network.subscribe(handleConnectionChange),
   ];
 

@@ -1,4 +1,5 @@
 import { buildContact, buildProduct, buildProductSale } from '../../test/factories';
+import { createFakeNetwork } from '../../test/fakes/network';
 import { CO_OWNER_EMAIL, flushSync, OWNER_EMAIL, startSyncScenario } from '../../test/syncScenario';
 import { restartDevice } from '../../test/testDevice';
 import { buildCreate, buildDelete, buildUpdate } from '../domain/edits';
@@ -66,6 +67,33 @@ describe('triggers', () => {
     await flushSync();
 
     expect(device.getState().lastSyncAt).toBe('2027-03-11T08:00:00.000Z');
+  });
+
+  test('pushes on return to the foreground when the device did not report its reconnection', async () => {
+    const { addDevice, listServerRecords } = await startSyncScenario({ records });
+    // The API does not depend on this network, so requests succeed while it reports a disconnection.
+    const device = await addDevice(OWNER_EMAIL, { network: createFakeNetwork() });
+    device.services.network.setConnected(false);
+    await updateAna(device, { notes: 'Offline' });
+
+    device.services.appState.enterForeground();
+    await flushSync();
+
+    expect(listServerRecords('contact')).toMatchObject([{ notes: 'Offline' }]);
+    expect(device.getState().isOffline).toBe(false);
+  });
+
+  test('opens no socket for a connection report that arrives after it stops', async () => {
+    const { addDevice } = await startSyncScenario();
+    const network = { subscribe: jest.fn(() => jest.fn()) };
+    const device = await addDevice(OWNER_EMAIL, { network });
+    const [reportConnection] = network.subscribe.mock.lastCall;
+    const subscribeSpy = jest.spyOn(device.services.api, 'subscribeToEvents');
+    await device.stop();
+
+    reportConnection(true);
+
+    expect(subscribeSpy).not.toHaveBeenCalled();
   });
 
   test('leaves no timer running after it stops', async () => {
