@@ -19,6 +19,16 @@ export function createSessionStorage({ keyValueStorage, tokenStorage }) {
     }
   }
 
+  /** Android's keystore can fail to decrypt the token. That expires the session and keeps the local data usable. */
+  async function readToken() {
+    try {
+      return await tokenStorage.readToken();
+    } catch (error) {
+      console.warn('session token is unreadable', error);
+      return null;
+    }
+  }
+
   const writeSession = (session) => keyValueStorage.setItem(SESSION_KEY, JSON.stringify(session));
 
   return {
@@ -31,7 +41,7 @@ export function createSessionStorage({ keyValueStorage, tokenStorage }) {
         await tokenStorage.deleteToken();
         return { session: null, token: null };
       }
-      return { session, token: await tokenStorage.readToken() };
+      return { session, token: await readToken() };
     },
 
     writeSession,

@@ -38,7 +38,8 @@ export function createSessionLifecycle(services) {
     syncEngine = null;
   }
 
-  function activate(fields) {
+  /** Merges `fields` into `current`, and restarts the sync engine if the result has access to a business. */
+  function activateSession(fields) {
     stopSyncEngine();
     current = { ...current, ...fields };
     const { session, token, businessStore } = current;
@@ -61,18 +62,18 @@ export function createSessionLifecycle(services) {
       }
       if (error.code === 'unauthorized') {
         await sessionStorage.deleteToken();
-        activate({ token: null });
+        activateSession({ token: null });
       } else if (current.businessStore) {
         const session = { ...current.session, isRemoved: true };
         await sessionStorage.writeSession(session);
-        activate({ session });
+        activateSession({ session });
       }
     });
   }
 
   async function loadSession() {
     const { session, token } = await sessionStorage.load();
-    activate({ session, token, businessStore: await openBusiness(session) });
+    activateSession({ session, token, businessStore: await openBusiness(session) });
   }
 
   async function enterAccount(account, token) {
@@ -85,7 +86,7 @@ export function createSessionLifecycle(services) {
     } else {
       await sessionStorage.writeSignIn(session, token);
     }
-    activate({ session, token, businessStore });
+    activateSession({ session, token, businessStore });
     if (!isSameStore) {
       await previous.businessStore?.erase({ shouldKeepChanges: true });
     }
@@ -112,7 +113,7 @@ export function createSessionLifecycle(services) {
       await sessionStorage.erase();
     } finally {
       // The business store is closed even when storage fails, so screens must not keep using it.
-      activate({ session: null, token: null, businessStore: null });
+      activateSession({ session: null, token: null, businessStore: null });
     }
   }
 
@@ -134,7 +135,7 @@ export function createSessionLifecycle(services) {
       try {
         await sendRequest();
       } catch (error) {
-        activate({});
+        activateSession({});
         throw error;
       }
       await mutex.runExclusive(() => endSession(options));

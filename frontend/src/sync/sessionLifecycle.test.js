@@ -76,6 +76,17 @@ describe('expired session', () => {
     expect(listServerRecords('contact')).toEqual([]);
   });
 
+  test('is the state after a launch that cannot read the token', async () => {
+    const { device } = await startWithUnsentChange();
+    jest.spyOn(console, 'warn').mockImplementationOnce(jest.fn());
+    jest.spyOn(device.services.tokenStorage, 'readToken').mockRejectedValue(new Error('decryption failed'));
+
+    const restartedDevice = await restartDevice(device);
+
+    expect(restartedDevice.getSession()).toMatchObject({ status: 'ready', isExpired: true });
+    expect(restartedDevice.getState().pendingChangeCount).toBe(1);
+  });
+
   test('is detected by an authenticated call', async () => {
     const { device, server } = await startWithUnsentChange();
     server.expireSessions(CO_OWNER_EMAIL);
