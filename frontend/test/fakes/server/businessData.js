@@ -6,7 +6,11 @@ const ENTITIES_BY_REFERENCE_FIELD = {
   productId: 'product',
   lotId: 'stockLot',
 };
-const UNDELETABLE_ENTITIES = ['business', 'member', 'product'];
+const FORBIDDEN_OPS_BY_ENTITY = {
+  business: ['create', 'delete'],
+  member: ['create', 'update', 'delete'],
+  product: ['delete'],
+};
 
 /** One business's records on the fake server, with the real server's merge and cursor rules. */
 export function createBusinessData({ getServerTime }) {
@@ -22,15 +26,18 @@ export function createBusinessData({ getServerTime }) {
     rows.set(`${row.entity}:${row.payload.id}`, { ...row, revision });
   }
 
+  /** Returns the name of a top-level field of `payload`, or undefined. */
   function findMissingReference(payload) {
-    const isMissing = ([field, id]) =>
-      id && field in ENTITIES_BY_REFERENCE_FIELD && !getRow(ENTITIES_BY_REFERENCE_FIELD[field], id);
-    return [payload, ...(payload.lines ?? [])].flatMap(Object.entries).find(isMissing)?.[0];
+    if (payload.lines?.some(findMissingReference)) {
+      return 'lines';
+    }
+    const isMissing = ([field, entity]) => payload[field] && !getRow(entity, payload[field]);
+    return Object.entries(ENTITIES_BY_REFERENCE_FIELD).find(isMissing)?.[0];
   }
 
   function validateChange({ entity, op, payload }) {
-    if (op === 'delete' && UNDELETABLE_ENTITIES.includes(entity)) {
-      return { code: 'invalid_change' };
+    if (FORBIDDEN_OPS_BY_ENTITY[entity]?.includes(op)) {
+      return { code: 'forbidden' };
     }
     if (op !== 'create' && !getRow(entity, payload.id)) {
       return { code: 'not_found' };

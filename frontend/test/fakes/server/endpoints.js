@@ -24,11 +24,11 @@ export function createEndpoints({ accounts, clock, getServerTime, signInCodesByE
     verifyCode(request) {
       const email = normalizeEmail(request.email);
       const signInCode = signInCodesByEmail.get(email);
-      if (signInCode?.code !== request.code) {
-        throw new ApiError({ code: 'invalid_code' });
-      }
-      if (clock.getTime() > signInCode.expiresAtMs) {
+      if (!signInCode || clock.getTime() >= signInCode.expiresAtMs) {
         throw new ApiError({ code: 'expired_code' });
+      }
+      if (signInCode.code !== request.code) {
+        throw new ApiError({ code: 'invalid_code' });
       }
       signInCodesByEmail.delete(email);
       return accounts.signIn(email);
