@@ -27,7 +27,7 @@ function listPartitionIndexes(storageKeys, prefix) {
 }
 
 /**
- * Reads the partitions among `storageKeys`. An unreadable partition is left as it is and sets `isDamaged`.
+ * Reads the partitions among `storageKeys`. An unreadable partition is left as it is and sets `isCorrupt`.
  * The caller runs one write at a time.
  */
 export async function openPartitionedCollection({ keyValueStorage, storageKeys, prefix, getKey }) {
@@ -141,7 +141,7 @@ export async function openPartitionedCollection({ keyValueStorage, storageKeys, 
   }
 
   return {
-    isDamaged: unreadablePartitions.length > 0,
+    isCorrupt: unreadablePartitions.length > 0,
     getItem,
     evictItem,
     listItems: () => [].concat(...partitions.map((partition) => partition.items)),

@@ -45,7 +45,7 @@ export async function openQueueStorage(keyValueStorage, namespace) {
   }
 
   return {
-    isDamaged: collection.isDamaged,
+    isCorrupt: collection.isCorrupt,
 
     listEntries,
 

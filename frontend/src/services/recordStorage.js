@@ -52,7 +52,7 @@ export async function openRecordStorage(keyValueStorage, namespace) {
       }),
     ),
   );
-  if (collections.some((collection) => collection.isDamaged)) {
+  if (collections.some((collection) => collection.isCorrupt)) {
     await keyValueStorage.removeItem(checkpointKey);
     await Promise.all(collections.map((collection) => collection.removeUnreadable()));
   }

@@ -170,7 +170,7 @@ export async function openBusinessStore(services, { user, business }) {
   const store = createStore(() => ({
     ...INITIAL_STATE,
     records: loadServerRecords(),
-    hasUnreadableChanges: queue.isDamaged,
+    hasUnreadableChanges: queue.isCorrupt,
   }));
   refreshRecords(queue.listEntries().map(({ change }) => getTarget(change)));
 

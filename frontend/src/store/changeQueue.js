@@ -52,10 +52,10 @@ export async function openChangeQueue({ keyValueStorage, generateId }, { namespa
   }
 
   /** Makes pending again each failed change that edits or refers to a record of `acknowledgedEntries`. */
-  function requeueDependants(acknowledgedEntries) {
+  function requeueDependents(acknowledgedEntries) {
     const recordIds = new Set(acknowledgedEntries.map(({ change }) => change.payload.id));
-    const dependants = index.listFailedEntries().filter(({ change }) => refersToAny(change, recordIds));
-    return updateEntries({ replacedEntries: dependants.flatMap(buildRequeuedEntries) });
+    const dependents = index.listFailedEntries().filter(({ change }) => refersToAny(change, recordIds));
+    return updateEntries({ replacedEntries: dependents.flatMap(buildRequeuedEntries) });
   }
 
   /** A corrected change keeps its position and `editedAt`. It takes a new id, because the old one has been sent. */
@@ -76,7 +76,7 @@ export async function openChangeQueue({ keyValueStorage, generateId }, { namespa
   }
 
   return {
-    isDamaged: queueStorage.isDamaged,
+    isCorrupt: queueStorage.isCorrupt,
     countPending: index.countPending,
     countFailed: index.countFailed,
     listEntries: index.listEntries,
@@ -121,7 +121,7 @@ export async function openChangeQueue({ keyValueStorage, generateId }, { namespa
       }
       await updateEntries({ replacedEntries: rejectedEntries });
       await requeueCorrected();
-      await requeueDependants(acknowledgedEntries);
+      await requeueDependents(acknowledgedEntries);
       await updateEntries({ removedEntries: acknowledgedEntries.filter(isCurrent) });
     },
 

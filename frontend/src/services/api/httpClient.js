@@ -20,12 +20,12 @@ function toApiError({ code, message, response }) {
 export function createHttpClient(baseUrl) {
   const axios = createAxios({ baseURL: baseUrl, transitional: { clarifyTimeoutError: true } });
 
-  return async function sendRequest(method, url, { token, headers, ...axiosOptions }) {
+  return async function sendRequest(method, url, { token, ...axiosOptions }) {
     try {
       const response = await axios.request({
         method,
         url,
-        headers: { ...headers, Authorization: token && `Bearer ${token}` },
+        headers: { Authorization: token && `Bearer ${token}` },
         timeout: DEFAULT_TIMEOUT_MS,
         ...axiosOptions,
       });
