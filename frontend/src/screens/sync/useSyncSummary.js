@@ -53,8 +53,9 @@ export function useSyncSummary() {
   const { t } = useTranslation('sync');
   const isExpired = useSession((session) => session.isExpired);
   const status = useSyncStatus(selectStatus);
-  const { failedChangeCount, firstSyncRecordCount, hasCompletedFirstSync, pendingChangeCount } = status;
-  const isPushSlow = useDelayedFlag(pendingChangeCount > 0, SLOW_PUSH_DELAY_MS);
+  const { failedChangeCount, firstSyncRecordCount, hasCompletedFirstSync } = status;
+  const pendingCount = status.pendingChangeCount + status.unsentPhotoCount;
+  const isPushSlow = useDelayedFlag(pendingCount > 0, SLOW_PUSH_DELAY_MS);
   const state = getSyncState(status, { isExpired, isPushSlow });
 
   return {
@@ -65,7 +66,7 @@ export function useSyncSummary() {
       !hasCompletedFirstSync &&
         firstSyncRecordCount > 0 &&
         t('downloadedCount', { count: firstSyncRecordCount }),
-      state !== 'upToDate' && pendingChangeCount > 0 && t('pendingCount', { count: pendingChangeCount }),
+      state !== 'upToDate' && pendingCount > 0 && t('pendingCount', { count: pendingCount }),
     ]),
   };
 }

@@ -57,8 +57,13 @@ export default {
   },
   changes: {
     business: { update: 'Business settings changed' },
-    contact: { create: 'New contact', update: 'Contact edited', delete: 'Contact deleted' },
-    product: { create: 'New product', update: 'Product edited' },
+    contact: {
+      create: 'New contact',
+      update: 'Contact edited',
+      delete: 'Contact deleted',
+      photo: 'Contact photo',
+    },
+    product: { create: 'New product', update: 'Product edited', photo: 'Product photo' },
     stockLot: { create: 'Stock added', update: 'Lot edited', delete: 'Lot deleted' },
     stockAdjustment: { create: 'Stock adjusted', update: 'Adjustment edited', delete: 'Adjustment undone' },
     sale: { create: 'New sale', update: 'Sale edited', delete: 'Sale deleted' },

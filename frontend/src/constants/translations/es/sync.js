@@ -57,8 +57,13 @@ export default {
   },
   changes: {
     business: { update: 'Ajustes del negocio editados' },
-    contact: { create: 'Contacto nuevo', update: 'Contacto editado', delete: 'Contacto eliminado' },
-    product: { create: 'Producto nuevo', update: 'Producto editado' },
+    contact: {
+      create: 'Contacto nuevo',
+      update: 'Contacto editado',
+      delete: 'Contacto eliminado',
+      photo: 'Foto del contacto',
+    },
+    product: { create: 'Producto nuevo', update: 'Producto editado', photo: 'Foto del producto' },
     stockLot: { create: 'Existencias agregadas', update: 'Lote editado', delete: 'Lote eliminado' },
     stockAdjustment: { create: 'Existencias ajustadas', update: 'Ajuste editado', delete: 'Ajuste deshecho' },
     sale: { create: 'Venta nueva', update: 'Venta editada', delete: 'Venta eliminada' },
