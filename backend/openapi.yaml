@@ -345,7 +345,7 @@ components:
     Quantity: { type: integer, minimum: 1, maximum: 999999 }
     PointsGoal: { type: integer, minimum: 0, maximum: 999999999 }
     Currency: { type: string, pattern: '^[A-Z]{3}$', description: An ISO 4217 code. }
-    TimeZone: { type: string, description: An IANA time zone name., example: America/Mexico_City }
+    TimeZone: { type: string, description: An IANA name or a GMT offset., example: America/Mexico_City }
     Locale:
       type: string
       description: A BCP 47 tag. Any language but Spanish gets English.

@@ -63,7 +63,7 @@ func validateRequest(request api.AssistantRequest) error {
 		return apperror.NewInvalidField("text", "text must have at most %d characters, got %d", maxTextLength, length)
 	}
 	if request.TimeZone != nil && !validation.IsTimeZone(*request.TimeZone) {
-		return apperror.NewInvalidField("timeZone", "timeZone must be an IANA time zone name, got %q", *request.TimeZone)
+		return apperror.NewInvalidField("timeZone", "timeZone must be an IANA name or a GMT offset, got %q", *request.TimeZone)
 	}
 	return nil
 }
@@ -77,7 +77,7 @@ func (s *Service) resolveSentAt(ctx context.Context, businessID uuid.UUID, reque
 		}
 		request.TimeZone = &timeZone
 	}
-	location, err := time.LoadLocation(*request.TimeZone)
+	location, err := validation.ParseTimeZone(*request.TimeZone)
 	if err != nil {
 		return time.Time{}, fmt.Errorf("load time zone %q: %w", *request.TimeZone, err)
 	}

@@ -78,7 +78,7 @@ func validateBusiness(params businessdb.CreateBusinessParams) error {
 	case params.PointsGoal < 0 || params.PointsGoal > validation.MaxPointsGoal:
 		return apperror.NewInvalidField("pointsGoal", "pointsGoal must be 0 to %d, got %d", validation.MaxPointsGoal, params.PointsGoal)
 	case !validation.IsTimeZone(params.TimeZone):
-		return apperror.NewInvalidField("timeZone", "timeZone must be an IANA time zone name, got %q", params.TimeZone)
+		return apperror.NewInvalidField("timeZone", "timeZone must be an IANA name or a GMT offset, got %q", params.TimeZone)
 	case params.CountryCode != nil && !validation.IsCountryCode(*params.CountryCode):
 		return apperror.NewInvalidField("countryCode", "countryCode must be an ISO 3166 code, got %q", *params.CountryCode)
 	default:

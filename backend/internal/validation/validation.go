@@ -3,7 +3,6 @@ package validation
 
 import (
 	"strings"
-	_ "time/tzdata" // Time zone names must not depend on the host's zoneinfo files.
 	"unicode/utf8"
 
 	"github.com/go-playground/validator/v10"
@@ -38,11 +37,6 @@ func IsName(name string) bool {
 // IsCurrency reports whether code is an upper-case ISO 4217 code.
 func IsCurrency(code string) bool {
 	return validate.Var(code, "iso4217") == nil
-}
-
-// IsTimeZone reports whether name is an IANA time zone name.
-func IsTimeZone(name string) bool {
-	return validate.Var(name, "timezone") == nil
 }
 
 // IsCountryCode reports whether code is an upper-case, two-letter region code. It accepts the

@@ -3,6 +3,7 @@ package validation_test
 import (
 	"strings"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -68,12 +69,24 @@ func TestIsTimeZone(t *testing.T) {
 	t.Parallel()
 	assertResults(t, validation.IsTimeZone, map[string]bool{
 		"America/Mexico_City": true, "UTC": true, "America/Unknown": false, "Local": false, "": false,
+		"GMT+01:00": true, "GMT+25": false, "GMT+01:60": false,
 	})
+}
+
+func TestParseTimeZoneReadsOffsetsThatPhonesReport(t *testing.T) {
+	t.Parallel()
+	noon := time.Date(2027, time.March, 10, 12, 0, 0, 0, time.UTC)
+	for name, expected := range map[string]string{"GMT+1": "13:00", "GMT+0530": "17:30", "GMT-03:30": "08:30"} {
+		location, err := validation.ParseTimeZone(name)
+
+		require.NoError(t, err)
+		require.Equal(t, expected, noon.In(location).Format("15:04"), name)
+	}
 }
 
 func TestIsCountryCode(t *testing.T) {
 	t.Parallel()
 	assertResults(t, validation.IsCountryCode, map[string]bool{
-		"MX": true, "IC": true, "XK": true, "mx": false, "MEX": false, "419": false, "ZZ": false, "": false,
+		"MX": true, "AC": true, "IC": true, "TA": true, "XK": true, "mx": false, "MEX": false, "419": false, "ZZ": false, "": false,
 	})
 }

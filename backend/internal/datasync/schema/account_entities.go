@@ -13,7 +13,7 @@ var Business = &Entity{
 		{Name: "pointsGoal", Column: "points_goal", Type: newIntegerType(0, validation.MaxPointsGoal)},
 		{Name: "notifyTime", Column: "notify_time", Type: timeOfDayType},
 		{Name: "restockLeadDays", Column: "restock_lead_days", Type: newIntegerType(0, 365)},
-		{Name: "timeZone", Column: "time_zone", Type: newStringType("text", "an IANA time zone", validation.IsTimeZone)},
+		{Name: "timeZone", Column: "time_zone", Type: newStringType("text", "an IANA name or a GMT offset", validation.IsTimeZone)},
 		{Name: "countryCode", Column: "country_code", Type: newStringType("text", "an ISO 3166-1 alpha-2 code", validation.IsCountryCode), IsOptional: true},
 		{Name: "assistantName", Column: "assistant_name", Type: nameType},
 	},
