@@ -5,6 +5,7 @@ import (
 	"context"
 	"fmt"
 
+	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
 )
 
@@ -15,6 +16,7 @@ func Connect(ctx context.Context, databaseURL string, poolSize int32) (*pgxpool.
 		return nil, fmt.Errorf("parse database URL: %w", err)
 	}
 	poolConfig.MaxConns = poolSize
+	poolConfig.AfterConnect = limitIdleTransactions
 	pool, err := pgxpool.NewWithConfig(ctx, poolConfig)
 	if err != nil {
 		return nil, fmt.Errorf("create connection pool: %w", err)
@@ -24,4 +26,11 @@ func Connect(ctx context.Context, databaseURL string, poolSize int32) (*pgxpool.
 		return nil, fmt.Errorf("ping database: %w", err)
 	}
 	return pool, nil
+}
+
+// limitIdleTransactions frees the locks of an instance that loses power or its network during a transaction.
+// Otherwise it would block every write to a business until TCP keepalive ends the session, two hours later.
+func limitIdleTransactions(ctx context.Context, connection *pgx.Conn) error {
+	_, err := connection.Exec(ctx, "SET idle_in_transaction_session_timeout = '30s'")
+	return err
 }

@@ -12,7 +12,7 @@ func buildSelectIDs(entity *schema.Entity) string {
 	return buildSelectByIDs("id", entity.Table, getBusinessIDColumn(entity))
 }
 
-// buildSelectRecords returns a query for the records whose ids are in $2, in the form that scanRecord reads.
+// buildSelectRecords returns a query for the records whose ids are in $2, in the form that scanRecords reads.
 func buildSelectRecords(entity *schema.Entity) string {
 	selectList := fmt.Sprintf(
 		`id, %s, date_trunc('milliseconds', created_at), date_trunc('milliseconds', edited_at),
