@@ -71,7 +71,5 @@ func (h *Handler) GetPhoto(w http.ResponseWriter, r *http.Request, photoID uuid.
 		return
 	}
 	w.Header().Set("Content-Type", file.ContentType)
-	w.Header().Set("Cache-Control", "private, max-age=31536000, immutable")
-	w.Header().Add("Vary", "Authorization")
 	http.ServeFile(w, r, file.Path)
 }
