@@ -78,12 +78,13 @@ describe('a photo whose upload fails', () => {
     await savePhoto(phone, 'portrait');
   }
 
-  test('is listed on Sync status', async () => {
+  test('shows as waiting on Sync status', async () => {
     await saveUnsentPhoto();
 
     await openSetting('Sync status');
 
     expect(screen.getByText('Contact photo')).toBeOnTheScreen();
+    expect(screen.queryByText('Up to date')).not.toBeOnTheScreen();
   });
 
   test('is counted in the sign-out warning', async () => {

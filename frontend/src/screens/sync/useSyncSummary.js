@@ -23,7 +23,7 @@ const APPEARANCE_BY_STATE = {
 const selectStatus = ({ records, isSyncing, lastSyncAt, ...status }) => status;
 
 /** Returns the most urgent state that applies. */
-function getSyncState(status, { isExpired, isPushSlow }) {
+function getSyncState(status, { isExpired, isPushing }) {
   if (isExpired) {
     return 'expired';
   }
@@ -42,21 +42,23 @@ function getSyncState(status, { isExpired, isPushSlow }) {
   if (status.hasUnreadableChanges) {
     return 'unreadable';
   }
-  return isPushSlow ? 'pushing' : 'upToDate';
+  return isPushing ? 'pushing' : 'upToDate';
 }
 
 /**
  * Returns `{state, icon, tone, title, detail}`. `state` is a key of APPEARANCE_BY_STATE. `detail` has the
  * progress of the first sync and the count of pending changes, where they apply.
+ * @param {boolean} [options.isImmediate] Reports `pushing` without SLOW_PUSH_DELAY_MS.
  */
-export function useSyncSummary() {
+export function useSyncSummary({ isImmediate = false } = {}) {
   const { t } = useTranslation('sync');
   const isExpired = useSession((session) => session.isExpired);
   const status = useSyncStatus(selectStatus);
   const { failedChangeCount, firstSyncRecordCount, hasCompletedFirstSync } = status;
   const pendingCount = status.pendingChangeCount + status.unsentPhotoCount;
   const isPushSlow = useDelayedFlag(pendingCount > 0, SLOW_PUSH_DELAY_MS);
-  const state = getSyncState(status, { isExpired, isPushSlow });
+  const isPushing = isImmediate ? pendingCount > 0 : isPushSlow;
+  const state = getSyncState(status, { isExpired, isPushing });
 
   return {
     state,
