@@ -8,8 +8,9 @@ import {
 } from '../utils/decimal';
 import { createMemoCache } from '../utils/memoCache';
 import { compareChronologically } from './ordering';
-import { listRecords, listRecordsBy } from './records';
-import { computeTotals } from './saleTotals';
+import { getBusiness, listRecords, listRecordsBy } from './records';
+import { computeAmountDue } from './salePayment';
+import { sumLineField } from './saleTotals';
 
 /**
  * @typedef {object} Balance At least one of the two amounts is '0'.
@@ -20,8 +21,14 @@ import { computeTotals } from './saleTotals';
 
 const SETTLED_BALANCE = Object.freeze({ owedAmount: '0', creditAmount: '0', unpaidSales: [] });
 
+/** `unpaidAmount` exceeds the total when one phone set it while another removed units from the sale. */
+function getUnpaidAmount({ lines, unpaidAmount }, currency) {
+  const isAboveTotal = toFixedPoint(unpaidAmount) > sumLineField(lines, 'unitPrice');
+  return isAboveTotal ? computeAmountDue(lines, currency) : unpaidAmount;
+}
+
 /** Payments apply to the oldest sale first. */
-function computeBalance(sales, payments) {
+function computeBalance(sales, payments, currency) {
   const creditSales = sales.filter((sale) => !isZeroDecimal(sale.unpaidAmount));
   if (creditSales.length === 0 && payments.length === 0) {
     return SETTLED_BALANCE;
@@ -31,7 +38,7 @@ function computeBalance(sales, payments) {
   let owedAmount = 0n;
   const unpaidSales = [];
   for (const sale of creditSales.sort(compareChronologically)) {
-    const uncoveredAmount = toFixedPoint(sale.unpaidAmount) - unappliedAmount;
+    const uncoveredAmount = toFixedPoint(getUnpaidAmount(sale, currency)) - unappliedAmount;
     if (uncoveredAmount > 0n) {
       unpaidSales.push({ sale, owedAmount: fromFixedPoint(uncoveredAmount) });
       owedAmount += uncoveredAmount;
@@ -53,7 +60,8 @@ const memoizeBalance = createMemoCache();
 export function getBalance(records, contactId) {
   const sales = listRecordsBy(records, 'sale', 'contactId', contactId);
   const payments = listRecordsBy(records, 'payment', 'contactId', contactId);
-  return memoizeBalance(sales, [payments], () => computeBalance(sales, payments));
+  const { currency } = getBusiness(records);
+  return memoizeBalance(sales, [payments, currency], () => computeBalance(sales, payments, currency));
 }
 
 /**
@@ -66,9 +74,10 @@ export function previewPayment(records, payment) {
   const sales = listRecordsBy(records, 'sale', 'contactId', payment.contactId);
   const payments = listRecordsBy(records, 'payment', 'contactId', payment.contactId);
   const otherPayments = payments.filter(({ id }) => id !== payment.id);
+  const { currency } = getBusiness(records);
   return {
-    before: computeBalance(sales, otherPayments),
-    after: computeBalance(sales, [...otherPayments, payment]),
+    before: computeBalance(sales, otherPayments, currency),
+    after: computeBalance(sales, [...otherPayments, payment], currency),
   };
 }
 
@@ -84,14 +93,15 @@ export function getSaleOwedAmount(records, sale) {
 
 /** Splits the total of `sale` into what has been paid, then or later, and what is still owed. */
 export function getSaleBalance(records, sale) {
-  const { amount } = computeTotals(sale.lines);
+  const amount = computeAmountDue(sale.lines, getBusiness(records).currency);
   const owedAmount = getSaleOwedAmount(records, sale);
   return { amount, paidAmount: subtractDecimals(amount, owedAmount), owedAmount };
 }
 
 /** Returns whether the contact's payments cover any of what `sale` left unpaid. */
 export function hasAppliedPayments(records, sale) {
-  return compareDecimals(getSaleOwedAmount(records, sale), sale.unpaidAmount) < 0;
+  const unpaidAmount = getUnpaidAmount(sale, getBusiness(records).currency);
+  return compareDecimals(getSaleOwedAmount(records, sale), unpaidAmount) < 0;
 }
 
 /**

@@ -1,5 +1,5 @@
-import { buildContact, buildPayment, buildRecords, buildSale } from '../../test/factories';
-import { getBalance, getReceivables, getSaleOwedAmount } from './balances';
+import { buildContact, buildPayment, buildRecords, buildSale, buildSaleLine } from '../../test/factories';
+import { getBalance, getReceivables, getSaleBalance, getSaleOwedAmount } from './balances';
 
 const marchSale = buildSale({ contactId: 'ana', date: '2027-03-01', unpaidAmount: '15.50' });
 const februarySale = buildSale({ contactId: 'ana', date: '2027-02-01', unpaidAmount: '20' });
@@ -13,6 +13,18 @@ test('a sale paid in full leaves no balance', () => {
   const records = buildRecords({ sale: [buildSale({ contactId: 'ana', unpaidAmount: '0.00' })] });
 
   expect(getBalance(records, 'ana')).toEqual({ owedAmount: '0', creditAmount: '0', unpaidSales: [] });
+});
+
+test('no more than the total is owed for a sale that two phones edited at once', () => {
+  const sale = buildSale({ lines: [buildSaleLine({ qty: 1, unitPrice: '20' })], unpaidAmount: '40' });
+
+  expect(getSaleOwedAmount(buildRecords({ sale: [sale] }), sale)).toBe('20');
+});
+
+test('nothing counts as paid for an unpaid sale of 3 units for 50', () => {
+  const sale = buildSale({ lines: [buildSaleLine({ qty: 3, unitPrice: '16.6667' })], unpaidAmount: '50' });
+
+  expect(getSaleBalance(buildRecords({ sale: [sale] }), sale).paidAmount).toBe('0');
 });
 
 test.each([
@@ -45,7 +57,12 @@ describe('getReceivables', () => {
   const contact = [buildContact({ id: 'ana' }), buildContact({ id: 'greg' })];
 
   test('lists the largest debt first', () => {
-    const gregSale = buildSale({ contactId: 'greg', date: '2027-03-05', unpaidAmount: '100' });
+    const gregSale = buildSale({
+      contactId: 'greg',
+      date: '2027-03-05',
+      lines: [buildSaleLine({ qty: 5 })],
+      unpaidAmount: '100',
+    });
 
     expect(getReceivables(buildRecords({ contact, sale: [marchSale, februarySale, gregSale] }))).toEqual({
       totalAmount: '135.5',
