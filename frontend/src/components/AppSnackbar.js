@@ -69,6 +69,13 @@ const styles = StyleSheet.create({
     columnGap: spacing.lg,
     marginVertical: -PAPER_CONTENT_MARGIN,
   },
-  message: { flexShrink: 1, paddingVertical: PAPER_CONTENT_MARGIN + 1 },
-  actions: { flexDirection: 'row', gap: spacing.lg, marginStart: 'auto' },
+  message: { maxWidth: '100%', paddingVertical: PAPER_CONTENT_MARGIN + 1 },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: spacing.lg,
+    maxWidth: '100%',
+    marginStart: 'auto',
+  },
 });

@@ -5,6 +5,8 @@ import { AppText } from '../../components';
 import { spacing } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 /** The closing line of a record's screen: who last edited `record`, and when. */
 export default function EditedBy({ record }) {
   const { t } = useTranslation();
@@ -14,9 +16,10 @@ export default function EditedBy({ record }) {
   if (!record.editedBy) {
     return null;
   }
+  const dateTime = formatDateTime(record.editedAt).replaceAll(' ', NO_BREAK_SPACE);
   return (
     <AppText variant="caption" color="textSecondary" align="center" style={styles.text}>
-      {t('editedBy', { email: record.editedBy, dateTime: formatDateTime(record.editedAt) })}
+      {t('editedBy', { email: record.editedBy, dateTime })}
     </AppText>
   );
 }
