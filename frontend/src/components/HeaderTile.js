@@ -19,7 +19,8 @@ function renderCaption(text) {
  * A key figure for a HeaderTileRow: `value` above `label`, three to a row.
  * @param {string} props.value The formatted figure.
  * @param {string} props.label
- * @param {boolean} [props.isLarge] Two to a row, with `label` and `labelDetail` above a larger value.
+ * @param {boolean} [props.isLarge] Two to a row, with `label` and `labelDetail` above the value.
+ * @param {string} [props.valueVariant] A key of `typography`.
  * @param {string} [props.valueSuffix] Small text after the value, such as "of 2,500".
  * @param {string} [props.caption] A line under the value.
  * @param {number} [props.progress] 0..1; shows a bar under the value.
@@ -28,6 +29,7 @@ export default function HeaderTile({
   value,
   label,
   isLarge = false,
+  valueVariant = 'section',
   labelDetail,
   valueSuffix,
   caption,
@@ -35,7 +37,6 @@ export default function HeaderTile({
   onPress,
 }) {
   const styles = useThemedStyles(createStyles);
-  const valueVariant = isLarge ? 'figure' : 'section';
   const flexStyle = useTileFlexStyle(value, valueVariant);
   const Container = onPress ? PressableScale : View;
   const accessibleName = [label, String(value), valueSuffix, labelDetail, caption].filter(Boolean).join(', ');

@@ -6,11 +6,12 @@ import { toLocalTime } from '../../utils/dates';
 import { useContactActions } from '../shared/useContactActions';
 import CardAction from './CardAction';
 
-export default function CardActions({ card: { contact, reason, appointment, supply } }) {
+/** @param {Function} props.guardTap The result of useTapGuard. */
+export default function CardActions({ card: { contact, reason, appointment, supply }, guardTap }) {
   const { t } = useTranslation('myDay');
   const { callContact, messageContact, markContacted, snoozeContact } = useContactActions();
 
-  function handleMessage() {
+  function openMessageDraft() {
     const time = appointment && toLocalTime(appointment.startsAt);
     return messageContact(contact, { reason, productName: supply?.product.name, time });
   }
@@ -21,26 +22,26 @@ export default function CardActions({ card: { contact, reason, appointment, supp
         contact={contact}
         icon="call-outline"
         label={t('contacts:actions.call')}
-        onPress={() => callContact(contact)}
+        onPress={() => guardTap(() => callContact(contact))}
       />
       <CardAction
         contact={contact}
         icon="chatbubble-outline"
         label={t('contacts:actions.message')}
-        onPress={handleMessage}
+        onPress={() => guardTap(openMessageDraft)}
       />
       <CardAction
         contact={contact}
         icon="alarm-outline"
         label={t('snooze')}
-        onPress={() => snoozeContact(contact, 'oneDay')}
+        onPress={() => guardTap(() => snoozeContact(contact, 'oneDay'))}
       />
       <CardAction
         contact={contact}
         isPrimary
         icon="checkmark-circle"
         label={t('markContacted')}
-        onPress={() => markContacted(contact)}
+        onPress={() => guardTap(() => markContacted(contact))}
       />
     </View>
   );

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { HeaderTile, HeaderTileRow } from '../../components';
 import { getGoalProgress } from '../../domain/dashboard';
@@ -11,10 +12,14 @@ import { useToday } from '../../hooks/useToday';
 import { getMonth } from '../../utils/dates';
 import { isZeroDecimal } from '../../utils/decimal';
 
+// With a longer value in the `figure` variant, the two tiles do not fit one row of a 360 dp window.
+const MAX_FIGURE_CHARACTER_COUNT = 11;
+
 /** The month's points against the goal, today's points and the month's profit. */
 export default function MonthFigures() {
   const { t } = useTranslation('myDay');
   const { formatCurrency, formatMonthName, formatNumber } = useFormatters();
+  const { fontScale } = useWindowDimensions();
   const navigation = useNavigation();
   const records = useRecords();
   const today = useToday();
@@ -22,6 +27,10 @@ export default function MonthFigures() {
   const { pointsGoal } = getBusiness(records);
   const { points, profit, saleCount } = getMonthTotals(records, month);
   const todayPoints = getDayPoints(records, today);
+  const pointsText = formatNumber(points);
+  const profitText = formatCurrency(profit);
+  const characterCount = Math.max(pointsText.length, profitText.length);
+  const valueVariant = characterCount * fontScale > MAX_FIGURE_CHARACTER_COUNT ? 'section' : 'figure';
 
   return (
     <HeaderTileRow>
@@ -29,7 +38,8 @@ export default function MonthFigures() {
         isLarge
         label={t('points')}
         labelDetail={!isZeroDecimal(todayPoints) && t('todayPoints', { points: formatNumber(todayPoints) })}
-        value={formatNumber(points)}
+        value={pointsText}
+        valueVariant={valueVariant}
         valueSuffix={pointsGoal > 0 && t('ofGoal', { goal: formatNumber(pointsGoal) })}
         progress={pointsGoal > 0 ? getGoalProgress(records, month, today).ratio : undefined}
         onPress={() => navigation.navigate('Dashboard')}
@@ -37,7 +47,8 @@ export default function MonthFigures() {
       <HeaderTile
         isLarge
         label={t('monthProfit', { month: formatMonthName(month) })}
-        value={formatCurrency(profit)}
+        value={profitText}
+        valueVariant={valueVariant}
         caption={t('saleCount', { count: saleCount })}
         onPress={() => navigation.navigate('Sales')}
       />

@@ -12,7 +12,7 @@ import CardActions from './CardActions';
 import { formatDueDetail } from './dueDetail';
 
 /** @param {import('../../domain/myDay').MyDayCard} props.card */
-function MyDayCard({ card }) {
+function MyDayCard({ card, guardTap }) {
   const { t } = useTranslation('myDay');
   const formatters = useFormatters();
   const navigation = useNavigation();
@@ -44,7 +44,7 @@ function MyDayCard({ card }) {
         )}
       </ListRow>
       <Divider />
-      <CardActions card={card} />
+      <CardActions card={card} guardTap={guardTap} />
     </Card>
   );
 }

@@ -15,7 +15,7 @@ const FIRST_STEPS = [
 ];
 const VISIBLE_STEP_COUNT = 2;
 
-export default function MyDayEmptyState({ doneCount }) {
+export default function MyDayEmptyState({ doneCount, hasAgendaItems }) {
   const { t } = useTranslation('myDay');
   const navigation = useNavigation();
   const records = useRecords();
@@ -27,7 +27,7 @@ export default function MyDayEmptyState({ doneCount }) {
   return (
     <>
       <EmptyState
-        title={t('emptyTitle')}
+        title={t(hasAgendaItems ? 'noCardsTitle' : 'emptyTitle')}
         message={doneCount > 0 ? t('allDoneMessage', { count: doneCount }) : t('emptyMessage')}
         action={{
           icon: 'person-add-outline',

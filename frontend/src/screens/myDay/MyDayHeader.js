@@ -2,15 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { HeaderTitle, ScreenHeader, Skeleton, SkeletonBlock } from '../../components';
-import { radii } from '../../constants/theme';
+import { HeaderTitle, ScreenHeader } from '../../components';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useServices } from '../../hooks/useServices';
 import { useToday } from '../../hooks/useToday';
 import { toLocalTime } from '../../utils/dates';
 import MonthFigures from './MonthFigures';
-
-const FIGURES_HEIGHT = 82;
+import MonthFiguresSkeleton from './MonthFiguresSkeleton';
 
 function getDayPeriod(time) {
   if (time < '05:00' || time >= '19:00') {
@@ -42,13 +40,7 @@ export default function MyDayHeader({ isLoading }) {
       titleContent={<HeaderTitle title={t(`greeting.${dayPeriod}`)} subtitle={formatFullDate(today)} />}
       actions={[calendarAction]}
     >
-      {isLoading ? (
-        <Skeleton>
-          <SkeletonBlock color="headerTile" height={FIGURES_HEIGHT} borderRadius={radii.tile} />
-        </Skeleton>
-      ) : (
-        <MonthFigures />
-      )}
+      {isLoading ? <MonthFiguresSkeleton /> : <MonthFigures />}
     </ScreenHeader>
   );
 }

@@ -15,6 +15,7 @@ import AgendaSummaryRow from './AgendaSummaryRow';
 import MyDayCard from './MyDayCard';
 import MyDayEmptyState from './MyDayEmptyState';
 import MyDayHeader from './MyDayHeader';
+import { useTapGuard } from './useTapGuard';
 
 // Part of a business would rank people wrongly, so nothing is listed until the first sync completes.
 const LOADING_CONTENT = { rows: [], cardCount: 0, doneCount: 0, agendaItems: [] };
@@ -24,6 +25,7 @@ export default function MyDayScreen() {
   const records = useRecords();
   const today = useToday();
   const hasCompletedFirstSync = useSyncStatus((status) => status.hasCompletedFirstSync);
+  const guardTap = useTapGuard();
   const [expandedReasons, setExpandedReasons] = useState([]);
   const { rows, cardCount, doneCount, agendaItems } = hasCompletedFirstSync
     ? getMyDay(records, today, expandedReasons)
@@ -32,7 +34,7 @@ export default function MyDayScreen() {
   const renderRow = useCallback(
     ({ item: row }) => {
       if (row.type === 'card') {
-        return <MyDayCard card={row} />;
+        return <MyDayCard card={row} guardTap={guardTap} />;
       }
       const label = t('showAll', { cardCount: row.cardCount });
       return (
@@ -45,7 +47,7 @@ export default function MyDayScreen() {
         />
       );
     },
-    [t],
+    [guardTap, t],
   );
 
   return (
@@ -70,7 +72,7 @@ export default function MyDayScreen() {
           </View>
         }
         skeleton={<ListSkeleton variant="cards" rowCount={5} />}
-        emptyState={<MyDayEmptyState doneCount={doneCount} />}
+        emptyState={<MyDayEmptyState doneCount={doneCount} hasAgendaItems={agendaItems.length > 0} />}
       />
     </Screen>
   );

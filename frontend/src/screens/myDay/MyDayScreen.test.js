@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
   buildContact,
@@ -6,6 +6,7 @@ import {
   buildProduct,
   buildProductSale,
   buildReminder,
+  buildStockLot,
 } from '../../../test/factories';
 import { renderApp } from '../../../test/renderApp';
 import { advanceTimers, pressButton } from '../../../test/screenActions';
@@ -56,6 +57,12 @@ describe('cards', () => {
     expect(screen.getAllByText('Prospect follow-up')).toHaveLength(7);
   });
 
+  test('does not say that nothing is due while a reminder is open', async () => {
+    await renderApp({ records: { reminder: [buildReminder()] } });
+
+    expect(screen.getByText('No follow-ups due today')).toBeOnTheScreen();
+  });
+
   test('follows a Spanish device', async () => {
     await renderApp({ records: { contact: [prospect] }, localeTag: 'es-MX' });
 
@@ -72,6 +79,38 @@ describe('actions', () => {
 
     expect(screen.getByText('Prospect follow-up')).toBeOnTheScreen();
     expect(phone.listServerRecords('interaction')).toEqual([]);
+  });
+
+  test.each(['Mark contacted', 'Snooze 1 day'])(
+    'keeps the next card when it receives the second tap of a double tap on %s',
+    async (label) => {
+      const partner = buildContact({ name: 'Will Dorsey', type: 'partner' });
+      await renderApp({ records: { contact: [prospect, partner] } });
+
+      fireEvent.press(screen.getByLabelText(`${label}, Diana Kowalski`));
+      await advanceTimers(150);
+      await pressButton(`${label}, Will Dorsey`);
+
+      expect(screen.getByText('Will Dorsey')).toBeOnTheScreen();
+    },
+  );
+
+  test('records a repeat sale in four taps from its card', async () => {
+    const sale = buildProductSale(shake, { contactId: ana.id, qty: 2, date: '2027-02-20' });
+    const lot = buildStockLot({ productId: shake.id });
+    const phone = await renderApp({
+      records: { contact: [ana], product: [shake], stockLot: [lot], sale: [sale] },
+    });
+
+    await pressButton('Restock due');
+    await pressButton('New sale');
+    await pressButton('Repeat last order');
+    await pressButton('Save sale');
+
+    expect(phone.listServerRecords('sale')).toMatchObject([
+      { id: sale.id },
+      { contactId: ana.id, date: '2027-03-10', lines: [{ productId: shake.id, qty: 2 }] },
+    ]);
   });
 
   test('hides a snoozed contact until the next day', async () => {

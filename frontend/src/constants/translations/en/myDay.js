@@ -43,6 +43,7 @@ export default {
   markedContacted: '{{name}} marked as contacted',
   outreachQuestion: 'Did you reach {{name}}?',
   emptyTitle: 'Nothing due today',
+  noCardsTitle: 'No follow-ups due today',
   emptyMessage: 'People show up here when it’s time to restock or follow up.',
   allDoneMessage_one: 'Well done! You contacted {{count}} person today.',
   allDoneMessage_other: 'Well done! You contacted {{count}} people today.',
