@@ -46,6 +46,7 @@ export async function openQueueStorage(keyValueStorage, namespace) {
 
   return {
     isCorrupt: collection.isCorrupt,
+    removeUnreadable: collection.removeUnreadable,
 
     listEntries,
 

@@ -121,6 +121,11 @@ export async function openBusinessStore(services, { user, business }) {
     publishRecords(nextRecords);
   }
 
+  async function discardUnreadableChanges() {
+    await queue.removeUnreadable();
+    store.setState({ hasUnreadableChanges: false });
+  }
+
   async function savePage(page, receivedAtMs) {
     refreshRecords(await recordStorage.savePage(page, receivedAtMs));
   }
@@ -182,6 +187,7 @@ export async function openBusinessStore(services, { user, business }) {
     saveEdits: serializeWrite(saveEdits),
     retryChange: serializeWrite(queue.retryChange),
     discardChange: serializeWrite(queue.discardChange),
+    discardUnreadableChanges: serializeWrite(discardUnreadableChanges),
     getNextBatch: queue.getNextBatch,
     settleBatch: serializeWrite(queue.settleBatch),
     requeueCorrected: serializeWrite(queue.requeueCorrected),

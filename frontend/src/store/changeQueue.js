@@ -77,6 +77,7 @@ export async function openChangeQueue({ keyValueStorage, generateId }, { namespa
 
   return {
     isCorrupt: queueStorage.isCorrupt,
+    removeUnreadable: queueStorage.removeUnreadable,
     countPending: index.countPending,
     countFailed: index.countFailed,
     listEntries: index.listEntries,

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, CodeInput } from '../../components';
 import { useSessionActions } from '../../hooks/useSessionActions';
+import RequestErrorBanner from '../shared/RequestErrorBanner';
+import { getRequestErrorText } from '../shared/requestErrorText';
+import { useRequest } from '../shared/useRequest';
 import AuthLayout from './AuthLayout';
-import RequestErrorBanner from './RequestErrorBanner';
-import { getRequestErrorText } from './requestErrorText';
 import ResendCodeButton from './ResendCodeButton';
-import { useRequest } from './useRequest';
 
 const CODE_LENGTH = 6;
 

@@ -10,9 +10,9 @@ import { useSessionActions } from '../../hooks/useSessionActions';
 import { findRegionCurrency, resolveCountryCode } from '../../utils/regionData';
 import BusinessFields from '../settings/BusinessFields';
 import SignOutRow from '../settings/SignOutRow';
+import RequestErrorBanner from '../shared/RequestErrorBanner';
+import { useRequest } from '../shared/useRequest';
 import InvitationCheckRow from './InvitationCheckRow';
-import RequestErrorBanner from './RequestErrorBanner';
-import { useRequest } from './useRequest';
 
 export default function CreateBusinessScreen() {
   const { t } = useTranslation('auth');

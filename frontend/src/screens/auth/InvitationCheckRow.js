@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useSessionActions } from '../../hooks/useSessionActions';
 import SettingsRow from '../settings/SettingsRow';
-import { useRequestWithSnackbar } from './useRequestWithSnackbar';
+import { useRequestWithSnackbar } from '../shared/useRequestWithSnackbar';
 
 /** Finding an invitation opens its business, so a row that is still mounted after a check has found none. */
 export default function InvitationCheckRow() {

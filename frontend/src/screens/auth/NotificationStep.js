@@ -4,8 +4,8 @@ import { Button, IconTile, ListRow, RowGroup } from '../../components';
 import { useBusiness } from '../../hooks/useBusiness';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useNotificationPermission } from '../../hooks/useNotificationPermission';
+import { useRequestWithSnackbar } from '../shared/useRequestWithSnackbar';
 import AuthLayout from './AuthLayout';
-import { useRequestWithSnackbar } from './useRequestWithSnackbar';
 
 /** States the benefit of notifications before the system prompt. */
 export default function NotificationStep({ onContinue }) {

@@ -4,8 +4,8 @@ import { Button, EmptyState, Screen, ScreenFooter, ScreenHeader, ScreenList } fr
 import { useBusiness } from '../../hooks/useBusiness';
 import { useQueuedChanges } from '../../hooks/useQueuedChanges';
 import { useSessionActions } from '../../hooks/useSessionActions';
+import { useRequestWithSnackbar } from '../shared/useRequestWithSnackbar';
 import ChangeListItem from '../sync/ChangeListItem';
-import { useRequestWithSnackbar } from './useRequestWithSnackbar';
 
 /** Lists the changes that can no longer be sent. Signing out then erases them with the local copy. */
 export default function RemovedMemberScreen() {

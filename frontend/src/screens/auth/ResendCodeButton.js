@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { AppText, Button } from '../../components';
 import { spacing } from '../../constants/theme';
 import { useSnackbar } from '../../hooks/useSnackbar';
-import RequestErrorBanner from './RequestErrorBanner';
+import RequestErrorBanner from '../shared/RequestErrorBanner';
 import { useCodeRequest } from './useCodeRequest';
 import { useCountdown } from './useCountdown';
 

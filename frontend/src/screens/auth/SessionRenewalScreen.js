@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText, Button } from '../../components';
 import { useSession } from '../../hooks/useSession';
+import RequestErrorBanner from '../shared/RequestErrorBanner';
 import AuthLayout from './AuthLayout';
-import RequestErrorBanner from './RequestErrorBanner';
 import { useCodeRequest } from './useCodeRequest';
 
 /** Signs in again after the session expired. The email is fixed, because the queue belongs to its user. */

@@ -7,9 +7,9 @@ import { AppText, Button } from '../../components';
 import FormInput from '../../components/form/FormInput';
 import { spacing } from '../../constants/theme';
 import { emailSchema } from '../../domain/validation/emailSchema';
+import EmailField from '../shared/EmailField';
+import RequestErrorBanner from '../shared/RequestErrorBanner';
 import AuthLayout from './AuthLayout';
-import EmailField from './EmailField';
-import RequestErrorBanner from './RequestErrorBanner';
 import { useCodeRequest } from './useCodeRequest';
 
 export default function SignInScreen({ navigation }) {

@@ -1,6 +1,6 @@
 import { useFormatters } from '../../hooks/useFormatters';
 import { useSessionActions } from '../../hooks/useSessionActions';
-import { useRequest } from './useRequest';
+import { useRequest } from '../shared/useRequest';
 
 /** A useRequest whose `send(email)` emails a sign-in code in the app's language, then calls `onSent(email)`. */
 export function useCodeRequest(onSent) {

@@ -10,8 +10,8 @@ import { buildNameConfirmationSchema } from '../../domain/validation/businessSch
 import { useBusiness } from '../../hooks/useBusiness';
 import { useSessionActions } from '../../hooks/useSessionActions';
 import { useSnackbar } from '../../hooks/useSnackbar';
-import RequestErrorBanner from '../auth/RequestErrorBanner';
-import { useRequest } from '../auth/useRequest';
+import RequestErrorBanner from '../shared/RequestErrorBanner';
+import { useRequest } from '../shared/useRequest';
 import SettingsRow from './SettingsRow';
 
 /** The owner's Delete account, which erases the business with the user. */

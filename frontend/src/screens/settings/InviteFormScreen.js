@@ -4,10 +4,10 @@ import { IconTile, ListRow, RowGroup } from '../../components';
 import FormInput from '../../components/form/FormInput';
 import { emailSchema } from '../../domain/validation/emailSchema';
 import { useScreenForm } from '../../hooks/useScreenForm';
-import EmailField from '../auth/EmailField';
-import RequestErrorBanner from '../auth/RequestErrorBanner';
-import { useRequest } from '../auth/useRequest';
+import EmailField from '../shared/EmailField';
 import FormScreen from '../shared/FormScreen';
+import RequestErrorBanner from '../shared/RequestErrorBanner';
+import { useRequest } from '../shared/useRequest';
 import { useMemberActions } from './useMemberActions';
 
 export default function InviteFormScreen() {

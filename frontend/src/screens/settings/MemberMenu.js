@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionSheet, IconButton } from '../../components';
-import { useRequestWithSnackbar } from '../auth/useRequestWithSnackbar';
+import { useRequestWithSnackbar } from '../shared/useRequestWithSnackbar';
 import { useMemberActions } from './useMemberActions';
 
 /** The owner's menu for a co-owner or an invitation. */

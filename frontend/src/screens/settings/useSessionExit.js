@@ -4,7 +4,7 @@ import { useBusinessStore } from '../../hooks/useBusinessStore';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useSessionActions } from '../../hooks/useSessionActions';
 import { useSnackbar } from '../../hooks/useSnackbar';
-import { useRequestWithSnackbar } from '../auth/useRequestWithSnackbar';
+import { useRequestWithSnackbar } from '../shared/useRequestWithSnackbar';
 
 /**
  * Returns a request that syncs, asks for confirmation with the count of changes still unsent, and then runs a

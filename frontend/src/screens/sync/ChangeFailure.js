@@ -8,7 +8,7 @@ import { useConfirm } from '../../hooks/useConfirm';
 import { useRecord } from '../../hooks/useRecord';
 import { useSnackbar } from '../../hooks/useSnackbar';
 import { useSyncActions } from '../../hooks/useSyncActions';
-import { useRequestWithSnackbar } from '../auth/useRequestWithSnackbar';
+import { useRequestWithSnackbar } from '../shared/useRequestWithSnackbar';
 import { CHANGE_ENTITIES, getEditParams } from './changeEntities';
 
 function getReasonText({ code, field }, t) {

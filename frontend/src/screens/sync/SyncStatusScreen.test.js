@@ -16,15 +16,16 @@ import {
   buildStockAdjustment,
   buildStockLot,
 } from '../../../test/factories';
-import { createFakeServer } from '../../../test/fakes/server';
 import { createFakeClock } from '../../../test/fakes/clock';
+import { createFakeServer } from '../../../test/fakes/server';
 import { openSetting, renderSignedOutApp, signIn } from '../../../test/flows/auth';
 import { addContact } from '../../../test/flows/contacts';
 import { createSignedInPhone, launchApp, renderApp } from '../../../test/renderApp';
-import { advanceTimers, enterText, openTab, pressButton } from '../../../test/screenActions';
+import { advanceTimers, openTab, pressButton } from '../../../test/screenActions';
 import { startTestDevice } from '../../../test/testDevice';
 import { buildCreate, buildDelete, buildUpdate } from '../../domain/edits';
 import { ApiError } from '../../services/api/ApiError';
+import { buildNamespace } from '../../services/sessionStorage';
 
 const UNANSWERED_REQUEST = new Promise(() => {});
 
@@ -160,48 +161,41 @@ describe('pending change', () => {
   });
 });
 
-describe('failed change', () => {
-  async function openWithFailedContact() {
-    const phone = await renderApp();
-    phone.server.rejectChanges(({ payload }) =>
-      payload.name === 'Nora' ? { code: 'invalid_field', field: 'name' } : null,
-    );
-    await addContact({ name: 'Nora' });
-    await pressButton('1 change failed');
+describe('unreadable changes', () => {
+  async function launchWithUnreadableQueue() {
+    const phone = await createSignedInPhone();
+    await phone.services.keyValueStorage.setItem(`${buildNamespace(phone.session)}queue:partition:0`, '[{');
+    await launchApp(phone.services);
     return phone;
   }
 
-  test('shows the reason', async () => {
-    await openWithFailedContact();
+  async function dismissNotice() {
+    await pressButton('Some changes were lost');
+    await pressButton('Got it');
+  }
 
-    expect(screen.getByText('There’s a problem with the name.')).toBeOnTheScreen();
+  test('are explained behind the banner', async () => {
+    await launchWithUnreadableQueue();
+
+    await pressButton('Some changes were lost');
+
+    expect(screen.getByText(/Check your latest work and add what’s missing/)).toBeOnTheScreen();
   });
 
-  test('syncs after Edit corrects it', async () => {
-    const phone = await openWithFailedContact();
+  test('are no longer reported once dismissed', async () => {
+    await launchWithUnreadableQueue();
 
-    await pressButton('Edit');
-    await enterText('Name', 'Nora Vidal');
-    await pressButton('Save contact');
+    await dismissNotice();
 
-    expect(phone.listServerRecords('contact')).toMatchObject([{ name: 'Nora Vidal' }]);
+    expect(screen.getByText('Up to date')).toBeOnTheScreen();
   });
 
-  test('syncs on Retry once the server accepts it', async () => {
-    const phone = await openWithFailedContact();
-    phone.server.rejectChanges(() => null);
+  test('stay dismissed after a restart', async () => {
+    const phone = await launchWithUnreadableQueue();
+    await dismissNotice();
 
-    await pressButton('Retry');
+    await phone.restartApp();
 
-    expect(phone.listServerRecords('contact')).toMatchObject([{ name: 'Nora' }]);
-  });
-
-  test('leaves the queue on Discard', async () => {
-    await openWithFailedContact();
-
-    await pressButton('Discard');
-    await pressButton('Discard');
-
-    expect(screen.getByText('Nothing waiting')).toBeOnTheScreen();
+    expect(screen.queryByText('Some changes were lost')).not.toBeOnTheScreen();
   });
 });

@@ -3,6 +3,7 @@ export default {
   lastSync: 'Last synced {{dateTime}}',
   neverSynced: 'Not synced yet',
   syncNow: 'Sync now',
+  dismiss: 'Got it',
   signIn: 'Sign in',
   pendingCount_one: '{{count}} pending change',
   pendingCount_other: '{{count}} pending changes',
@@ -34,8 +35,7 @@ export default {
     },
     unreadable: {
       title: 'Some changes were lost',
-      message:
-        'This phone couldn’t read some unsent changes. Check your latest work and add what’s missing. Signing out clears this notice.',
+      message: 'This phone couldn’t read some unsent changes. Check your latest work and add what’s missing.',
     },
     pushing: { title: 'Syncing', message: 'Your changes are on their way. You can keep working.' },
     upToDate: { title: 'Up to date', message: 'Your business is backed up and shared with all its members.' },

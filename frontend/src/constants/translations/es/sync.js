@@ -3,6 +3,7 @@ export default {
   lastSync: 'Última vez: {{dateTime}}',
   neverSynced: 'Aún sin sincronizar',
   syncNow: 'Sincronizar ahora',
+  dismiss: 'Entendido',
   signIn: 'Entrar',
   pendingCount_one: '{{count}} cambio pendiente',
   pendingCount_other: '{{count}} cambios pendientes',
@@ -35,7 +36,7 @@ export default {
     unreadable: {
       title: 'Se perdieron algunos cambios',
       message:
-        'Este teléfono no pudo leer algunos cambios sin enviar. Revisa lo último que hiciste y agrega lo que falte. Este aviso se quita al cerrar sesión.',
+        'Este teléfono no pudo leer algunos cambios sin enviar. Revisa lo último que hiciste y agrega lo que falte.',
     },
     pushing: { title: 'Sincronizando', message: 'Tus cambios van en camino. Puedes seguir trabajando.' },
     upToDate: { title: 'Al día', message: 'Tu negocio está respaldado y compartido con todos sus miembros.' },

@@ -1,0 +1,74 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildContact } from '../../../test/factories';
+import { addContact } from '../../../test/flows/contacts';
+import { fillProductForm, saveProduct } from '../../../test/flows/inventory';
+import { fillSaleForm, saveSale } from '../../../test/flows/sales';
+import { renderApp } from '../../../test/renderApp';
+import { enterText, pressButton, pressElement } from '../../../test/screenActions';
+
+describe('failed contact', () => {
+  async function openWithFailedContact() {
+    const phone = await renderApp();
+    phone.server.rejectChanges(({ payload }) =>
+      payload.name === 'Nora' ? { code: 'invalid_field', field: 'name' } : null,
+    );
+    await addContact({ name: 'Nora' });
+    await pressButton('1 change failed');
+    return phone;
+  }
+
+  test('shows the reason', async () => {
+    await openWithFailedContact();
+
+    expect(screen.getByText('There’s a problem with the name.')).toBeOnTheScreen();
+  });
+
+  test('syncs after Edit corrects it', async () => {
+    const phone = await openWithFailedContact();
+
+    await pressButton('Edit');
+    await enterText('Name', 'Nora Vidal');
+    await pressButton('Save contact');
+
+    expect(phone.listServerRecords('contact')).toMatchObject([{ name: 'Nora Vidal' }]);
+  });
+
+  test('syncs on Retry once the server accepts it', async () => {
+    const phone = await openWithFailedContact();
+    phone.server.rejectChanges(() => null);
+
+    await pressButton('Retry');
+
+    expect(phone.listServerRecords('contact')).toMatchObject([{ name: 'Nora' }]);
+  });
+
+  test('leaves the queue on Discard', async () => {
+    await openWithFailedContact();
+
+    await pressButton('Discard');
+    await pressButton('Discard');
+
+    expect(screen.getByText('Nothing waiting')).toBeOnTheScreen();
+  });
+});
+
+test('Edit opens a failed sale whose product was discarded', async () => {
+  const phone = await renderApp({ records: { contact: [buildContact()] } });
+  phone.server.rejectChanges(({ entity }) => ({
+    code: entity === 'sale' ? 'missing_reference' : 'invalid_field',
+  }));
+  await pressButton('Add your products');
+  await fillProductForm();
+  await saveProduct();
+  await fillSaleForm();
+  await pressElement(screen.getByRole('switch', { name: 'Shipped by my company' }));
+  await saveSale();
+  await pressButton('2 changes failed');
+  await pressElement(screen.getAllByRole('button', { name: 'Discard' })[0]);
+  await pressButton('Discard');
+
+  await pressButton('Edit');
+
+  expect(screen.getByText('One item isn’t among your products. Add it below.')).toBeOnTheScreen();
+});
