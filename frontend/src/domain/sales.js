@@ -1,9 +1,10 @@
 import { weakMapMemoize } from 'reselect';
 
-import { findMax, groupBy } from '../utils/collections';
+import { findMax, groupBy, sumBy } from '../utils/collections';
 import { createSearchMatcher } from '../utils/searchText';
 import { compareChronologically, getNormalizedName, sortNewestFirst } from './ordering';
 import { getRecord, listRecordsBy } from './records';
+import { listSaleLines } from './saleTotals';
 
 const getSortedSales = weakMapMemoize(sortNewestFirst);
 
@@ -24,13 +25,24 @@ export function findLatestSale(records, contactId) {
   return findMax(listRecordsBy(records, 'sale', 'contactId', contactId), compareChronologically);
 }
 
-/** Returns draft lines that repeat the contact's latest sale at today's prices, without archived products. */
+/** Returns the contact's sales of the latest sale date, which count as one order. */
+function listLastOrderSales(records, contactId) {
+  const latestDate = findLatestSale(records, contactId)?.date;
+  return listRecordsBy(records, 'sale', 'contactId', contactId).filter((sale) => sale.date === latestDate);
+}
+
+/** Returns a draft line for each product of the contact's last order, except archived products. */
 export function listLastOrderLines(records, contactId) {
-  const lines = findLatestSale(records, contactId)?.lines ?? [];
   const isActive = (product) => Boolean(product) && !product.archivedAt;
-  return lines
-    .filter((line) => isActive(getRecord(records, 'product', line.productId)))
-    .map(({ productId, qty }) => ({ productId, qty }));
+  const sales = listLastOrderSales(records, contactId).sort(compareChronologically);
+  const activeLines = listSaleLines(sales).filter((line) =>
+    isActive(getRecord(records, 'product', line.productId)),
+  );
+  const linesByProductId = groupBy(activeLines, (line) => line.productId);
+  return Array.from(linesByProductId, ([productId, lines]) => ({
+    productId,
+    qty: sumBy(lines, (line) => line.qty),
+  }));
 }
 
 function getSearchText(records, sale) {

@@ -53,3 +53,17 @@ test('the last order leaves out an archived product', () => {
 
   expect(listLastOrderLines(records, 'ana')).toEqual([{ productId: 'shake', qty: 2 }]);
 });
+
+test('the last order sums every sale of the latest date', () => {
+  const sale = [
+    buildProductSale(shake, { contactId: 'ana', qty: 9, date: '2027-02-01' }),
+    buildProductSale(shake, { contactId: 'ana', qty: 2, createdAt: '2027-03-10T09:00:00.000Z' }),
+    buildProductSale(shake, { contactId: 'ana', qty: 1, createdAt: '2027-03-10T10:00:00.000Z' }),
+    buildProductSale(tea, { contactId: 'ana', qty: 1, createdAt: '2027-03-10T11:00:00.000Z' }),
+  ];
+
+  expect(listLastOrderLines(buildRecords({ product: [shake, tea], sale }), 'ana')).toEqual([
+    { productId: 'shake', qty: 3 },
+    { productId: tea.id, qty: 1 },
+  ]);
+});

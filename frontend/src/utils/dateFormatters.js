@@ -31,6 +31,7 @@ export function createDateFormatters({ localeTag, today, t }) {
   const formatShortDate = createDayFormatter({ month: 'short', day: 'numeric' });
   const formatLongDate = createDayFormatter({ month: 'long', day: 'numeric' });
   const formatFullDate = createDayFormatter({ weekday: 'long', month: 'long', day: 'numeric' });
+  const formatDateWithYear = createFormatter({ month: 'long', day: 'numeric', year: 'numeric' });
   const formatWeekday = createFormatter({ weekday: 'long' });
   const formatShortWeekday = createFormatter({ weekday: 'short' });
   const formatTimeOnDate = createFormatter({ hour: 'numeric', minute: '2-digit' });
@@ -41,6 +42,8 @@ export function createDateFormatters({ localeTag, today, t }) {
     formatShortDate,
     /** March 10 */
     formatLongDate,
+    /** March 10, 2027 */
+    formatDateWithYear: (date) => formatDateWithYear(date),
     /** Wednesday, March 10 */
     formatFullDate: (date) => capitalizeText(formatFullDate(date)),
     /** Today, March 10; only the date when it is more than a day away */

@@ -57,7 +57,7 @@ describe('detail', () => {
 
     expect(phone.services.textSharing.shareText).toHaveBeenCalledWith(
       [
-        'Rosa’s Wellness\nReceipt · March 10\nFor Ana Robles',
+        'Rosa’s Wellness\nReceipt · March 10, 2027\nFor Ana Robles',
         '2 × Vanilla Shake at $20.00 = $40.00',
         'Total: $40.00\nPaid: $15.00\nLeft to pay: $25.00',
         'Thank you!',

@@ -10,11 +10,11 @@ import { isZeroDecimal } from '../../utils/decimal';
  * @param {object} options.formatters The result of useFormatters.
  */
 export function buildReceiptText(records, sale, { t, formatters }) {
-  const { formatCurrency, formatLongDate, formatNumber } = formatters;
+  const { formatCurrency, formatDateWithYear, formatNumber } = formatters;
   const { amount, paidAmount, owedAmount } = getSaleBalance(records, sale);
   const contact = getRecord(records, 'contact', sale.contactId);
 
-  const heading = [getBusiness(records).name, t('receipt.heading', { date: formatLongDate(sale.date) })];
+  const heading = [getBusiness(records).name, t('receipt.heading', { date: formatDateWithYear(sale.date) })];
   if (contact) {
     heading.push(t('receipt.client', { name: contact.name }));
   }

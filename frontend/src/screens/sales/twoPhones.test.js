@@ -1,22 +1,17 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildContact, buildProduct, buildProductSale, buildStockLot } from '../../../test/factories';
+import { createCoOwnerPhone } from '../../../test/flows/auth';
 import { openContactDetail } from '../../../test/flows/contacts';
 import { fillSaleForm, recordPayment, recordSale } from '../../../test/flows/sales';
-import { closeApp, createPhone, createSignedInPhone, launchApp } from '../../../test/renderApp';
-import { signInDevice } from '../../../test/testDevice';
+import { closeApp, createSignedInPhone, launchApp } from '../../../test/renderApp';
 
-const CO_OWNER_EMAIL = 'luis@example.com';
 const ana = buildContact({ name: 'Ana Robles' });
 const shake = buildProduct({ price: '20' });
 
 async function createPhones(records) {
   const owner = await createSignedInPhone({ records: { contact: [ana], product: [shake], ...records } });
-  const { server, clock, session } = owner;
-  const coOwner = createPhone({ server, clock });
-  server.inviteMember(session, CO_OWNER_EMAIL);
-  await signInDevice(coOwner.services, server.signIn(CO_OWNER_EMAIL));
-  return { owner, coOwner };
+  return { owner, coOwner: await createCoOwnerPhone(owner) };
 }
 
 async function runOffline(phone, action) {

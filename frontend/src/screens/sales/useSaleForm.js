@@ -9,24 +9,30 @@ import { useServices } from '../../hooks/useServices';
 import { useToday } from '../../hooks/useToday';
 import { useSaleFeedback } from '../shared/useSaleFeedback';
 
-/** Returns the result of useRecordForm, with `unmatchedLineCount`: the draft lines that name no product. */
+/**
+ * Returns the result of useRecordForm, with `unmatchedLineCount`: the lines left out because this phone has no
+ * such product. A saved sale has them after the failed creation of its product was discarded.
+ */
 export function useSaleForm({ id, draft = {} } = {}, confirmSubmission) {
   const { localeTag } = useFormatters();
   const { generateId } = useServices();
   const records = useRecords();
   const today = useToday();
   const getSaleFeedback = useSaleFeedback();
-  const draftLines = draft.lines ?? [];
-  const lines = draftLines.filter((line) => getRecord(records, 'product', line.productId));
+
+  function getDefaultValues({ lines = [], ...sale } = draft) {
+    const matchedLines = lines.filter((line) => getRecord(records, 'product', line.productId));
+    return buildSaleValues(records, { ...sale, lines: matchedLines }, { localeTag, today, generateId });
+  }
 
   const form = useRecordForm({
     entity: 'sale',
     schema: buildSaleSchema(records, { localeTag, today, savedSale: getRecord(records, 'sale', id) }),
-    getDefaultValues: (sale = { ...draft, lines }) =>
-      buildSaleValues(records, sale, { localeTag, today, generateId }),
+    getDefaultValues,
     buildEdits: (submission) => buildSaleEdits(records, submission, today),
     getFeedback: getSaleFeedback,
     confirmSubmission,
   });
-  return { ...form, unmatchedLineCount: draftLines.length - lines.length };
+  const { lines: initialLines = [] } = form.original ?? draft;
+  return { ...form, unmatchedLineCount: initialLines.length - form.formState.defaultValues.lines.length };
 }
