@@ -2,6 +2,7 @@ import { buildContact, buildPayment } from 'frontend/test/factories';
 
 import { getSession, pushRecords } from '../lib/accounts';
 import { expect, test } from '../playwright/sceneFixtures';
+import { createScreenActions } from '../playwright/screenActions';
 
 const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 const getInput = (page, label) => page.getByRole('textbox', { name: label });
@@ -14,11 +15,6 @@ async function openContactDetail(page, t, name) {
   await page.getByRole('searchbox').fill(name);
   await page.getByRole('button', { name }).first().click();
   await expect(getButton(page, t('contacts:actions.logInteraction'))).toBeVisible();
-}
-
-async function scrollBy(page, distance) {
-  await page.mouse.move(8, 400);
-  await page.mouse.wheel(0, distance);
 }
 
 test('list', async ({ demoPage: page, t, captureScreen }) => {
@@ -75,13 +71,13 @@ test('client', async ({ demoPage: page, t, captureScreen }) => {
   await openContactDetail(page, t, 'Ana Robles');
   await captureScreen(page, 'client');
 
-  await scrollBy(page, 400);
+  await createScreenActions(page, t).scrollBy(400);
   await captureScreen(page, 'client-data');
 
-  await scrollBy(page, 500);
+  await createScreenActions(page, t).scrollBy(500);
   await captureScreen(page, 'client-timeline');
 
-  await scrollBy(page, -900);
+  await createScreenActions(page, t).scrollBy(-900);
   await getButton(page, t('moreActions')).click();
   await captureScreen(page, 'client-menu');
 
@@ -95,7 +91,7 @@ test('partner', async ({ demoPage: page, t, captureScreen }) => {
   await openContactDetail(page, t, 'Carmen Villaseñor');
   await captureScreen(page, 'partner');
 
-  await scrollBy(page, 450);
+  await createScreenActions(page, t).scrollBy(450);
   await captureScreen(page, 'partner-team');
 
   await getButton(page, t('edit')).click();
@@ -107,7 +103,7 @@ test('partner', async ({ demoPage: page, t, captureScreen }) => {
 
   await page.getByRole('button', { name: 'Carmen Villaseñor' }).click();
   await getButton(page, t('contacts:form.save')).click();
-  await scrollBy(page, 900);
+  await createScreenActions(page, t).scrollBy(900);
   await captureScreen(page, 'partner-form-sponsor-error');
 });
 

@@ -28,8 +28,6 @@ export default {
     boughtToday: 'bought today',
     boughtYesterday: 'bought yesterday',
     boughtOn: 'bought {{date}}',
-    points_one: '{{points}} point',
-    points_other: '{{points}} points',
     neverContacted: 'never contacted',
     contacted_zero: 'contacted today',
     contacted_one: 'contacted yesterday',
@@ -85,7 +83,6 @@ export default {
     emptyTitle: 'No history yet',
     emptyMessage: 'Sales, calls, appointments and reminders will show up here.',
     payment: 'Payment',
-    unpaidAmount: '{{amount}} unpaid',
     status: { scheduled: 'Scheduled', open: 'Pending', done: 'Done', cancelled: 'Cancelled' },
   },
   deletion: {

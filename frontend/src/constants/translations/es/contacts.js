@@ -28,8 +28,6 @@ export default {
     boughtToday: 'compró hoy',
     boughtYesterday: 'compró ayer',
     boughtOn: 'compró el {{date}}',
-    points_one: '{{points}} punto',
-    points_other: '{{points}} puntos',
     neverContacted: 'sin contactar',
     contacted_zero: 'hablaron hoy',
     contacted_one: 'hablaron ayer',
@@ -85,7 +83,6 @@ export default {
     emptyTitle: 'Aún no hay historial',
     emptyMessage: 'Aquí aparecerán las ventas, llamadas, citas y recordatorios.',
     payment: 'Pago',
-    unpaidAmount: '{{amount}} sin pagar',
     status: { scheduled: 'Agendada', open: 'Pendiente', done: 'Listo', cancelled: 'Cancelada' },
   },
   deletion: {

@@ -11,13 +11,13 @@ import { joinDetails } from '../../../utils/text';
 import { useSaleSummary } from '../../shared/useSaleSummary';
 
 export default function SaleRow({ record: sale }) {
-  const { t } = useTranslation('contacts');
+  const { t } = useTranslation('sales');
   const { formatCurrency, formatShortDate } = useFormatters();
   const navigation = useNavigation();
   const describeSale = useSaleSummary();
   const owedAmount = useRecords((records) => getSaleOwedAmount(records, sale));
   const unpaidText =
-    isPositiveDecimal(owedAmount) && t('timeline.unpaidAmount', { amount: formatCurrency(owedAmount) });
+    isPositiveDecimal(owedAmount) && t('unpaidAmount', { amount: formatCurrency(owedAmount) });
 
   return (
     <ListRow
