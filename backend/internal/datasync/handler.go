@@ -1,10 +1,11 @@
 package datasync
 
 import (
-	"encoding/json"
 	"net/http"
 	"slices"
 
+	"github.com/go-json-experiment/json"
+	"github.com/go-json-experiment/json/jsontext"
 	"github.com/klauspost/compress/gzhttp"
 
 	"holadia/backend/internal/api"
@@ -85,7 +86,8 @@ func readEncodedChanges(w http.ResponseWriter, r *http.Request) ([]api.Change, e
 		return nil, err
 	}
 	var request api.PushRequest
-	if err := json.Unmarshal(body, &request); err != nil {
+	// merge.DecodeChange handles invalid UTF-8 and duplicate names, one change at a time.
+	if err := json.Unmarshal(body, &request, jsontext.AllowInvalidUTF8(true), jsontext.AllowDuplicateNames(true)); err != nil {
 		return nil, httpjson.ConvertBodyError(err)
 	}
 	if request.Changes == nil {

@@ -1,6 +1,7 @@
 package datasync_test
 
 import (
+	"encoding/json"
 	"net/http"
 	"strings"
 	"testing"
@@ -77,11 +78,16 @@ func TestMalformedChangeIsRejectedAlone(t *testing.T) {
 	t.Parallel()
 	owner := newFixture(t).owner
 
-	response := owner.Post(t, "/sync/push", payload{"changes": []any{42, buildCreate("contact", nil)}})
+	for _, malformedChange := range []string{`42`, `{"op": "create", "op": "delete"}`, `{"id": "\ud83d"}`} {
+		changes := []any{json.RawMessage(malformedChange), buildCreate("contact", nil)}
 
-	results := datasynctest.DecodeResults(t, response)
-	require.Equal(t, "invalid_change", results[0].Error.Code)
-	require.Equal(t, "applied", results[1].Status)
+		response := owner.Post(t, "/sync/push", payload{"changes": changes})
+
+		response.RequireStatus(t, http.StatusUnprocessableEntity)
+		results := datasynctest.DecodeResults(t, response)
+		require.Equal(t, "invalid_change", results[0].Error.Code)
+		require.Equal(t, "applied", results[1].Status)
+	}
 }
 
 func TestPushStatusOfWholeRequests(t *testing.T) {

@@ -7,21 +7,21 @@ import (
 	"holadia/backend/internal/datasync/schema"
 )
 
-// Record is a synced record with the metadata that merging needs. Its JSON form is sent to PostgreSQL.
+// Record is a synced record with the metadata that merging needs.
 type Record struct {
-	Values    schema.Values `json:"payload"`
-	CreatedAt time.Time     `json:"created_at"`
+	Values    schema.Values
+	CreatedAt time.Time
 	// EditedAt and EditedBy describe the edit with the latest time, which need not be the last to arrive.
-	EditedAt time.Time `json:"edited_at"`
-	EditedBy string    `json:"edited_by"`
+	EditedAt time.Time
+	EditedBy string
 	// FieldEditedAt holds the edit time of each field written after creation. Other fields date from CreatedAt.
-	FieldEditedAt map[string]time.Time `json:"field_edited_at,omitzero"`
+	FieldEditedAt map[string]time.Time
 	// DeletedAt is set on a tombstone.
-	DeletedAt *time.Time `json:"deleted_at,omitzero"`
+	DeletedAt *time.Time
 	// Revision is zero until the current push changes the record.
-	Revision int64 `json:"revision"`
+	Revision int64
 	// IsNew reports whether the current push created the record.
-	IsNew bool `json:"-"`
+	IsNew bool
 }
 
 // selectWinningValues returns the values whose field has no edit later than editedAt.

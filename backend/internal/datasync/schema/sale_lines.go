@@ -25,7 +25,7 @@ func parseSaleLines(value any) (any, error) {
 	if len(items) == 0 || len(items) > maxSaleLineCount {
 		return nil, fmt.Errorf("must have 1 to %d items, got %d", maxSaleLineCount, len(items))
 	}
-	lines := make([]Values, len(items))
+	lines := make([]any, len(items))
 	isIDUsed := make(map[any]bool, len(items))
 	for index, item := range items {
 		line, err := parseSaleLine(item)
@@ -58,8 +58,8 @@ func parseSaleLine(item any) (Values, error) {
 
 func listSaleLineTargets(lines any) []Key {
 	var targets []Key
-	for _, line := range lines.([]Values) {
-		for _, reference := range SaleLineFields.ListReferences(line) {
+	for _, line := range lines.([]any) {
+		for _, reference := range SaleLineFields.ListReferences(line.(Values)) {
 			targets = append(targets, reference.Target)
 		}
 	}

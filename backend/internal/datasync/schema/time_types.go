@@ -21,7 +21,7 @@ var (
 	dateType      = newCalendarType("date", "a YYYY-MM-DD date", time.DateOnly)
 	monthType     = newCalendarType("text", "a YYYY-MM month", "2006-01")
 	timeOfDayType = newStringType("text", "an HH:mm time", timeOfDayPattern.MatchString)
-	dateTimeType  = newType("timestamptz", ParseDateTime)
+	dateTimeType  = newType("timestamptz", normalizeDateTime)
 )
 
 func newCalendarType(sqlName, expected, layout string) Type {
@@ -40,6 +40,11 @@ func ParseDateTime(value any) (time.Time, error) {
 		return time.Time{}, newMismatchError("an RFC 3339 datetime"+yearRangeText, value)
 	}
 	return instant.UTC().Truncate(time.Millisecond), nil
+}
+
+func normalizeDateTime(value any) (string, error) {
+	instant, err := ParseDateTime(value)
+	return FormatDateTime(instant), err
 }
 
 // FormatDateTime matches JavaScript's toISOString, so that the app can compare datetimes as strings.

@@ -7,6 +7,7 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgtype"
 
 	"holadia/backend/internal/datasync/merge"
 	"holadia/backend/internal/identity"
@@ -24,8 +25,10 @@ func (s *Store) UpdateState(ctx context.Context, businessID uuid.UUID, changes [
 	// The pool closes a connection that is released inside a transaction, which rolls the transaction back.
 	defer connection.Release()
 
+	// pgx encodes a pgtype.UUID directly, and a uuid.UUID only by formatting and parsing its string.
+	businessIDParameter := pgtype.UUID{Bytes: businessID, Valid: true}
 	state := merge.NewState()
-	err = connection.SendBatch(ctx, s.buildReadBatch(businessID, changes, state)).Close()
+	err = connection.SendBatch(ctx, s.buildReadBatch(businessIDParameter, changes, state)).Close()
 	if errors.Is(err, pgx.ErrNoRows) {
 		return identity.ErrNotAMember
 	}
@@ -35,11 +38,7 @@ func (s *Store) UpdateState(ctx context.Context, businessID uuid.UUID, changes [
 
 	update(state)
 
-	writeBatch, err := s.buildWriteBatch(businessID, state)
-	if err != nil {
-		return err
-	}
-	if err := connection.SendBatch(ctx, writeBatch).Close(); err != nil {
+	if err := connection.SendBatch(ctx, s.buildWriteBatch(businessIDParameter, state)).Close(); err != nil {
 		return fmt.Errorf("store records: %w", err)
 	}
 	return nil

@@ -3,8 +3,8 @@ package storage
 import (
 	"slices"
 
-	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgtype"
 
 	"holadia/backend/internal/datasync/merge"
 	"holadia/backend/internal/datasync/schema"
@@ -15,7 +15,7 @@ const lockBusiness = `SELECT last_revision FROM businesses WHERE id = $1 FOR NO 
 var selectAppliedChangeIDs = buildSelectByIDs("id", "applied_changes", "business_id")
 
 // buildReadBatch returns a batch that begins a transaction, locks the business and fills state.
-func (s *Store) buildReadBatch(businessID uuid.UUID, changes []merge.Change, state *merge.State) *pgx.Batch {
+func (s *Store) buildReadBatch(businessID pgtype.UUID, changes []merge.Change, state *merge.State) *pgx.Batch {
 	changeIDs := make([]string, len(changes))
 	recordIDs := map[string][]string{}
 	targetIDs := map[string][]string{}

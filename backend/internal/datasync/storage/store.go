@@ -7,6 +7,7 @@ package storage
 import (
 	"github.com/jackc/pgx/v5/pgxpool"
 
+	"holadia/backend/internal/datasync/merge"
 	"holadia/backend/internal/datasync/schema"
 )
 
@@ -25,16 +26,19 @@ type entityStatements struct {
 	selectIDs     string
 	selectRecords string
 	upsertRecords string
+	upsertColumns []column[*merge.Record]
 }
 
 // NewStore returns a Store that uses pool.
 func NewStore(pool *pgxpool.Pool) *Store {
 	statementsByEntity := make(map[*schema.Entity]entityStatements, len(schema.Entities))
 	for _, entity := range schema.Entities {
+		columns := listRecordColumns(entity)
 		statementsByEntity[entity] = entityStatements{
 			selectIDs:     buildSelectIDs(entity),
 			selectRecords: buildSelectRecords(entity),
-			upsertRecords: buildUpsertRecords(entity),
+			upsertRecords: buildUpsertRecords(entity, columns),
+			upsertColumns: columns,
 		}
 	}
 	return &Store{

@@ -1,11 +1,8 @@
 package storage
 
 import (
-	"fmt"
-
-	"github.com/go-json-experiment/json"
-	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgtype"
 
 	"holadia/backend/internal/database"
 	"holadia/backend/internal/datasync/merge"
@@ -18,41 +15,44 @@ const (
 	updateLastRevision     = `UPDATE businesses SET last_revision = $2 WHERE id = $1`
 )
 
+var insertSaleLines = buildInsertRows("sale_lines", saleLineColumns)
+
 // buildWriteBatch returns a batch that stores the changes in state, commits, and notifies the listeners.
-func (s *Store) buildWriteBatch(businessID uuid.UUID, state *merge.State) (*pgx.Batch, error) {
+func (s *Store) buildWriteBatch(businessID pgtype.UUID, state *merge.State) *pgx.Batch {
 	batch := &pgx.Batch{}
 	batch.Queue(insertAppliedChangeIDs, businessID, state.NewChangeIDs)
 	if len(state.ChangedRecords) == 0 {
 		batch.Queue("COMMIT")
-		return batch, nil
+		return batch
 	}
-	if err := s.queueRecordWrites(batch, businessID, state.ChangedRecords); err != nil {
-		return nil, err
+	for _, entity := range schema.Entities {
+		if records := state.ChangedRecords[entity]; len(records) > 0 {
+			statements := s.statementsByEntity[entity]
+			batch.Queue(statements.upsertRecords, buildArguments(businessID, statements.upsertColumns, records)...)
+		}
+	}
+	if sales := state.ChangedRecords[schema.Sale]; len(sales) > 0 {
+		queueSaleLineWrites(batch, businessID, sales)
 	}
 	batch.Queue(updateLastRevision, businessID, state.LastRevision)
 	batch.Queue("COMMIT")
 	// A transaction that notifies holds a cluster-wide lock until its commit is on disk, so notifying
 	// before COMMIT would make the pushes of all businesses wait for each other.
-	database.QueueBusinessChange(batch, businessID, state.LastRevision)
-	return batch, nil
+	database.QueueBusinessChange(batch, businessID.Bytes, state.LastRevision)
+	return batch
 }
 
-func (s *Store) queueRecordWrites(batch *pgx.Batch, businessID uuid.UUID, recordsByEntity map[*schema.Entity][]*merge.Record) error {
-	for _, sale := range recordsByEntity[schema.Sale] {
+// queueSaleLineWrites replaces all the lines of sales.
+func queueSaleLineWrites(batch *pgx.Batch, businessID pgtype.UUID, sales []*merge.Record) {
+	var lines []saleLine
+	for _, sale := range sales {
+		saleID := sale.Values["id"]
 		if !sale.IsNew {
-			batch.Queue(deleteSaleLines, businessID, sale.Values["id"])
+			batch.Queue(deleteSaleLines, businessID, saleID)
+		}
+		for index, line := range sale.Values["lines"].([]any) {
+			lines = append(lines, saleLine{saleID: saleID, lineNumber: index + 1, values: line.(schema.Values)})
 		}
 	}
-	for _, entity := range schema.Entities {
-		records, hasRecords := recordsByEntity[entity]
-		if !hasRecords {
-			continue
-		}
-		encodedRecords, err := json.Marshal(records)
-		if err != nil {
-			return fmt.Errorf("encode %s records: %w", entity.Name, err)
-		}
-		batch.Queue(s.statementsByEntity[entity].upsertRecords, businessID, encodedRecords)
-	}
-	return nil
+	batch.Queue(insertSaleLines, buildArguments(businessID, saleLineColumns, lines)...)
 }

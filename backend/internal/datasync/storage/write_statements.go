@@ -4,57 +4,39 @@ import (
 	"fmt"
 	"strings"
 
+	"holadia/backend/internal/datasync/merge"
 	"holadia/backend/internal/datasync/schema"
 )
 
-// recordsetSource expands $2, a JSON array of merge.Record, into rows.
-const recordsetSource = `jsonb_to_recordset($2) AS record(
-	payload jsonb, created_at timestamptz, edited_at timestamptz, edited_by text,
-	field_edited_at jsonb, deleted_at timestamptz, revision bigint)`
-
-// buildUpsertRecords returns a statement that stores the records in $2. A sale's earlier lines must be deleted first.
-func buildUpsertRecords(entity *schema.Entity) string {
-	if entity == schema.Sale {
-		return fmt.Sprintf("WITH upserted_sales AS (%s) %s", buildUpsertRows(entity), buildInsertSaleLines())
+// buildUpsertRecords returns a statement that stores new and changed records. It takes one array per column.
+func buildUpsertRecords(entity *schema.Entity, columns []column[*merge.Record]) string {
+	if entity == schema.Business {
+		return fmt.Sprintf(`UPDATE businesses SET (%s) = (SELECT %s) WHERE id = $1`,
+			joinColumnNames(columns, ""), buildUnnestList(columns))
 	}
-	return buildUpsertRows(entity)
+	return fmt.Sprintf(`%s ON CONFLICT (business_id, id) DO UPDATE SET (%s) = (%s)`,
+		buildInsertRows(entity.Table, columns), joinColumnNames(columns, ""), joinColumnNames(columns, "excluded."))
 }
 
-func buildUpsertRows(entity *schema.Entity) string {
-	columns, definitions := listFieldColumns(entity.Fields)
-	columns = append(columns, "created_at", "edited_at", "edited_by", "field_edited_at", "revision")
-	selectList := "field.*, created_at, edited_at, edited_by, field_edited_at, revision"
-	if entity != schema.Business {
-		columns = append(columns, "business_id", "deleted_at")
-		selectList += ", $1, deleted_at"
-	}
-	return fmt.Sprintf(`
-		INSERT INTO %[1]s (%[2]s)
-		SELECT %[3]s FROM %[4]s, jsonb_to_record(payload) AS field(%[5]s)
-		ON CONFLICT ON CONSTRAINT %[1]s_pkey DO UPDATE SET (%[2]s) = (excluded.%[6]s)
-		WHERE %[1]s.%[7]s = $1`,
-		entity.Table, strings.Join(columns, ", "), selectList, recordsetSource, strings.Join(definitions, ", "),
-		strings.Join(columns, ", excluded."), getBusinessIDColumn(entity))
+// buildInsertRows returns a statement that inserts any number of rows. It takes one array per column.
+func buildInsertRows[Row any](table string, columns []column[Row]) string {
+	return fmt.Sprintf(`INSERT INTO %s (business_id, %s) SELECT $1, %s`,
+		table, joinColumnNames(columns, ""), buildUnnestList(columns))
 }
 
-func buildInsertSaleLines() string {
-	columns, definitions := listFieldColumns(schema.SaleLineFields)
-	return fmt.Sprintf(`
-		INSERT INTO sale_lines (business_id, sale_id, line_number, %s)
-		SELECT $1, (payload ->> 'id')::uuid, line.ordinality, field.*
-		FROM %s,
-			jsonb_array_elements(payload -> 'lines') WITH ORDINALITY AS line,
-			jsonb_to_record(line.value) AS field(%s)`,
-		strings.Join(columns, ", "), recordsetSource, strings.Join(definitions, ", "))
+// buildUnnestList returns a select list that expands the arrays from $2 onwards into rows.
+func buildUnnestList[Row any](columns []column[Row]) string {
+	expressions := make([]string, len(columns))
+	for index, column := range columns {
+		expressions[index] = fmt.Sprintf("unnest($%d::%s[])::%s", index+2, column.parameterType, column.storedType)
+	}
+	return strings.Join(expressions, ", ")
 }
 
-// listFieldColumns returns the column of each stored field, and the definition that reads the field from JSON.
-func listFieldColumns(fields schema.Fields) (columns, definitions []string) {
-	for _, field := range fields {
-		if field.Column != "" {
-			columns = append(columns, field.Column)
-			definitions = append(definitions, fmt.Sprintf("%q %s", field.Name, field.Type.SQLName))
-		}
+func joinColumnNames[Row any](columns []column[Row], prefix string) string {
+	names := make([]string, len(columns))
+	for index, column := range columns {
+		names[index] = prefix + column.name
 	}
-	return columns, definitions
+	return strings.Join(names, ", ")
 }
