@@ -29,15 +29,12 @@ export function searchContacts(records, { query = '', type = null } = {}) {
   const isTextMatch = createSearchMatcher(query);
   const queryDigits = PHONE_QUERY.test(query) ? query.replace(NON_DIGITS, '') : '';
 
-  const matches = [];
-  for (const { contact, phoneDigits, text } of listSearchEntries(listRecords(records, 'contact'))) {
-    const isTypeMatch = type === null || contact.type === type;
-    const isPhoneMatch = queryDigits !== '' && phoneDigits.includes(queryDigits);
-    if (isTypeMatch && (isPhoneMatch || isTextMatch(text))) {
-      matches.push(contact);
-    }
-  }
-  return matches;
+  return listSearchEntries(listRecords(records, 'contact'))
+    .filter(
+      (entry) => isTextMatch(entry.text) || (queryDigits !== '' && entry.phoneDigits.includes(queryDigits)),
+    )
+    .map((entry) => entry.contact)
+    .filter((contact) => type === null || contact.type === type);
 }
 
 const getInitial = weakMapMemoize((contact) => {

@@ -7,7 +7,7 @@ import { getTimeZoneKey, toEpochDay, toLocalEpochDay } from '../utils/dates';
 import { createMemoCache } from '../utils/memoCache';
 import { listSuppliesBoughtOn } from './contactSupply';
 import { getLastContactAt, PARTNER_CHECK_IN_DAYS } from './lastContact';
-import { getBusiness, listRecords, listRecordsBy } from './records';
+import { getBusiness, getIndex, listRecords, listRecordsBy } from './records';
 import { getDueDay } from './restock';
 import { findLatestSale } from './sales';
 
@@ -119,12 +119,15 @@ export function listFollowUpPlans(records) {
   const { restockLeadDays } = getBusiness(records);
   const products = listRecords(records, 'product');
   const timeZoneKey = getTimeZoneKey();
+  const salesByContactId = getIndex(records, 'sale', 'contactId');
+  const interactionsByContactId = getIndex(records, 'interaction', 'contactId');
+  const appointmentsByContactId = getIndex(records, 'appointment', 'contactId');
 
   return listRecords(records, 'contact').map((contact) => {
     const dependencies = [
-      listRecordsBy(records, 'sale', 'contactId', contact.id),
-      listRecordsBy(records, 'interaction', 'contactId', contact.id),
-      listRecordsBy(records, 'appointment', 'contactId', contact.id),
+      salesByContactId.get(contact.id),
+      interactionsByContactId.get(contact.id),
+      appointmentsByContactId.get(contact.id),
       products,
       restockLeadDays,
       timeZoneKey,

@@ -1,30 +1,57 @@
 /** An alert is one fact to announce on one epoch day. The schedule merges alerts into notifications. */
-import { toEpochDay } from '../utils/dates';
+import { toEpochDay, toLocalEpochDay } from '../utils/dates';
 import { listOwnSupplies } from './consumption';
-import { getBusiness, listRecords } from './records';
+import { getBusiness, getRecord, listRecords } from './records';
 import { getDueDay } from './restock';
 import { EXPIRY_WARNING_DAYS, getProductStock, URGENT_EXPIRY_WARNING_DAYS } from './stock';
 
-const EXPIRY_THRESHOLDS = [EXPIRY_WARNING_DAYS, URGENT_EXPIRY_WARNING_DAYS];
+/** A late alert is dropped below `minDaysToExpiry`, where the next threshold applies or the lot has expired. */
+const EXPIRY_THRESHOLDS = [
+  { thresholdDays: EXPIRY_WARNING_DAYS, minDaysToExpiry: URGENT_EXPIRY_WARNING_DAYS + 1 },
+  { thresholdDays: URGENT_EXPIRY_WARNING_DAYS, minDaysToExpiry: 0 },
+];
 
-function listLotAlerts(product, { lot, remainingCount }) {
-  if (!lot.expiresOn || remainingCount === 0) {
-    return [];
+/**
+ * Returns the thresholds that `lot` reaches on or after the day it was saved. One reached before `currentDay`
+ * moves to that day, because this device may not have shown it: the lot can arrive in a later pull.
+ */
+function listLotThresholds(lot, currentDay) {
+  const expiryDay = toEpochDay(lot.expiresOn);
+  // Another device's clock can be ahead of this one.
+  const createdDay = Math.min(toLocalEpochDay(lot.createdAt), currentDay);
+
+  const thresholds = [];
+  for (const { thresholdDays, minDaysToExpiry } of EXPIRY_THRESHOLDS) {
+    const thresholdDay = expiryDay - thresholdDays;
+    const epochDay = Math.max(thresholdDay, currentDay);
+    const daysToExpiry = expiryDay - epochDay;
+    if (createdDay <= thresholdDay && daysToExpiry >= minDaysToExpiry) {
+      thresholds.push({ epochDay, key: `${lot.id}:${thresholdDays}`, daysToExpiry });
+    }
   }
-  return EXPIRY_THRESHOLDS.map((thresholdDays) => ({
-    epochDay: toEpochDay(lot.expiresOn) - thresholdDays,
-    key: `${lot.id}:${thresholdDays}`,
-    product,
-    remainingCount,
-    thresholdDays,
-  }));
+  return thresholds;
 }
 
-/** @returns {{epochDay: number, key: string, product: object, remainingCount: number, thresholdDays: number}[]} */
-export function listExpiryAlerts(records, today) {
-  return listRecords(records, 'product').flatMap((product) =>
-    getProductStock(records, product, today).lots.flatMap((lotStatus) => listLotAlerts(product, lotStatus)),
-  );
+function listLotAlerts(records, lot, today, lastDay) {
+  const product = getRecord(records, 'product', lot.productId);
+  const thresholds = listLotThresholds(lot, toEpochDay(today)).filter(({ epochDay }) => epochDay <= lastDay);
+  if (!product || thresholds.length === 0) {
+    return [];
+  }
+  const { lots } = getProductStock(records, product, today);
+  const { remainingCount } = lots.find((status) => status.lot.id === lot.id);
+  return remainingCount > 0 ? thresholds.map((threshold) => ({ ...threshold, product, remainingCount })) : [];
+}
+
+/**
+ * Returns the alerts from `today` through the epoch day `lastDay`, and replays the stock of no other product.
+ *
+ * @returns {{epochDay: number, key: string, daysToExpiry: number, product: object, remainingCount: number}[]}
+ */
+export function listExpiryAlerts(records, today, lastDay) {
+  return listRecords(records, 'stockLot')
+    .filter((lot) => lot.expiresOn && lot.expiresOn >= today)
+    .flatMap((lot) => listLotAlerts(records, lot, today, lastDay));
 }
 
 /**

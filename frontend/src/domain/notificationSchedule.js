@@ -86,6 +86,12 @@ function listAgendaEntries(records, now) {
   return [...reminderEntries, ...appointmentEntries];
 }
 
+function listEarliestEntries(entries) {
+  return [...entries]
+    .sort((left, right) => compareValues(left.at, right.at) || compareValues(left.id, right.id))
+    .slice(0, MAX_PENDING_COUNT);
+}
+
 /**
  * Returns the notifications that should be pending at `instant`: at most 60, earliest first.
  *
@@ -96,17 +102,19 @@ export function computeNotificationSchedule(records, instant, handledAlertKeys =
   const now = toIsoString(instant);
   const slots = createDailySlots(getBusiness(records).notifyTime, now);
   const plans = listFollowUpPlans(records);
-  const expiryAlerts = listExpiryAlerts(records, toLocalDate(now)).filter(
-    ({ key }) => !handledAlertKeys.has(key),
-  );
-
-  return [
+  const otherEntries = listEarliestEntries([
     ...listForecastEntries(plans, slots),
-    ...listAlertEntries('expiry', expiryAlerts, includeToday(slots, now)),
     ...listAlertEntries('clientRestock', listClientRestockAlerts(plans), slots),
     ...listAlertEntries('ownRestock', listOwnRestockAlerts(records), slots),
     ...listAgendaEntries(records, now),
-  ]
-    .sort((left, right) => compareValues(left.at, right.at) || compareValues(left.id, right.id))
-    .slice(0, MAX_PENDING_COUNT);
+  ]);
+
+  // An expiry alert needs a stock replay, so those after the end of a full schedule are not computed.
+  const isFull = otherEntries.length === MAX_PENDING_COUNT;
+  const lastDay = isFull ? toLocalEpochDay(otherEntries.at(-1).at) : Infinity;
+  const expiryAlerts = listExpiryAlerts(records, toLocalDate(now), lastDay).filter(
+    ({ key }) => !handledAlertKeys.has(key),
+  );
+  const expiryEntries = listAlertEntries('expiry', expiryAlerts, includeToday(slots, now));
+  return listEarliestEntries([...otherEntries, ...expiryEntries]);
 }

@@ -87,10 +87,20 @@ describe('expiry', () => {
     expect(instants).toEqual(['2027-04-02T08:00:00.000Z']);
   });
 
-  test('skips a threshold that was reached before today', () => {
+  test('skips a threshold that had passed when the lot was saved', () => {
     expect(listInstants('expiry', { stockLot: [buildLot('2027-04-08')] })).toEqual([
       '2027-04-01T08:00:00.000Z',
     ]);
+  });
+
+  test.each([
+    ['2027-03-18', [AFTER_NOTIFY_TIME, '2027-03-11T08:00:00.000Z']],
+    ['2027-03-10', [AFTER_NOTIFY_TIME]],
+    ['2027-03-09', []],
+  ])('on March 10, the missed thresholds of a lot that expires on %s alert at %j', (expiresOn, expected) => {
+    const lot = buildLot(expiresOn, { createdAt: '2027-01-01T09:00:00.000Z' });
+
+    expect(listInstants('expiry', { stockLot: [lot] })).toEqual(expected);
   });
 
   test('skips an empty lot', () => {
@@ -162,4 +172,12 @@ test('keeps the earliest 60 notifications of 50 lots with different expiry dates
   expect(entries[0]).toMatchObject({ kind: 'openApp', at: '2027-03-25T08:00:00.000Z' });
   expect(entries[1]).toMatchObject({ kind: 'expiry', at: '2027-04-01T08:00:00.000Z' });
   expect(entries[59]).toMatchObject({ kind: 'expiry', at: '2027-05-29T08:00:00.000Z' });
+});
+
+test('keeps an expiry alert that precedes 60 reminders of the same day', () => {
+  const reminder = Array.from({ length: 60 }, () => buildReminder({ dueAt: '2027-03-12T12:00:00.000Z' }));
+
+  const instants = listInstants('expiry', { reminder, stockLot: [buildLot('2027-04-11')] });
+
+  expect(instants).toEqual(['2027-03-12T08:00:00.000Z']);
 });

@@ -4,105 +4,104 @@
  * Every array that this module returns keeps its identity until one of its members changes. Functions that
  * are memoized on those arrays therefore recompute only what a change affected.
  */
-import { weakMapMemoize } from 'reselect';
+import { groupBy } from '../utils/collections';
 
 const NO_RECORDS = Object.freeze([]);
 
-const listContactKeys = (record) => (record.contactId ? [record.contactId] : []);
-const listProductKeys = (record) => [record.productId];
+// An update copies each index. Ids are random, so this one has at most 4,096 keys with a few records each.
+const getIdSuffix = (id) => id.slice(-3);
 
-/** For each entity, its indexes. An index function returns the keys under which a record is listed. */
-const INDEXES_BY_ENTITY = {
-  business: {},
-  member: {},
-  contact: {},
-  product: {},
-  stockLot: { productId: listProductKeys },
-  stockAdjustment: { lotId: (adjustment) => [adjustment.lotId] },
-  sale: {
-    contactId: listContactKeys,
-    productId: (sale) => sale.lines.map((line) => line.productId),
-    month: (sale) => [sale.date.slice(0, 'YYYY-MM'.length)],
-  },
-  payment: { contactId: listContactKeys },
-  consumption: { productId: listProductKeys },
-  interaction: { contactId: listContactKeys },
-  appointment: { contactId: listContactKeys },
-  reminder: { contactId: listContactKeys },
-  partnerPoints: { contactId: listContactKeys },
-  messageTemplate: {},
-  chatMessage: {},
-};
+const groupByIdSuffix = (recordList) => groupBy(recordList, (record) => getIdSuffix(record.id));
+const groupByContactId = (recordList) => groupBy(recordList, (record) => record.contactId);
+const groupByOptionalContactId = (recordList) =>
+  groupByContactId(recordList.filter((record) => record.contactId));
+const groupByProductId = (recordList) => groupBy(recordList, (record) => record.productId);
 
-export const ENTITIES = Object.keys(INDEXES_BY_ENTITY);
-
-function groupRecords(recordList, listKeys) {
+function groupSalesByProductId(sales) {
   const groups = new Map();
-  for (const record of recordList) {
-    for (const key of listKeys(record)) {
-      const group = groups.get(key);
+  for (const sale of sales) {
+    for (const { productId } of sale.lines) {
+      const group = groups.get(productId);
       if (!group) {
-        groups.set(key, [record]);
-      } else if (group[group.length - 1] !== record) {
-        // A sale with two lines of one product yields that key twice and is listed once.
-        group.push(record);
+        groups.set(productId, [sale]);
+      } else if (group[group.length - 1] !== sale) {
+        // A sale with two lines of one product is listed once.
+        group.push(sale);
       }
     }
   }
   return groups;
 }
 
-function createTable(entity, recordList) {
-  const recordsById = new Map();
-  for (const record of recordList) {
-    recordsById.set(record.id, record);
-  }
-  const indexes = {};
-  for (const [indexName, listKeys] of Object.entries(INDEXES_BY_ENTITY[entity])) {
-    indexes[indexName] = groupRecords(recordList, listKeys);
-  }
-  return { recordsById, indexes };
+const defineIndexes = (indexes) => ({ idSuffix: groupByIdSuffix, ...indexes });
+
+/** For each entity, its indexes. An index function returns a Map from each key to its records. */
+const INDEXES_BY_ENTITY = {
+  business: defineIndexes(),
+  member: defineIndexes(),
+  contact: defineIndexes(),
+  product: defineIndexes(),
+  stockLot: defineIndexes({ productId: groupByProductId }),
+  stockAdjustment: defineIndexes({ lotId: (adjustments) => groupBy(adjustments, ({ lotId }) => lotId) }),
+  sale: defineIndexes({
+    contactId: groupByContactId,
+    productId: groupSalesByProductId,
+    month: (sales) => groupBy(sales, ({ date }) => date.slice(0, 'YYYY-MM'.length)),
+  }),
+  payment: defineIndexes({ contactId: groupByContactId }),
+  consumption: defineIndexes({ productId: groupByProductId }),
+  interaction: defineIndexes({ contactId: groupByContactId }),
+  appointment: defineIndexes({ contactId: groupByOptionalContactId }),
+  reminder: defineIndexes({ contactId: groupByOptionalContactId }),
+  partnerPoints: defineIndexes({ contactId: groupByContactId }),
+  messageTemplate: defineIndexes(),
+  chatMessage: defineIndexes(),
+};
+
+export const ENTITIES = Object.keys(INDEXES_BY_ENTITY);
+
+/**
+ * Returns a Map from each key to its records, which the caller must not modify. An index is built on first
+ * use, because a cold start needs few of them.
+ */
+export function getIndex(records, entity, indexName) {
+  const { recordList, indexes } = records[entity];
+  indexes[indexName] ??= INDEXES_BY_ENTITY[entity][indexName](recordList);
+  return indexes[indexName];
 }
 
-function updateIndex(groups, listKeys, removedRecords, addedRecords) {
-  const nextGroups = new Map(groups);
+function updateTable(records, entity, nextRecordsById) {
+  const removedRecords = [...nextRecordsById.keys()]
+    .map((id) => getRecord(records, entity, id))
+    .filter(Boolean);
+  const addedRecords = [...nextRecordsById.values()].filter(Boolean);
   const removedRecordSet = new Set(removedRecords);
   const isRetained = (record) => !removedRecordSet.has(record);
-  for (const key of new Set(removedRecords.flatMap(listKeys))) {
-    nextGroups.set(key, groups.get(key).filter(isRetained));
-  }
-  for (const [key, addedGroup] of groupRecords(addedRecords, listKeys)) {
-    nextGroups.set(key, (nextGroups.get(key) ?? NO_RECORDS).concat(addedGroup));
-  }
-  return nextGroups;
-}
 
-function updateTable(entity, table, nextRecordsById) {
-  const recordsById = new Map(table.recordsById);
-  const removedRecords = [];
-  const addedRecords = [];
-  for (const [id, record] of nextRecordsById) {
-    if (recordsById.has(id)) {
-      removedRecords.push(recordsById.get(id));
-    }
-    if (record) {
-      recordsById.set(id, record);
-      addedRecords.push(record);
-    } else {
-      recordsById.delete(id);
-    }
-  }
   const indexes = {};
-  for (const [indexName, listKeys] of Object.entries(INDEXES_BY_ENTITY[entity])) {
-    indexes[indexName] = updateIndex(table.indexes[indexName], listKeys, removedRecords, addedRecords);
+  for (const [indexName, groupRecords] of Object.entries(INDEXES_BY_ENTITY[entity])) {
+    const groups = new Map(getIndex(records, entity, indexName));
+    for (const key of groupRecords(removedRecords).keys()) {
+      groups.set(key, groups.get(key).filter(isRetained));
+    }
+    for (const [key, addedGroup] of groupRecords(addedRecords)) {
+      groups.set(key, (groups.get(key) ?? NO_RECORDS).concat(addedGroup));
+    }
+    indexes[indexName] = groups;
   }
-  return { recordsById, indexes };
+
+  const { recordList } = records[entity];
+  const retainedRecords = removedRecords.length > 0 ? recordList.filter(isRetained) : recordList;
+  return { recordList: retainedRecords.concat(addedRecords), indexes };
 }
 
-/** Builds a snapshot from lists of records, such as `{contact: [...], sale: [...]}`. */
+/**
+ * Builds a snapshot from lists of records, such as `{contact: [...], sale: [...]}`. Ids must be unique within
+ * a list, and the caller must not modify the lists afterwards.
+ */
 export function createRecords(recordListsByEntity = {}) {
   return Object.fromEntries(
-    ENTITIES.map((entity) => [entity, createTable(entity, recordListsByEntity[entity] ?? NO_RECORDS)]),
+    ENTITIES.map((entity) => [entity, { recordList: recordListsByEntity[entity] ?? [], indexes: {} }]),
   );
 }
 
@@ -115,28 +114,29 @@ export function updateRecords(records, updates) {
     return records;
   }
   const nextRecords = { ...records };
-  for (const [entity, entityUpdates] of groupRecords(updates, (update) => [update.entity])) {
+  for (const [entity, entityUpdates] of groupBy(updates, (update) => update.entity)) {
     const nextRecordsById = new Map(entityUpdates.map(({ id, record }) => [id, record]));
-    nextRecords[entity] = updateTable(entity, records[entity], nextRecordsById);
+    nextRecords[entity] = updateTable(records, entity, nextRecordsById);
   }
   return nextRecords;
 }
 
-/** Returns undefined when the record does not exist or was deleted. */
+/** Returns undefined when `id` is absent, or its record does not exist or was deleted. */
 export function getRecord(records, entity, id) {
-  return records[entity].recordsById.get(id);
+  if (!id) {
+    return undefined;
+  }
+  return listRecordsBy(records, entity, 'idSuffix', getIdSuffix(id)).find((record) => record.id === id);
 }
-
-const listTableRecords = weakMapMemoize((table) => Array.from(table.recordsById.values()));
 
 /** Returns every record of `entity` in no defined order. The caller must not modify the array. */
 export function listRecords(records, entity) {
-  return listTableRecords(records[entity]);
+  return records[entity].recordList;
 }
 
 /** Returns the records listed under `key` in no defined order. The caller must not modify the array. */
 export function listRecordsBy(records, entity, indexName, key) {
-  return records[entity].indexes[indexName].get(key) ?? NO_RECORDS;
+  return getIndex(records, entity, indexName).get(key) ?? NO_RECORDS;
 }
 
 export function getBusiness(records) {

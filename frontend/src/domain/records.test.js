@@ -60,3 +60,22 @@ test('keeps the identity of a group that an update does not affect', () => {
     listRecordsBy(previousRecords, 'sale', 'contactId', 'ana'),
   );
 });
+
+test('tells apart two records whose ids have the same ending', () => {
+  const contacts = [buildContact({ id: 'diana' }), buildContact({ id: 'susana' })];
+
+  const records = createRecords({ contact: contacts });
+
+  expect(getRecord(records, 'contact', 'susana')).toBe(contacts[1]);
+});
+
+test('lists only the new version of an updated record', () => {
+  const contact = buildContact();
+  const updatedContact = { ...contact, name: 'Diana' };
+
+  const records = updateRecords(createRecords({ contact: [contact] }), [
+    buildUpsert('contact', updatedContact),
+  ]);
+
+  expect(listRecords(records, 'contact')).toEqual([updatedContact]);
+});

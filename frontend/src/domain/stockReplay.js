@@ -2,7 +2,7 @@
  * Remaining units are derived by replaying a product's records. Storing them would lose a deduction whenever
  * two offline devices each overwrote the same quantity.
  */
-import { compareValues, sumBy } from '../utils/collections';
+import { compareValues } from '../utils/collections';
 
 const NO_EXPIRY_DATE = '9999-12-31';
 
@@ -23,7 +23,7 @@ export function isSellableOn(lot, date) {
 
 /** Sums the `qty` of the sale lines of one product. */
 export function countProductUnits(lines, productId) {
-  return sumBy(lines, (line) => (line.productId === productId ? line.qty : 0));
+  return lines.reduce((sum, line) => (line.productId === productId ? sum + line.qty : sum), 0);
 }
 
 function compareByCreation(left, right) {
@@ -64,8 +64,11 @@ function deductFromLot(balance, qty) {
 function deductFromSellableLots(ledger, qty, date) {
   let deductedCount = 0;
   for (const balance of ledger.balances) {
-    if (deductedCount < qty && balance.isReceived && isSellableOn(balance.lot, date)) {
+    if (balance.remainingCount > 0 && balance.isReceived && isSellableOn(balance.lot, date)) {
       deductedCount += deductFromLot(balance, qty - deductedCount);
+    }
+    if (deductedCount === qty) {
+      break;
     }
   }
   return deductedCount;

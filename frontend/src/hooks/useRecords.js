@@ -1,33 +1,11 @@
-import { NavigationContext } from '@react-navigation/native';
-import { useCallback, useContext, useSyncExternalStore } from 'react';
-
-import { useBusinessStore } from './useBusinessStore';
+import { useBusinessState } from './useBusinessState';
 
 const selectAll = (records) => records;
 
 /**
  * Returns the snapshot that domain functions take, or `selector(snapshot)`, which must keep its identity for
- * one snapshot. A screen that is not focused does no work on a change, and catches up when it gains focus.
+ * one snapshot.
  */
 export function useRecords(selector = selectAll) {
-  const businessStore = useBusinessStore();
-  const navigation = useContext(NavigationContext);
-
-  const subscribe = useCallback(
-    (onChange) => {
-      const unsubscribeFromFocus = navigation?.addListener('focus', onChange);
-      const unsubscribeFromStore = businessStore.subscribe(() => {
-        if (navigation?.isFocused() !== false) {
-          onChange();
-        }
-      });
-      return () => {
-        unsubscribeFromFocus?.();
-        unsubscribeFromStore();
-      };
-    },
-    [businessStore, navigation],
-  );
-
-  return useSyncExternalStore(subscribe, () => selector(businessStore.getState().records));
+  return useBusinessState((state) => selector(state.records));
 }

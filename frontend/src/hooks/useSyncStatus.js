@@ -1,9 +1,8 @@
-import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-import { useBusinessStore } from './useBusinessStore';
+import { useBusinessState } from './useBusinessState';
 
 /** Selects from the state in store/businessStore.js. The result is compared shallowly. */
 export function useSyncStatus(selector) {
-  return useStore(useBusinessStore(), useShallow(selector));
+  return useBusinessState(useShallow(selector));
 }

@@ -13,6 +13,8 @@ export function normalizeSearchText(text) {
  * @returns {(normalizedText: string) => boolean}
  */
 export function createSearchMatcher(query) {
-  const words = normalizeSearchText(query).split(' ');
-  return (normalizedText) => words.every((word) => normalizedText.includes(word));
+  const [firstWord, ...otherWords] = normalizeSearchText(query).split(' ');
+  // Most texts lack the first word, and testing it alone allocates nothing.
+  return (normalizedText) =>
+    normalizedText.includes(firstWord) && otherWords.every((word) => normalizedText.includes(word));
 }
