@@ -76,21 +76,21 @@ func (analyzer *fieldAnalyzer) getField(text string) *nameField {
 }
 
 func (analyzer *fieldAnalyzer) analyzeField(text string) *nameField {
-	var pattern string
+	var pattern []byte
 	var typedWords []string
 	for word := range token.Scan(text) {
 		similarWords, best := analyzer.compareWithMessage(word.Text)
 		typedWords = append(typedWords, similarWords...)
 		if best > different || analyzer.mayContinueName(word) {
-			pattern += word.Text + " "
+			pattern = append(pattern, word.Text+" "...)
 		} else {
-			pattern += wildcardPattern
+			pattern = append(pattern, wildcardPattern...)
 		}
 	}
-	if pattern == wildcardPattern {
+	if string(pattern) == wildcardPattern {
 		return unrelatedField
 	}
-	return &nameField{pattern: pattern, typedWords: typedWords}
+	return &nameField{pattern: string(pattern), typedWords: typedWords}
 }
 
 // compareWithMessage returns the words of the message that can select a name with word, and the best

@@ -22,6 +22,7 @@ func BuildAppointmentTitle(sentence *token.Sentence, momentSpans []token.Span, m
 	if commands := sentence.ListPhrases(vocabulary.ScheduleVerb); len(commands) > 0 {
 		words.removeCommand(commands[0].Span)
 	}
+	words.removeParticles()
 	words.trimStart(vocabulary.CreateVerb, vocabulary.HaveVerb, vocabulary.Determiner, vocabulary.ObjectMarker)
 	if !words.getFirst().Has(vocabulary.AppointmentNoun) {
 		words.reduceToPerson()

@@ -43,6 +43,7 @@ func TestAppointmentTitleSuppliesAMissingNoun(t *testing.T) {
 		"pencil ines in for friday":    "Appointment with Inés",
 		"ines is coming over at 4":     "Appointment with Inés",
 		"schedule something with ines": "Appointment with Inés",
+		"book ines in for a demo":      "Appointment with Inés for a demo",
 		"book me with ines":            "Appointment with Inés",
 		"book friday at 3":             "Appointment",
 	} {
