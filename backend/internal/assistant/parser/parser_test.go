@@ -28,9 +28,9 @@ func TestTheLocaleDecidesTheLanguageOfTheReply(t *testing.T) {
 	t.Parallel()
 	for locale, expected := range map[string]string{
 		"es-AR": "Aquí está la venta a Ana Robles. Confirma para guardar.",
-		"en-GB": "Here's the sale to Ana Robles. Confirm it and I'll save it.",
-		"pt-BR": "Here's the sale to Ana Robles. Confirm it and I'll save it.",
-		"":      "Here's the sale to Ana Robles. Confirm it and I'll save it.",
+		"en-GB": "Here’s the sale to Ana Robles. Confirm it and I’ll save it.",
+		"pt-BR": "Here’s the sale to Ana Robles. Confirm it and I’ll save it.",
+		"":      "Here’s the sale to Ana Robles. Confirm it and I’ll save it.",
 	} {
 		assert.Equal(t, expected, parse(t, locale, "sold 2 shakes to Ana").Reply, locale)
 	}
@@ -61,20 +61,20 @@ func TestTheReplyNamesWhatTheUserMustCheck(t *testing.T) {
 	for text, expected := range map[string]string{
 		"sold a shake to maria":                    "More than one contact matches “María”",
 		"sold a tea to ana":                        "More than one product matches “tea”",
-		"sold a shake to Harriet":                  "Harriet isn't in your contacts",
-		"sold a candle to ana":                     "I couldn't find “candle”",
+		"sold a shake to Harriet":                  "Harriet isn’t in your contacts",
+		"sold a candle to ana":                     "I couldn’t find “candle”",
 		"sold a shake":                             "Who bought it?",
 		"sold a shake to ana and a tea to rosa":    "A sale has one client",
-		"sold 2 shakes to ana 80":                  "I didn't use 80",
-		"sold a shake to ana, she owes me":         "tap Edit to note what's owed",
+		"sold 2 shakes to ana 80":                  "I didn’t use 80",
+		"sold a shake to ana, she owes me":         "tap Edit to note what’s owed",
 		"sold a shake to ana last week":            "I dated it today",
 		"sold ana a shake, remind me to call her":  "To record the sale too",
 		"meeting with ana":                         "What day and time?",
-		"dinner with ana friday at 8":              "You didn't say a.m. or p.m.",
-		"call ana every monday":                    "I can't make it repeat",
+		"dinner with ana friday at 8":              "You didn’t say a.m. or p.m.",
+		"call ana every monday":                    "I can’t make it repeat",
 		"sold a shake to ana i mean rosa":          "I may have missed your correction",
 		"sold a shake to Harriet and a tea to ana": "A sale has one client",
-		"call ana on feb 30":                       "That date isn't on the calendar",
+		"call ana on feb 30":                       "That date isn’t on the calendar",
 	} {
 		assert.Contains(t, parse(t, "en-US", text).Reply, expected, text)
 	}
@@ -87,12 +87,12 @@ func TestAMessageWithoutACardGetsAnExplanation(t *testing.T) {
 		"good morning":                  "Tell me what you sold",
 		"thanks!":                       "Anytime",
 		"help":                          "I can record sales",
-		"cancel my meeting with ana":    "I can't change or cancel records",
+		"cancel my meeting with ana":    "I can’t change or cancel records",
 		"ana might buy a shake":         "nothing to record",
 		"sold 2.5 shakes to ana":        "Quantities are whole numbers",
-		"sold a shake to ana on feb 30": "That date isn't on the calendar",
-		"what did Harriet buy":          "I couldn't find Harriet",
-		"how many candles are left":     "I didn't recognize a product",
+		"sold a shake to ana on feb 30": "That date isn’t on the calendar",
+		"what did Harriet buy":          "I couldn’t find Harriet",
+		"how many candles are left":     "I didn’t recognize a product",
 		"my agenda next week":           "one day at a time",
 	} {
 		response := parse(t, "en-US", text)

@@ -36,7 +36,7 @@ var Spanish = &Messages{
 	MyDay:           "Estas son las personas para contactar hoy.",
 	MonthTotals:     "Estos son tus puntos y tu ganancia.",
 	Stock:           "Esto es lo que tienes en inventario.",
-	Expiring:        "Esto es lo que caduca pronto.",
+	Expiring:        "Esto es lo que vence pronto.",
 	LastPurchase:    "Esta es su última compra.",
 	Agenda:          "Esta es tu agenda.",
 	Balances:        "Esto es lo que te deben.",

@@ -8,6 +8,11 @@ import (
 
 const maxUnknownNameLength = 6
 
+// modifierTags are those of the vocabulary words that can begin a product's name: "night serum", "baby oil".
+var modifierTags = []vocabulary.Tag{
+	vocabulary.DayPeriod, vocabulary.DayUnit, vocabulary.Relatives, vocabulary.Meal,
+}
+
 // readName reads the name of one product and returns the products that it matches. A partial match
 // with a word of its own is a different product: "chocolate shake" is not the Vanilla Shake.
 func (reader itemReader) readName(cursor *token.Cursor, hasCount bool) (token.Span, []catalog.Entry) {
@@ -22,7 +27,7 @@ func (reader itemReader) readName(cursor *token.Cursor, hasCount bool) (token.Sp
 		if reader.isProductAt(lookahead.Index) {
 			match := reader.matchesByStart[lookahead.Index]
 			matches, end = append(matches, match), match.End
-		} else if !canBeProductWord(lookahead.Peek(), hasCount && name.Len() == 0) {
+		} else if !canBeProductWord(lookahead.Peek(), hasCount && name.Len() == 0) && !reader.isModifierAt(lookahead.Index) {
 			break
 		}
 		cursor.Index, name.End = end, end
@@ -32,7 +37,8 @@ func (reader itemReader) readName(cursor *token.Cursor, hasCount bool) (token.Sp
 		return name, nil
 	}
 	match := matches[0]
-	hasOwnWord := match.End < name.End || reader.sentence.At(match.Start-1).IsUnknownWord() && match.Start > name.Start
+	followsModifier := reader.sentence.At(match.Start-1).IsUnknownWord() || reader.isModifierAt(match.Start-1)
+	hasOwnWord := match.End < name.End || match.Start > name.Start && followsModifier
 	if hasOwnWord && !match.IsComplete {
 		return name, nil
 	}
@@ -50,10 +56,20 @@ func (reader itemReader) skipToNextWord(cursor *token.Cursor, matches []catalog.
 		return true
 	}
 	if reader.isProductAt(cursor.Index) {
-		return !reader.matchesByStart[cursor.Index].IsComplete
+		// The "do" of "how many teas do I have" continues the sentence, even when the catalog has a Hair Do.
+		continuesSentence := cursor.IsAt(vocabulary.QuestionWord, vocabulary.HaveVerb, vocabulary.Copula,
+			vocabulary.StockSubject, vocabulary.Negation, vocabulary.ClauseBreak)
+		return !reader.matchesByStart[cursor.Index].IsComplete && !continuesSentence
 	}
 	// An unknown word after a product describes it only when the item ends there: "crema corporal a Ana".
 	return cursor.Peek().EndsClause() || isItemBoundary(cursor.Sentence.At(cursor.Index+1))
+}
+
+// isModifierAt reports whether the vocabulary word at index describes a product word after it.
+func (reader itemReader) isModifierAt(index int) bool {
+	current, next := reader.sentence.At(index), reader.sentence.At(index+1)
+	precedesNoun := next.Role == token.Unassigned && next.IsUnknownWord() && !current.EndsClause()
+	return precedesNoun && current.Has(modifierTags...) && !current.IsFunctionWord()
 }
 
 // canBeProductWord reports whether current can name a product that is not in the catalog. A word

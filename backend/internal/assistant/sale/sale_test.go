@@ -16,7 +16,7 @@ import (
 
 var products = []catalog.Entry{
 	{Name: "Vanilla Shake", ListPrice: 42}, {Name: "Green Tea", ListPrice: 20}, {Name: "Starter Pack"},
-	{Name: "Batido de Fresa"}, {Name: "Batido de Coco"}, {Name: "Galletas de Coco"},
+	{Name: "Batido de Fresa"}, {Name: "Batido de Coco"}, {Name: "Galletas de Coco"}, {Name: "Hair Do"},
 }
 
 func read(text string) sale.Reading {
@@ -97,8 +97,10 @@ func TestReadTakesNoPriceFromOtherAmounts(t *testing.T) {
 func TestReadKeepsAnUnknownProduct(t *testing.T) {
 	t.Parallel()
 	for text, expected := range map[string]string{
-		"sold 2 candles and a tea":    "2 [candles], 1 Green Tea",
-		"sold tea, soap, and a shake": "1 Green Tea, 1 [soap], 1 Vanilla Shake",
+		"sold 2 candles and a tea":       "2 [candles], 1 Green Tea",
+		"sold a night serum":             "1 [night serum]",
+		"sold day cream and 2 baby oils": "1 [day cream], 2 [baby oils]",
+		"sold tea, soap, and a shake":    "1 Green Tea, 1 [soap], 1 Vanilla Shake",
 	} {
 		assert.Equal(t, expected, formatLines(read(text)), text)
 	}
@@ -108,10 +110,16 @@ func TestReadDoesNotSubstituteAnotherVariant(t *testing.T) {
 	t.Parallel()
 	for text, expected := range map[string]string{
 		"2 chocolate shakes": "2 [chocolate shakes]",
+		"a night tea":        "1 [night tea]",
 		"un batido de mango": "1 [batido de mango]",
 	} {
 		assert.Equal(t, expected, formatLines(read(text)), text)
 	}
+}
+
+func TestReadEndsANameAtAVerbThatAnotherNameContains(t *testing.T) {
+	t.Parallel()
+	assert.Equal(t, "1 Green Tea", formatLines(read("how many teas do I have")))
 }
 
 func TestReadSkipsAProductThatIsOnlyMentioned(t *testing.T) {
