@@ -1,4 +1,4 @@
-/** Steps of the import screens, shared by browser tests, screenshots and the benchmark. */
+/** Steps of the import screens, shared by browser tests and screenshots. */
 export function createImportActions(page, translate) {
   const t = (key, values) => translate(`importExport:${key}`, values);
   const pressButton = (name) => page.getByRole('button', { name }).last().click();

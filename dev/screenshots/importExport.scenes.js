@@ -1,3 +1,7 @@
+import { writeXlsx } from 'frontend/src/services/spreadsheets/writeXlsx';
+import { buildContact, buildProduct } from 'frontend/test/factories';
+
+import { pushRecords } from '../lib/accounts';
 import { createImportActions } from '../playwright/importActions';
 import { expect, test } from '../playwright/sceneFixtures';
 
@@ -58,6 +62,30 @@ test('products and sales', async ({ emptyPage: page, t: translate, captureScreen
   await captureScreen(page, 'summary');
   await actions.pressButton(t('summary.undo'));
   await captureScreen(page, 'undo-dialog');
+});
+
+test('monthly sheets', async ({ emptyAccount, openApp, t: translate, captureScreen }) => {
+  await pushRecords(emptyAccount, { product: [buildProduct({ name: 'Green Juice', points: '23.95' })] });
+  const columns = ['Date', 'Client', 'Product', 'Qty', 'Points'].map((header) => ({ header, type: 'text' }));
+  const workbook = await writeXlsx([
+    { name: 'Nov 2025', columns, rows: [['2025-11-05', 'Lorena Vidal', 'Green Juice', '2', '47.9']] },
+    { name: 'Dec 2025', columns, rows: [['2025-12-03', 'Paul Mercer', 'Green Juice', '1', '23.95']] },
+  ]);
+  const page = await openApp(emptyAccount);
+  const { t, ...actions } = createImportActions(page, translate);
+  await actions.openHub();
+  await actions.openKind('sales');
+
+  await actions.pickFile('Sales 2025.xlsx', workbook);
+  await expect(page.getByRole('radio', { name: 'Dec 2025' })).toBeVisible();
+  await captureScreen(page, 'sheets-columns');
+  await actions.pressButton(t('continue'));
+  await expect(page.getByText(t('sections.new.hint'))).toBeVisible();
+  await captureScreen(page, 'row-total-question');
+  await actions.startImport();
+  await expect(page.getByText(t('summary.saved'))).toBeVisible();
+  await captureScreen(page, 'next-sheet');
+  await actions.pressButton(t('summary.undo'));
   await page.getByRole('button', { name: translate('undo'), exact: true }).click();
   await expect(page.getByText(t('summary.undone'))).toBeVisible();
   await captureScreen(page, 'undone');
@@ -149,4 +177,22 @@ test('export', async ({ demoPage: page, t: translate, captureScreen }) => {
 
   await expect(page.getByRole('button', { name: t('export.share') })).toBeEnabled();
   await captureScreen(page, 'export');
+});
+
+test('several files', async ({ emptyAccount, openApp, t: translate, captureScreen }) => {
+  const contact = Array.from({ length: 650 }, (_, index) =>
+    buildContact({ name: `Contact ${index}`, notes: String(index).padEnd(5000, '.') }),
+  );
+  await pushRecords(emptyAccount, { contact, product: [buildProduct()] });
+  const page = await openApp(emptyAccount);
+  const { t, ...actions } = createImportActions(page, translate);
+  await actions.openHub();
+  await actions.pressButton(t('export.title'));
+
+  await actions.pressButton(t('export.share'));
+  await Promise.all([
+    page.waitForEvent('download'),
+    actions.pressButton(t('export.files.name', { number: 1 })),
+  ]);
+  await captureScreen(page, 'export-files');
 });

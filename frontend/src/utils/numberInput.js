@@ -45,19 +45,15 @@ export function parseNumberStrictly(text, decimalSeparator) {
 }
 
 /**
- * Reads `text` in either convention. `decimalSeparator` decides only the values that are valid in
- * both, such as 32.990; 18.75 has one reading whichever separator is given.
+ * Returns the typed `text` as a decimal string such as "18.75" or "-3", or null when it is not a number.
+ * `localeTag` decides only the values that are valid with both decimal separators, such as 32.990.
  */
-export function parseNumberText(text, decimalSeparator) {
+export function parseNumberInput(text, localeTag) {
+  const decimalSeparator = getDecimalSeparator(localeTag);
   return (
     parseNumberStrictly(text, decimalSeparator) ??
     parseNumberStrictly(text, getOtherSeparator(decimalSeparator))
   );
-}
-
-/** Returns the typed `text` as a decimal string such as "18.75" or "-3", or null when it is not a number. */
-export function parseNumberInput(text, localeTag) {
-  return parseNumberText(text, getDecimalSeparator(localeTag));
 }
 
 /** Returns `decimal` as editable text, without grouping, that parseNumberInput reads back unchanged. */

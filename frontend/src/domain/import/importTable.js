@@ -14,7 +14,7 @@ import { MAX_COLUMN_COUNT, MAX_ROW_COUNT } from './importLimits';
  * @property {string | null} sheetName
  * @property {string[]} headers Empty strings when the sheet has no header.
  * @property {SheetRow[]} rows The rows below the header.
- * @property {string | null} titleMonth The month named above the header.
+ * @property {string | null} titleMonth The month named above the header, or in the sheet's name.
  * @property {number} matchedFieldCount 0 when no header was recognized.
  * @property {object} suggestedMapping
  */
@@ -60,7 +60,7 @@ function buildTable(kind, sheet) {
     sheetName: sheet.name,
     headers,
     rows,
-    titleMonth: titles.map(findMonthInTitle).find(Boolean) ?? null,
+    titleMonth: [...titles, sheet.name ?? ''].map(findMonthInTitle).find(Boolean) ?? null,
     matchedFieldCount,
     suggestedMapping: suggestMapping(kind, headers, rows),
   };

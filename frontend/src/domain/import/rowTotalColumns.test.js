@@ -30,3 +30,14 @@ test.each([
 
   expect(rowTotalQuestions).toEqual([]);
 });
+
+test('adds nothing the second time, without the earlier answer', async () => {
+  const content = 'Date,Client,Product,Qty,Price\n2027-01-05,Ana,Tea,3,54';
+  const { records } = await importFile(storedRecords, 'sales', content, {
+    rowTotalAnswers: { unitPrice: true },
+  });
+
+  const { edits } = await importFile(records, 'sales', content);
+
+  expect(edits).toEqual([]);
+});

@@ -11,7 +11,7 @@ import { splitIntoBatches } from './batches';
 import { buildPerson, matchContacts } from './contactMatching';
 import { createOccurrenceCounter } from './occurrenceCounter';
 import { createProductCatalog } from './productCatalog';
-import { convertRowTotals, listRowTotalQuestions } from './rowTotalColumns';
+import { convertRowTotals, divideByQuantity, listRowTotalQuestions } from './rowTotalColumns';
 
 // An export gives this name to the buyer of a sale whose contact was deleted.
 const DELETED_CONTACT_NAMES = [englishCommon.deletedContact, spanishCommon.deletedContact];
@@ -118,13 +118,20 @@ export function planSales(rows, options) {
     return isDeletedBuyer(buyer) ? [DELETED_CONTACT_KEY, ...contactIds] : contactIds;
   }
 
+  function listLineKeys({ row, buyer, product }) {
+    const { date, qty, unitPrice } = row.values;
+    // An earlier import may have read this price as the row's total.
+    const isPossibleTotal = unitPrice !== null && options.possibleTotalFields?.includes('unitPrice');
+    const prices = isPossibleTotal ? [unitPrice, divideByQuantity(unitPrice, qty)] : [unitPrice];
+    return listBuyerKeys(buyer).flatMap((buyerKey) =>
+      prices.map((price) => buildLineKey(buyerKey, date, product.id, qty, price)),
+    );
+  }
+
   const outcomes = [...invalidOutcomes];
   const newItems = [];
   for (const item of items) {
-    const { date, qty, unitPrice } = item.row.values;
-    const isStored = listBuyerKeys(item.buyer).some((buyerKey) =>
-      storedLines.takeOccurrence(buildLineKey(buyerKey, date, item.product.id, qty, unitPrice)),
-    );
+    const isStored = listLineKeys(item).some(storedLines.takeOccurrence);
     outcomes.push({ ...item.row, status: isStored ? 'duplicate' : 'new' });
     if (!isStored) {
       newItems.push(item);

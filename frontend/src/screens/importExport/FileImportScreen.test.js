@@ -1,39 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildContact, buildProduct } from '../../../test/factories';
-import { buildPickedFile } from '../../../test/fakes/filePicker';
-import { renderApp } from '../../../test/renderApp';
-import {
-  openMoreScreen,
-  pressButton,
-  pressElement,
-  runAndFlush,
-  selectChip,
-} from '../../../test/screenActions';
-import { buildUpdate } from '../../domain/edits';
+import { CONTACTS, pickFile, previewFile, PRODUCTS, SALES } from '../../../test/flows/importExport';
+import { pressButton, pressElement, selectChip } from '../../../test/screenActions';
 import { writeXlsx } from '../../services/spreadsheets/writeXlsx';
 
-const CONTACTS = 'Contacts';
-const PRODUCTS = 'Products and stock';
-const SALES = 'Past sales';
 const TEA_RECORDS = { product: [buildProduct({ name: 'Tea' })] };
-const LONG_LIST = ['Name', ...Array.from({ length: 1200 }, (_, index) => `Person ${index}`)].join('\n');
-
-async function pickFile(kindName, content, options) {
-  const phone = await renderApp(options);
-  const file = { ...buildPickedFile('list.csv', content), deleteCopy: jest.fn() };
-  phone.services.filePicker.setNextFile(file);
-  await openMoreScreen('Import and export');
-  await pressButton(kindName);
-  await pressButton('Choose a file');
-  return { ...phone, file };
-}
-
-async function previewFile(kindName, content, options) {
-  const phone = await pickFile(kindName, content, options);
-  await pressButton('Continue');
-  return phone;
-}
 
 test('imports contacts with the chosen type', async () => {
   const phone = await pickFile(CONTACTS, 'Nombre;Celular\nInés Peña;202 555 0143');
@@ -168,59 +140,4 @@ test('records a downline report’s points in the month of its title', async () 
   await pressButton('Import 1 row');
 
   expect(phone.listServerRecords('partnerPoints')).toMatchObject([{ month: '2026-12', points: '215.5' }]);
-});
-
-test('undoes a synced import, and keeps the contact that a co-owner edited', async () => {
-  const phone = await previewFile(SALES, 'Date,Client,Product\n2027-01-15,Ana,Tea\n2027-01-15,Luz,Tea', {
-    records: TEA_RECORDS,
-  });
-  await pressButton('Import 2 rows');
-  const [ana] = phone.listServerRecords('contact');
-  await phone.saveRemoteEdits([buildUpdate('contact', ana.id, { notes: 'Met today' })]);
-
-  await pressButton('Undo import');
-  await pressButton('Undo');
-
-  expect(screen.getByText('We kept 1 record that was edited or used since.')).toBeOnTheScreen();
-  expect(phone.listServerRecords('contact')).toMatchObject([{ name: 'Ana' }]);
-  expect(phone.listServerRecords('sale')).toEqual([]);
-});
-
-test('sends an offline import after a restart', async () => {
-  const phone = await previewFile(CONTACTS, 'Name\nAna');
-  await phone.setConnected(false);
-  await pressButton('Import 1 contact');
-
-  await phone.restartApp();
-  await phone.setConnected(true);
-
-  expect(phone.listServerRecords('contact')).toMatchObject([{ name: 'Ana' }]);
-});
-
-test('shows progress, and no way back, while it saves', async () => {
-  const phone = await previewFile(CONTACTS, LONG_LIST);
-  let finishWrite;
-  const pendingWrite = new Promise((resolve) => {
-    finishWrite = resolve;
-  });
-  jest.spyOn(phone.services.keyValueStorage, 'setItem').mockReturnValue(pendingWrite);
-
-  await pressButton('Import 1,200 contacts');
-
-  expect(screen.getByText('0 of 1,200')).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Back' })).toBeNull();
-  await runAndFlush(finishWrite);
-});
-
-test('completes a stopped import when the user retries', async () => {
-  const phone = await previewFile(CONTACTS, LONG_LIST);
-  jest.spyOn(console, 'warn').mockImplementation(() => {});
-  phone.services.keyValueStorage.failWrites();
-  await pressButton('Import 1,200 contacts');
-  expect(screen.getByText('The import stopped')).toBeOnTheScreen();
-
-  phone.services.keyValueStorage.restoreWrites();
-  await pressButton('Retry');
-
-  expect(screen.getByText('1,200 contacts added')).toBeOnTheScreen();
 });

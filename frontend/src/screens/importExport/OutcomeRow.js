@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { AppText, IconTile, ListRow } from '../../components';
+import { AppText, Avatar, IconTile, ListRow } from '../../components';
 import { useFormatters } from '../../hooks/useFormatters';
 import { formatPhone } from '../../utils/phone';
 import { joinDetails } from '../../utils/text';
@@ -46,6 +46,13 @@ function describeError({ field, code, limit, text = '' }, t) {
   return field ? `${t(`fields.${field}`)}: ${cause}` : cause;
 }
 
+function renderTile(kind, status, name) {
+  if (status !== 'new') {
+    return <IconTile {...APPEARANCE_BY_STATUS[status]} />;
+  }
+  return kind === 'products' ? <IconTile icon="cube-outline" seed={name} /> : <Avatar name={name} />;
+}
+
 /** One row of the preview: its values as they were read, or why it is invalid. */
 export default function OutcomeRow({ flow, outcome }) {
   const { t } = useTranslation('importExport');
@@ -56,7 +63,7 @@ export default function OutcomeRow({ flow, outcome }) {
 
   return (
     <ListRow
-      leading={<IconTile {...APPEARANCE_BY_STATUS[status]} />}
+      leading={renderTile(flow.kind, status, name)}
       overline={flow.hasRowNumbers && t('preview.rowNumber', { rowNumber })}
       title={name ?? t('preview.noName')}
       subtitle={!error && joinDetails(listValueDetails(flow.kind, values, t, formatters))}

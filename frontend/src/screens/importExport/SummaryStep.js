@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { Banner, Button, EmptyState, FormLayout } from '../../components';
-import { spacing } from '../../constants/theme';
+import { Banner, Button, FormLayout } from '../../components';
 import { useConfirm } from '../../hooks/useConfirm';
 import SyncBanner from '../shared/SyncBanner';
 import StepScreen from './StepScreen';
 import SummaryCounts from './SummaryCounts';
+import SummaryHeading from './SummaryHeading';
 
 const APPEARANCE_BY_RUN_STATUS = {
   saved: { icon: 'checkmark', tone: 'teal' },
@@ -19,24 +18,24 @@ const APPEARANCE_BY_RUN_STATUS = {
  * @param {object} props.run From useImportRun, with the status 'saved', 'stopped' or 'undone'.
  * @param {{label: string, onPress: Function}} [props.nextAction] Offered after a complete import.
  */
-export default function SummaryStep({ flow, run, nextAction, onResume, onUndo }) {
+export default function SummaryStep({ flow, run, nextAction, onResume, onUndo, onRestart }) {
   const { status, plan, savedCount, keptCount = 0 } = run;
   const { t } = useTranslation('importExport');
   const navigation = useNavigation();
   const confirm = useConfirm();
   const hasImportedRecords = status !== 'undone' && savedCount > 0;
+  const isArchivedByUndo = flow.kind === 'products';
+  const undoneMessage = t(isArchivedByUndo ? 'summary.productsArchived' : 'summary.nothingKept');
   const messagesByStatus = {
     saved: t(`kinds.${flow.kind}.savedMessage`),
     stopped: t('common:saveFailed'),
-    undone: keptCount > 0 ? t('summary.keptRecords', { count: keptCount }) : t('summary.nothingKept'),
+    undone: keptCount > 0 ? t('summary.keptRecords', { count: keptCount }) : undoneMessage,
   };
 
   async function confirmUndo() {
     const isConfirmed = await confirm({
       title: t('summary.undoDialog.title'),
-      message: t(
-        flow.kind === 'products' ? 'summary.undoDialog.productsMessage' : 'summary.undoDialog.message',
-      ),
+      message: t(isArchivedByUndo ? 'summary.undoDialog.productsMessage' : 'summary.undoDialog.message'),
       confirmLabel: t('common:undo'),
       isDestructive: true,
     });
@@ -56,6 +55,7 @@ export default function SummaryStep({ flow, run, nextAction, onResume, onUndo })
         <Button label={t('done')} onPress={() => navigation.goBack()} />
       )}
       {hasImportedRecords && <Button variant="text" label={t('summary.undo')} onPress={confirmUndo} />}
+      {status === 'undone' && <Button variant="text" label={t('summary.restart')} onPress={onRestart} />}
     </>
   );
 
@@ -63,18 +63,13 @@ export default function SummaryStep({ flow, run, nextAction, onResume, onUndo })
     <StepScreen flow={flow} step="import">
       <FormLayout footer={footer}>
         <SyncBanner />
-        <EmptyState
+        <SummaryHeading
           {...APPEARANCE_BY_RUN_STATUS[status]}
           title={t(`summary.${status}`)}
           message={messagesByStatus[status]}
-          style={styles.result}
         />
         {hasImportedRecords && <SummaryCounts plan={plan} savedCount={savedCount} />}
       </FormLayout>
     </StepScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  result: { paddingVertical: spacing.sm },
-});

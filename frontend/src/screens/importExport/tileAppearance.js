@@ -12,7 +12,7 @@ export const APPEARANCE_BY_KIND = {
 };
 
 export const APPEARANCE_BY_STATUS = {
-  new: { icon: 'add', tone: 'teal' },
+  new: { tone: 'teal' },
   updated: { icon: 'create-outline', tone: 'blue' },
   duplicate: { icon: 'copy-outline', tone: 'gray' },
   invalid: { icon: 'alert', tone: 'red' },

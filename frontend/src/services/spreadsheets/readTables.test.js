@@ -117,6 +117,14 @@ describe('workbooks', () => {
     expect(table.sheetName).toBe('Clientes');
   });
 
+  test('takes a report’s month from the name of its sheet', async () => {
+    const bytes = await buildWorkbook([{ sheet: 'Diciembre 2026', data: [['Nombre'], ['Ana']] }]);
+
+    const { table } = await readImportFile('partners', bytes);
+
+    expect(table.titleMonth).toBe('2026-12');
+  });
+
   test('reports an error cell', async () => {
     const errorRow = '<row r="3"><c r="A3" t="e"><f>NA()</f><v>#N/A</v></c></row>';
     const bytes = await buildEditedWorkbook((xml) => xml.replace('</sheetData>', `${errorRow}$&`));

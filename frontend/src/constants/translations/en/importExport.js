@@ -205,6 +205,8 @@ export default {
     stopped: 'The import stopped',
     undone: 'Import undone',
     nothingKept: 'Everything is back as it was.',
+    productsArchived: 'Its stock was removed and its products were archived.',
+    restart: 'Make changes and try again',
     keptRecords_one: 'We kept {{count}} record that was edited or used since.',
     keptRecords_other: 'We kept {{count}} records that were edited or used since.',
     nextSheet: 'Import the next sheet, “{{name}}”',

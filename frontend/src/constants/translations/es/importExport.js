@@ -205,9 +205,11 @@ export default {
     stopped: 'La importación se detuvo',
     undone: 'Importación deshecha',
     nothingKept: 'Todo quedó como estaba.',
+    productsArchived: 'Se quitaron sus existencias y se archivaron sus productos.',
+    restart: 'Hacer cambios y repetir',
     keptRecords_one: 'Conservamos {{count}} registro que se editó o se usó después.',
     keptRecords_other: 'Conservamos {{count}} registros que se editaron o se usaron después.',
-    nextSheet: 'Importar la siguiente hoja, “{{name}}”',
+    nextSheet: 'Seguir con la hoja “{{name}}”',
     undo: 'Deshacer importación',
     undoDialog: {
       title: '¿Deshacer la importación?',
