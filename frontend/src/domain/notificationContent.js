@@ -11,6 +11,12 @@ const MAX_NAME_COUNT = 3;
  *   What a tap on the notification opens.
  */
 
+/**
+ * @typedef {object} NotificationFormatters
+ * @property {(key: string, values?: object) => string} translate Defaults to the `notifications` namespace.
+ * @property {(time: string) => string} formatTime Formats 'HH:mm' for the user's locale.
+ */
+
 /** Lists the first few names and counts the rest of `totalCount`: "Ana, Bea, Cruz and 2 more". */
 function formatNames(translate, namedRecords, totalCount = namedRecords.length) {
   const items = namedRecords.slice(0, MAX_NAME_COUNT).map((record) => record.name);
@@ -44,12 +50,14 @@ function formatOpenApp(_entry, { translate }) {
 }
 
 function formatExpiry({ alerts }, { translate }) {
-  const thresholds = [...new Set(alerts.map((alert) => alert.thresholdDays))].sort(compareValues);
-  const sentences = thresholds.map((days) => {
-    const thresholdAlerts = alerts.filter((alert) => alert.thresholdDays === days);
-    const count = sumBy(thresholdAlerts, (alert) => alert.remainingCount);
-    const names = formatNames(translate, listDistinctRecords(thresholdAlerts, 'product'));
-    return translate('expiry.body', { count, days, names });
+  const dayCounts = [...new Set(alerts.map((alert) => alert.daysToExpiry))].sort(compareValues);
+  const sentences = dayCounts.map((dayCount) => {
+    const dayAlerts = alerts.filter((alert) => alert.daysToExpiry === dayCount);
+    return translate('expiry.body', {
+      count: sumBy(dayAlerts, (alert) => alert.remainingCount),
+      names: formatNames(translate, listDistinctRecords(dayAlerts, 'product')),
+      relativeDay: translate('inventory:badges.relativeDay', { count: dayCount }),
+    });
   });
   const products = listDistinctRecords(alerts, 'product');
   return {
@@ -111,9 +119,7 @@ const FORMATTERS_BY_KIND = {
 
 /**
  * @param {import('./notificationSchedule').ScheduleEntry} entry
- * @param {object} formatters
- * @param {(key: string, values?: object) => string} formatters.translate Reads the `notifications` namespace.
- * @param {(time: string) => string} formatters.formatTime Formats 'HH:mm' for the user's locale.
+ * @param {NotificationFormatters} formatters
  * @returns {{title: string, body: string, target: NotificationTarget}}
  */
 export function formatNotificationContent(entry, formatters) {

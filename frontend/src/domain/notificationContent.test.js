@@ -84,6 +84,16 @@ test('a merged expiry alert starts with the more urgent threshold and opens the 
   });
 });
 
+test('a lot that missed both thresholds is announced once, with its actual expiry day', () => {
+  const createdAt = '2027-01-01T09:00:00.000Z';
+  const stockLot = [buildStockLot({ productId: 'tea', quantity: 3, expiresOn: '2027-03-11', createdAt })];
+
+  expect(formatFirstEntry('expiry', { stockLot })).toMatchObject({
+    title: 'A lot expires soon',
+    body: 'Tea: 3 units expire tomorrow.',
+  });
+});
+
 describe('a client restock alert', () => {
   const sale = [buildShakeSale('Ana', '2027-03-05'), buildShakeSale('Greg', '2027-03-05')];
 

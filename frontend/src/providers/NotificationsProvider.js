@@ -16,15 +16,11 @@ export default function NotificationsProvider({ children }) {
   const { formatTime } = useContext(FormattersContext);
   const { appState, clock, keyValueStorage, push } = useContext(ServicesContext);
   const { status, isRemoved, businessStore } = useStore(useContext(SessionContext).store);
+  const [reconciler] = useState(() => createNotificationReconciler({ push, keyValueStorage, clock }));
   const [permission, setPermission] = useState(null);
   const permissionState = useMemo(() => ({ permission, setPermission }), [permission]);
   const shouldSchedule = status === 'ready' && !isRemoved && permission?.isGranted;
   const shouldCancel = status === 'signedOut' || status === 'needsBusiness' || isRemoved;
-
-  const reconciler = useMemo(
-    () => createNotificationReconciler({ push, keyValueStorage, clock, translate: t, formatTime }),
-    [push, keyValueStorage, clock, t, formatTime],
-  );
 
   useEffect(() => {
     const refreshPermission = () => push.getPermission().then(setPermission);
@@ -34,9 +30,10 @@ export default function NotificationsProvider({ children }) {
 
   useEffect(() => {
     if (shouldSchedule) {
-      return startNotificationUpdates({ reconciler, businessStore, appState });
+      const formatters = { translate: t, formatTime };
+      return startNotificationUpdates({ reconciler, formatters, businessStore, appState });
     }
-  }, [shouldSchedule, reconciler, businessStore, appState]);
+  }, [shouldSchedule, reconciler, t, formatTime, businessStore, appState]);
 
   useEffect(() => {
     if (shouldCancel) {

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildContact, buildReminder } from '../../test/factories';
+import { signOut } from '../../test/flows/auth';
 import { createSignedInPhone, launchApp, renderApp } from '../../test/renderApp';
 import { pressButton, runAndFlush } from '../../test/screenActions';
 import { buildCreate } from '../domain/edits';
@@ -33,6 +34,25 @@ test('cancels the daily summaries once the last person is marked contacted', asy
   await pressButton('Mark contacted');
 
   expect(phone.services.push.getPending()).not.toContainEqual(tomorrowSummary);
+});
+
+test('cancels a notification that was still being scheduled at sign-out', async () => {
+  const phone = await renderApp();
+  const { push } = phone.services;
+  const { schedule } = push;
+  let completeScheduling;
+  jest.spyOn(push, 'schedule').mockImplementationOnce(async (notification) => {
+    await new Promise((resolve) => {
+      completeScheduling = resolve;
+    });
+    return schedule(notification);
+  });
+  await phone.saveRemoteEdits([buildCreate('reminder', reminder)]);
+
+  await signOut();
+  await runAndFlush(completeScheduling);
+
+  expect(push.getPending()).toEqual([]);
 });
 
 test('opens the day of a tapped reminder', async () => {

@@ -5,20 +5,20 @@ const STORAGE_KEY = 'holadia:expiryAlerts';
 /** A lot has expired well before its alerts are this old, and dropping them bounds the stored value. */
 const RETENTION_DAYS = 60;
 
-/** @typedef {{at: string, keys: string[]}} AlertBatch The expiry alerts of one notification, and its instant. */
+/** @typedef {{id: string, at: string, keys: string[]}} AlertBatch One notification and its expiry alerts. */
 
 /** Records which expiry alerts this device has scheduled, so that each is shown once. */
 export function createExpiryAlertStorage(keyValueStorage) {
   return {
     /** @returns {Promise<AlertBatch[]>} The batches whose instant has passed at the ISO string `now`. */
-    async readHandledBatches(now) {
+    async readPastBatches(now) {
       const batches = JSON.parse((await keyValueStorage.getItem(STORAGE_KEY)) ?? '[]');
       return batches.filter(
         ({ at }) => at <= now && toLocalEpochDay(now) - toLocalEpochDay(at) <= RETENTION_DAYS,
       );
     },
 
-    /** @param {AlertBatch[]} batches Both the handled and the pending ones. */
+    /** @param {AlertBatch[]} batches Both the past and the pending ones. */
     writeBatches(batches) {
       return keyValueStorage.setItem(STORAGE_KEY, JSON.stringify(batches));
     },

@@ -1,3 +1,4 @@
+import { isRunningInExpoGo } from 'expo';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
@@ -39,8 +40,9 @@ const FOREGROUND_BEHAVIOR = {
  *   once, including the one that launched the app. Returns the function that unsubscribes.
  */
 
+/** Expo Go rejects channel calls. It shows a notification for an unknown channel on its fallback channel. */
 async function ensureAndroidChannel() {
-  if (Platform.OS === 'android') {
+  if (Platform.OS === 'android' && !isRunningInExpoGo()) {
     await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
       name: CHANNEL_NAME,
       importance: Notifications.AndroidImportance.HIGH,

@@ -1,7 +1,10 @@
+import { isRunningInExpoGo } from 'expo';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
 import { createPushService } from './pushService';
+
+jest.mock('expo', () => ({ isRunningInExpoGo: jest.fn() }));
 
 // An automatic mock would load the package, and jest-expo lacks its Android native modules.
 jest.mock('expo-notifications', () => ({
@@ -100,6 +103,14 @@ describe('schedule', () => {
     expect(Notifications.setNotificationChannelAsync.mock.calls).toEqual(EXPECTED_CHANNEL_CALLS);
   });
 
+  test('creates no channel in Expo Go', async () => {
+    isRunningInExpoGo.mockReturnValue(true);
+
+    await createPushService().schedule(NOTIFICATION);
+
+    expect(Notifications.setNotificationChannelAsync).not.toHaveBeenCalled();
+  });
+
   test.each([null, '2027-03-10T14:59:59.000Z', '2027-03-10T15:00:00.500Z'])(
     'at 15:00, presents a notification for %s at once',
     async (at) => {
@@ -149,13 +160,20 @@ describe('subscribeToTaps', () => {
     expect(listener.mock.calls).toEqual([[TARGET]]);
   });
 
-  test('reports the tap that launched the app, and clears it for later subscribers', () => {
+  test('reports the tap that launched the app', () => {
     Notifications.getLastNotificationResponse.mockReturnValue(TAP_RESPONSE);
     const listener = jest.fn();
 
     createPushService().subscribeToTaps(listener);
 
     expect(listener.mock.calls).toEqual([[TARGET]]);
+  });
+
+  test('clears the tap that launched the app, so that a later subscriber does not receive it', () => {
+    Notifications.getLastNotificationResponse.mockReturnValue(TAP_RESPONSE);
+
+    createPushService().subscribeToTaps(jest.fn());
+
     expect(Notifications.clearLastNotificationResponse).toHaveBeenCalledTimes(1);
   });
 

@@ -13,32 +13,36 @@ function isAwaitingDelivery({ at }, now) {
   return addMinutes(now, -MAX_DELIVERY_DELAY_MINUTES) <= at && at <= now;
 }
 
+/** Android keeps listing a notification whose alarm a force stop has dropped. */
+function isDropped(notification, now) {
+  return notification !== undefined && notification.at <= now && !isAwaitingDelivery(notification, now);
+}
+
+function buildNotification(entry, now, formatters) {
+  const at = entry.at > now ? entry.at : null;
+  return { id: entry.id, at, ...formatNotificationContent(entry, formatters) };
+}
+
 function listAlertBatches(entries) {
   return entries
     .filter((entry) => entry.kind === 'expiry')
-    .map(({ at, alerts }) => ({ at, keys: alerts.map((alert) => alert.key) }));
+    .map(({ id, at, alerts }) => ({ id, at, keys: alerts.map((alert) => alert.key) }));
 }
 
 /**
- * Keeps the device's pending notifications equal to the computed schedule. Calls run one at a time, in order.
+ * Keeps the device's pending notifications equal to the computed schedule. Calls run one at a time, in order,
+ * so the app must keep one instance.
  *
  * @param {object} dependencies
  * @param {import('../services/pushService').PushService} dependencies.push
  * @param {object} dependencies.keyValueStorage
  * @param {{getTime: () => number}} dependencies.clock
- * @param {(key: string, values?: object) => string} dependencies.translate Reads the `notifications` namespace.
- * @param {(time: string) => string} dependencies.formatTime Formats 'HH:mm' for the user's locale.
  */
-export function createNotificationReconciler({ push, keyValueStorage, clock, translate, formatTime }) {
+export function createNotificationReconciler({ push, keyValueStorage, clock }) {
   const alertStorage = createExpiryAlertStorage(keyValueStorage);
   const mutex = new Mutex();
-  let latestRecords = null;
+  let latestCallNumber = 0;
   let isFirstRun = true;
-
-  function buildNotification(entry, now) {
-    const at = entry.at > now ? entry.at : null;
-    return { id: entry.id, at, ...formatNotificationContent(entry, { translate, formatTime }) };
-  }
 
   async function cancelObsolete(pendingById, entries, now) {
     const entryIds = new Set(entries.map((entry) => entry.id));
@@ -50,32 +54,33 @@ export function createNotificationReconciler({ push, keyValueStorage, clock, tra
   }
 
   /** Adds each notification that the device accepts to `pendingById`. */
-  async function scheduleChanged(pendingById, entries, now) {
-    for (const entry of entries) {
-      const notification = buildNotification(entry, now);
+  async function scheduleChanged(pendingById, notifications) {
+    for (const notification of notifications) {
       // After a force stop, Android has dropped the alarms of notifications that it still lists as pending.
-      if (isFirstRun || !isEqual(notification, pendingById.get(entry.id))) {
+      if (isFirstRun || !isEqual(notification, pendingById.get(notification.id))) {
         const status = await push.schedule(notification);
         if (status === 'denied') {
           return;
         }
-        pendingById.set(entry.id, notification);
+        pendingById.set(notification.id, notification);
       }
     }
     isFirstRun = false;
   }
 
-  async function applySchedule(records) {
+  async function applySchedule(records, formatters) {
     const pendingNotifications = await push.listPending();
     const pendingById = new Map(pendingNotifications.map((notification) => [notification.id, notification]));
     const now = toIsoString(clock.getTime());
-    const handledBatches = await alertStorage.readHandledBatches(now);
+    const pastBatches = await alertStorage.readPastBatches(now);
+    const handledBatches = pastBatches.filter(({ id }) => !isDropped(pendingById.get(id), now));
     const handledKeys = new Set(handledBatches.flatMap((batch) => batch.keys));
     const entries = computeNotificationSchedule(records, now, handledKeys);
+    const notifications = entries.map((entry) => buildNotification(entry, now, formatters));
 
     try {
       await cancelObsolete(pendingById, entries, now);
-      await scheduleChanged(pendingById, entries, now);
+      await scheduleChanged(pendingById, notifications);
     } finally {
       const acceptedEntries = entries.filter((entry) => pendingById.has(entry.id));
       await alertStorage.writeBatches([...handledBatches, ...listAlertBatches(acceptedEntries)]);
@@ -83,23 +88,27 @@ export function createNotificationReconciler({ push, keyValueStorage, clock, tra
   }
 
   return {
-    /** Applies the schedule for `records`. A call that is superseded while it waits does nothing. */
-    reconcile(records) {
-      latestRecords = records;
+    /**
+     * Applies the schedule for `records`. A call that is superseded while it waits does nothing.
+     * @param {import('../domain/notificationContent').NotificationFormatters} formatters
+     */
+    reconcile(records, formatters) {
+      latestCallNumber += 1;
+      const callNumber = latestCallNumber;
       return mutex.runExclusive(async () => {
-        if (records === latestRecords) {
-          await applySchedule(records);
+        if (callNumber === latestCallNumber) {
+          await applySchedule(records, formatters);
         }
       });
     },
 
     /** Cancels every notification, for sign-out. Expiry alerts that were already shown stay handled. */
     cancelAll() {
-      latestRecords = null;
+      latestCallNumber += 1;
       return mutex.runExclusive(async () => {
         await push.cancelAll();
-        const handledBatches = await alertStorage.readHandledBatches(toIsoString(clock.getTime()));
-        await alertStorage.writeBatches(handledBatches);
+        const pastBatches = await alertStorage.readPastBatches(toIsoString(clock.getTime()));
+        await alertStorage.writeBatches(pastBatches);
       });
     },
   };

@@ -23,14 +23,14 @@ const lotRecords = buildRecords({ product: [tea], stockLot: [lot] });
 function createTestReconciler({ now = '2027-03-10T15:00:00.000Z', permissionStatus } = {}) {
   const clock = createFakeClock(now);
   const push = createFakePush({ clock, permissionStatus });
-  const dependencies = {
-    push,
-    clock,
-    keyValueStorage: createFakeKeyValueStorage(),
-    translate: createI18n('en').getFixedT(null, 'notifications'),
-    formatTime: (time) => time,
-  };
-  const restartReconciler = () => createNotificationReconciler(dependencies);
+  const keyValueStorage = createFakeKeyValueStorage();
+  const formatters = { translate: createI18n('en').getFixedT(null, 'notifications'), formatTime: String };
+
+  function restartReconciler() {
+    const { reconcile, cancelAll } = createNotificationReconciler({ push, clock, keyValueStorage });
+    return { reconcile: (records) => reconcile(records, formatters), cancelAll };
+  }
+
   return { push, reconciler: restartReconciler(), restartReconciler };
 }
 
@@ -169,6 +169,39 @@ describe('an expiry alert is shown exactly once', () => {
 
     push.setPermissionStatus('granted');
     await reconciler.reconcile(lotRecords);
+
+    expect(listDeliveredBodies(push)).toEqual(EXPECTED_BODIES);
+  });
+
+  test('when the lot is pulled two days after it reached the threshold', async () => {
+    const { push, reconciler } = createTestReconciler({ now: '2027-03-12T15:00:00.000Z' });
+    await reconciler.reconcile(lotRecords);
+
+    push.advanceTimeTo('2027-03-13T15:00:00.000Z');
+    await reconciler.reconcile(lotRecords);
+
+    expect(listDeliveredBodies(push)).toEqual(['Tea: 3 units expire in 28 days.']);
+  });
+
+  test('when a force stop dropped its alarm', async () => {
+    const { push, reconciler, restartReconciler } = createTestReconciler({ now: '2027-03-09T12:00:00.000Z' });
+    await reconciler.reconcile(lotRecords);
+    push.dropAlarms();
+
+    push.advanceTimeTo('2027-03-11T12:00:00.000Z');
+    await restartReconciler().reconcile(lotRecords);
+    await restartReconciler().reconcile(lotRecords);
+
+    expect(listDeliveredBodies(push)).toEqual(['Tea: 3 units expire in 29 days.']);
+  });
+
+  test('when the phone moves to a time zone in which notifyTime has not passed', async () => {
+    const { push, reconciler } = createTestReconciler({ now: '2027-03-10T09:00:00.000Z' });
+    await reconciler.reconcile(lotRecords);
+
+    setTimeZone('America/Mexico_City');
+    await reconciler.reconcile(lotRecords);
+    push.advanceTimeTo('2027-03-11T20:00:00.000Z');
 
     expect(listDeliveredBodies(push)).toEqual(EXPECTED_BODIES);
   });

@@ -1,11 +1,13 @@
 /** Reconciles notifications now, after each save or pull, and on foreground. Returns the function that stops it. */
-export function startNotificationUpdates({ reconciler, businessStore, appState }) {
+export function startNotificationUpdates({ reconciler, formatters, businessStore, appState }) {
   let updateTimer;
 
   function reconcileRecords() {
     const { records, hasCompletedFirstSync } = businessStore.getState();
     if (hasCompletedFirstSync) {
-      reconciler.reconcile(records).catch((error) => console.warn('reconciling notifications failed', error));
+      reconciler
+        .reconcile(records, formatters)
+        .catch((error) => console.warn('reconciling notifications failed', error));
     }
   }
 

@@ -19,6 +19,7 @@ export function createFakePush({ clock, permissionStatus = 'granted', promptResp
   const calls = [];
   const pendingById = new Map();
   const delivered = [];
+  const dropped = new Set();
   const tapListeners = new Set();
   let currentStatus = permissionStatus;
   let launchTarget = null;
@@ -28,7 +29,8 @@ export function createFakePush({ clock, permissionStatus = 'granted', promptResp
     [...pendingById.values()].sort((left, right) => Date.parse(left.at) - Date.parse(right.at));
 
   function deliverDueNotifications() {
-    for (const notification of sortPending().filter(({ at }) => hasPassed(at))) {
+    const isDue = (notification) => hasPassed(notification.at) && !dropped.has(notification);
+    for (const notification of sortPending().filter(isDue)) {
       pendingById.delete(notification.id);
       delivered.push(notification);
     }
@@ -104,6 +106,10 @@ export function createFakePush({ clock, permissionStatus = 'granted', promptResp
     advanceTimeTo(instant) {
       clock.setTime(instant);
       deliverDueNotifications();
+    },
+    /** As an Android force stop does: the pending notifications stay listed and are never delivered. */
+    dropAlarms() {
+      getPending().forEach((notification) => dropped.add(notification));
     },
     /** Changes the permission as the system settings do. */
     setPermissionStatus(status) {

@@ -16,8 +16,8 @@ export default {
   expiry: {
     title_one: 'A lot expires soon',
     title_other: '{{count}} lots expire soon',
-    body_one: '{{names}}: {{count}} unit expires in {{days}} days.',
-    body_other: '{{names}}: {{count}} units expire in {{days}} days.',
+    body_one: '{{names}}: {{count}} unit expires {{relativeDay}}.',
+    body_other: '{{names}}: {{count}} units expire {{relativeDay}}.',
   },
   clientRestock: {
     title: 'Restock due',

@@ -7,7 +7,7 @@ export default {
     title_one: '{{count}} persona por contactar hoy',
     title_other: '{{count}} personas por contactar hoy',
     body: 'Abre Mi día para ver por quién empezar.',
-    restockBody: 'Hora de reponer: {{names}}.',
+    restockBody: 'Toca recompra: {{names}}.',
   },
   openApp: {
     title: 'Sigue recibiendo tus avisos',
@@ -16,11 +16,11 @@ export default {
   expiry: {
     title_one: 'Un lote vence pronto',
     title_other: '{{count}} lotes vencen pronto',
-    body_one: '{{names}}: {{count}} unidad vence en {{days}} días.',
-    body_other: '{{names}}: {{count}} unidades vencen en {{days}} días.',
+    body_one: '{{names}}: {{count}} unidad vence {{relativeDay}}.',
+    body_other: '{{names}}: {{count}} unidades vencen {{relativeDay}}.',
   },
   clientRestock: {
-    title: 'Toca reponer',
+    title: 'Toca recompra',
     body_one: '{{names}} se está quedando sin {{products}}.',
     body_other: '{{names}} se están quedando sin sus productos.',
   },
