@@ -1,12 +1,29 @@
+import { toIsoString } from '../utils/dates';
 import { buildSaveEdits, buildUpdate } from './edits';
 import { getRecord } from './records';
 import { buildEndSnoozeEdits } from './snooze';
 
 export const OPEN_STATUS_BY_ENTITY = { appointment: 'scheduled', reminder: 'open' };
 
+export const AGENDA_FIELDS_BY_ENTITY = {
+  appointment: { textField: 'title', timeField: 'startsAt' },
+  reminder: { textField: 'text', timeField: 'dueAt' },
+};
+
 function buildAgendaItemEdits(entity, submission) {
   const status = submission.original?.status ?? OPEN_STATUS_BY_ENTITY[entity];
-  return buildSaveEdits(entity, { ...submission, fields: { ...submission.fields, status } });
+  return buildSaveEdits(entity, { ...submission, fields: { status, ...submission.fields } });
+}
+
+/** Adds the open status to a `submission` that moves an item to a time after the instant `now`. */
+export function reopenRescheduledItem(entity, submission, now) {
+  const { original, fields } = submission;
+  const { timeField } = AGENDA_FIELDS_BY_ENTITY[entity];
+  const isRescheduled = fields[timeField] !== original?.[timeField] && fields[timeField] > toIsoString(now);
+  if (!isRescheduled) {
+    return submission;
+  }
+  return { ...submission, fields: { ...fields, status: OPEN_STATUS_BY_ENTITY[entity] } };
 }
 
 /** `submission.fields` is the output of appointmentSchema. Saving an appointment ends its contact's snooze. */

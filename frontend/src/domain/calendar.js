@@ -1,5 +1,6 @@
 import { compareValues } from '../utils/collections';
 import { fromEpochDay, getDayRange, toEpochDay, toLocalEpochDay } from '../utils/dates';
+import { AGENDA_FIELDS_BY_ENTITY, OPEN_STATUS_BY_ENTITY } from './agendaEdits';
 import { getRecord, listRecords } from './records';
 
 /**
@@ -14,15 +15,15 @@ import { getRecord, listRecords } from './records';
  */
 
 function buildAgendaItem(records, entity, record, todayStart) {
-  const isReminder = entity === 'reminder';
+  const { textField, timeField } = AGENDA_FIELDS_BY_ENTITY[entity];
   return {
     entity,
     record,
-    title: isReminder ? record.text : record.title,
-    at: isReminder ? record.dueAt : record.startsAt,
+    title: record[textField],
+    at: record[timeField],
     contact: getRecord(records, 'contact', record.contactId) ?? null,
-    isOpen: record.status === (isReminder ? 'open' : 'scheduled'),
-    isOverdue: isReminder && isOverdueReminder(record, todayStart),
+    isOpen: record.status === OPEN_STATUS_BY_ENTITY[entity],
+    isOverdue: entity === 'reminder' && isOverdueReminder(record, todayStart),
   };
 }
 

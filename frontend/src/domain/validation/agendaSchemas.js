@@ -3,7 +3,11 @@ import { z } from 'zod';
 import { toInstant } from '../../utils/dates';
 import { dateField, freeTextField, makeOptional, selectionField } from './fields';
 
-const scheduleFields = { contactId: makeOptional(selectionField), date: dateField, time: selectionField };
+const scheduleFields = {
+  contactId: makeOptional(selectionField),
+  date: dateField,
+  time: z.string('calendar:timeRequired'),
+};
 
 export const appointmentSchema = z
   .object({ title: freeTextField, ...scheduleFields })

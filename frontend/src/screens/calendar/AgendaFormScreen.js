@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner, DateField, TimeField } from '../../components';
 import FormInput from '../../components/form/FormInput';
+import { OPEN_STATUS_BY_ENTITY } from '../../domain/agendaEdits';
 import ContactField from '../shared/ContactField';
 import FormScreen from '../shared/FormScreen';
 import AgendaItemMenu from './AgendaItemMenu';
@@ -12,6 +13,7 @@ export default function AgendaFormScreen({ entity, form, children }) {
   const { t } = useTranslation('calendar');
   const [isMenuVisible, setIsMenuVisible] = useState(false);
   const { control, original, record } = form;
+  const isClosed = Boolean(record) && record.status !== OPEN_STATUS_BY_ENTITY[entity];
   const menuAction = {
     icon: 'ellipsis-horizontal',
     label: t('common:moreActions'),
@@ -41,15 +43,14 @@ export default function AgendaFormScreen({ entity, form, children }) {
         control={control}
         name="time"
         label={t('common:time')}
-        hint={t(`${entity}.notificationHint`)}
+        hint={t(isClosed ? 'rescheduleHint' : `${entity}.notificationHint`)}
       />
       {record && (
         <AgendaItemMenu
           isVisible={isMenuVisible}
           entity={entity}
-          record={record}
+          form={form}
           onClose={() => setIsMenuVisible(false)}
-          onDeleted={form.closeScreen}
         />
       )}
     </FormScreen>

@@ -1,42 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { ActionSheet } from '../../components';
 import { OPEN_STATUS_BY_ENTITY } from '../../domain/agendaEdits';
-import { useConfirmedDelete } from '../../hooks/useConfirmedDelete';
+import { useRecord } from '../../hooks/useRecord';
+import { useDeleteActions } from '../shared/useDeleteActions';
 import { useChangeStatus } from './useChangeStatus';
 
-/** The actions on a saved appointment or reminder. */
-export default function AgendaItemMenu({ isVisible, entity, record, onClose, onDeleted }) {
+/** The actions on the saved appointment or reminder of `form`. */
+export default function AgendaItemMenu({ isVisible, entity, form, onClose }) {
   const { t } = useTranslation('calendar');
+  const navigation = useNavigation();
   const changeStatus = useChangeStatus();
-  const deleteRecord = useConfirmedDelete();
+  const [deleteAction] = useDeleteActions(form, { entity, keyPrefix: `calendar:${entity}` });
+  const { record } = form;
+  const contact = useRecord('contact', record.contactId);
   const openStatus = OPEN_STATUS_BY_ENTITY[entity];
   const isOpen = record.status === openStatus;
+  const isCancellable = isOpen && entity === 'appointment';
 
-  function buildStatusAction(status, icon, label) {
-    return { icon, label, onPress: () => changeStatus(entity, record, status) };
+  async function handleStatusChange(status) {
+    const isSaved = await changeStatus(entity, record, status);
+    if (isSaved && status !== openStatus && !form.formState.isDirty) {
+      form.closeScreen();
+    }
   }
 
-  async function handleDelete() {
-    const isDeleted = await deleteRecord({
-      entity,
-      id: record.id,
-      title: t(`${entity}.deleteTitle`),
-      message: t('deleteMessage'),
-      deletedMessage: t(`${entity}.deleted`),
-    });
-    if (isDeleted) {
-      onDeleted();
-    }
+  function buildStatusAction(status, icon, label) {
+    return { icon, label, onPress: () => handleStatusChange(status) };
   }
 
   const actions = [
     isOpen && buildStatusAction('done', 'checkmark-circle-outline', t('markDone')),
-    isOpen &&
-      entity === 'appointment' &&
-      buildStatusAction('cancelled', 'close-circle-outline', t('cancelAppointment')),
     !isOpen && buildStatusAction(openStatus, 'refresh-outline', t('reopen')),
-    { icon: 'trash-outline', label: t('common:delete'), isDestructive: true, onPress: handleDelete },
+    contact && {
+      icon: 'person-outline',
+      tone: 'blue',
+      label: t('openContact'),
+      onPress: () => navigation.navigate('ContactDetail', { id: contact.id }),
+    },
+    isCancellable && {
+      ...buildStatusAction('cancelled', 'close-circle-outline', t('cancelAppointment')),
+      tone: 'amber',
+    },
+    { ...deleteAction, isDestructive: true },
   ];
 
   return (

@@ -10,14 +10,18 @@ import { toLocalDate, toLocalTime } from '../../utils/dates';
 import { AGENDA_ENTITIES } from '../shared/agendaEntities';
 import { useChangeStatus } from './useChangeStatus';
 
-/** @param {import('../../domain/calendar').AgendaItem} props.item */
-export default function AgendaRow({ item }) {
+/**
+ * An item of the agenda of `selectedDate`. One carried over from an earlier day shows its date, not its time.
+ * @param {import('../../domain/calendar').AgendaItem} props.item
+ */
+export default function AgendaRow({ item, selectedDate }) {
   const { t } = useTranslation('calendar');
   const { formatShortDate, formatTime } = useFormatters();
   const navigation = useNavigation();
   const changeStatus = useChangeStatus();
   const { entity, record, title, at, contact, isOpen, isOverdue } = item;
   const { icon, tone, routeName } = AGENDA_ENTITIES[entity];
+  const date = toLocalDate(at);
   const isDone = record.status === 'done';
   const isCancelled = record.status === 'cancelled';
 
@@ -40,18 +44,21 @@ export default function AgendaRow({ item }) {
   return (
     <View style={styles.row}>
       <AppText variant="captionStrong" color="textSecondary" style={styles.time}>
-        {isOverdue ? formatShortDate(toLocalDate(at)) : formatTime(toLocalTime(at))}
+        {date === selectedDate ? formatTime(toLocalTime(at)) : formatShortDate(date)}
       </AppText>
       <Card isPadded={false} style={styles.card}>
         <ListRow
-          leading={<IconTile icon={icon} tone={isCancelled ? 'gray' : tone} />}
+          leading={<IconTile icon={icon} tone={isCancelled ? 'gray' : tone} size={40} />}
           title={title}
           titleColor={isOpen ? 'text' : 'textSecondary'}
           titleStyle={!isOpen && styles.closedTitle}
-          subtitle={contact?.name ?? t(`${entity}.name`)}
           action={!isCancelled && checkbox}
           onPress={() => navigation.navigate(routeName, { id: record.id })}
+          style={styles.content}
         >
+          <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+            {contact?.name ?? t(`${entity}.name`)}
+          </AppText>
           {isOverdue && (
             <AppText variant="captionStrong" color="error">
               {t('overdue')}
@@ -72,6 +79,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   time: { width: 68 },
   card: { flex: 1 },
+  content: { gap: spacing.cardGap, paddingStart: spacing.md, paddingEnd: 0, paddingVertical: spacing.md },
   closedTitle: { textDecorationLine: 'line-through' },
   checkbox: { alignItems: 'center' },
 });

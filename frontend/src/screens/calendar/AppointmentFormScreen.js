@@ -3,28 +3,20 @@ import { useTranslation } from 'react-i18next';
 import FormInput from '../../components/form/FormInput';
 import { buildAppointmentEdits } from '../../domain/agendaEdits';
 import { appointmentSchema } from '../../domain/validation/agendaSchemas';
-import { useRecordForm } from '../../hooks/useRecordForm';
 import { useRecords } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
 import AgendaFormScreen from './AgendaFormScreen';
-import { getDraftScheduleValues, getSavedScheduleValues } from './scheduleValues';
+import { useAgendaForm } from './useAgendaForm';
 
 /** Route params: those of useRecordForm, and `draft: {contactId, title, date, time}`. */
-export default function AppointmentFormScreen({ route }) {
+export default function AppointmentFormScreen() {
   const { t } = useTranslation('calendar');
   const records = useRecords();
   const today = useToday();
-  const draft = route.params?.draft ?? {};
-
-  const form = useRecordForm({
+  const form = useAgendaForm({
     entity: 'appointment',
     schema: appointmentSchema,
-    getDefaultValues: (appointment) =>
-      appointment
-        ? { title: appointment.title, ...getSavedScheduleValues(appointment.contactId, appointment.startsAt) }
-        : { title: draft.title ?? '', ...getDraftScheduleValues(draft, today) },
     buildEdits: (submission) => buildAppointmentEdits(records, submission, today),
-    getFeedback: () => ({ message: t('appointment.saved') }),
   });
 
   return (
@@ -34,6 +26,7 @@ export default function AppointmentFormScreen({ route }) {
         name="title"
         label={t('appointment.textLabel')}
         placeholder={t('appointment.textPlaceholder')}
+        autoFocus={form.shouldFocusText}
         enterKeyHint="done"
       />
     </AgendaFormScreen>

@@ -15,6 +15,7 @@ import AddAgendaItemSheet from './AddAgendaItemSheet';
 import AgendaRow from './AgendaRow';
 import DaySelector from './DaySelector';
 
+/** Route params: `date`, which defaults to today. */
 export default function CalendarScreen({ navigation, route }) {
   const { t } = useTranslation('calendar');
   const { formatFullDate, formatMonth } = useFormatters();
@@ -45,7 +46,7 @@ export default function CalendarScreen({ navigation, route }) {
         hasCardGap
         data={items}
         keyExtractor={(item) => item.record.id}
-        renderItem={({ item }) => <AgendaRow item={item} />}
+        renderItem={({ item }) => <AgendaRow item={item} selectedDate={selectedDate} />}
         header={
           <SectionHeader
             title={isToday ? t('common:today') : formatFullDate(selectedDate)}

@@ -39,6 +39,14 @@ describe('agenda', () => {
     expect(screen.getByText('Overdue')).toBeOnTheScreen();
   });
 
+  test('shows the time of an overdue reminder on its own day', async () => {
+    await openCalendar({ records: { reminder: [buildReminder({ dueAt: '2027-03-09T12:00:00.000Z' })] } });
+
+    await pressButton('Tuesday, March 9, has plans');
+
+    expect(screen.getByText('12:00 PM')).toBeOnTheScreen();
+  });
+
   test('opens a marked day of the next week', async () => {
     await openCalendar({
       records: { appointment: [buildAppointment({ startsAt: '2027-03-19T10:00:00.000Z' })] },
@@ -95,6 +103,15 @@ describe('new item', () => {
     expect(phone.listServerRecords('reminder')).toMatchObject([{ dueAt: expectedDueAt, status: 'open' }]);
   });
 
+  test('confirms the day and time of an item saved for another day', async () => {
+    await openCalendar();
+    await fillReminderForm({ date: '2027-04-02', time: '09:00' });
+
+    await pressButton('Save reminder');
+
+    expect(screen.getByText('Reminder saved for Apr 2, 9:00 AM')).toBeOnTheScreen();
+  });
+
   test('ends the snooze of an appointment’s contact', async () => {
     const contact = buildContact({ name: 'Inés Peña', snoozedUntil: '2027-04-01' });
     const phone = await openCalendar({ records: { contact: [contact] } });
@@ -131,7 +148,7 @@ describe('new item', () => {
 
     await pressButton('Save appointment');
 
-    expect(screen.getByText('Choose one.')).toBeOnTheScreen();
+    expect(screen.getByText('Choose a time.')).toBeOnTheScreen();
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Coffee');
   });
 
@@ -173,10 +190,13 @@ describe('new item', () => {
 });
 
 describe('saved item', () => {
+  const contact = buildContact();
   const appointment = buildAppointment();
 
-  async function openAppointment() {
-    const phone = await openCalendar({ records: { appointment: [appointment] } });
+  async function openAppointment(overrides) {
+    const phone = await openCalendar({
+      records: { contact: [contact], appointment: [{ ...appointment, ...overrides }] },
+    });
     await pressButton('Product demo');
     return phone;
   }
@@ -200,16 +220,43 @@ describe('saved item', () => {
 
     await pressButton('More actions');
     await pressButton('Cancel appointment');
-    await pressButton('Close');
 
     expect(screen.getByText('Cancelled')).toBeOnTheScreen();
+  });
+
+  test('keeps an edited title when the appointment is marked done', async () => {
+    await openAppointment();
+    await enterText('Title', 'Tasting');
+
+    await pressButton('More actions');
+    await pressButton('Mark done');
+
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Tasting');
+  });
+
+  test('schedules a cancelled appointment again when it moves to a future day', async () => {
+    const phone = await openAppointment({ status: 'cancelled' });
+
+    await enterDateTime('Date', '2027-03-12');
+    await pressButton('Save appointment');
+
+    expect(phone.listServerRecords('appointment')).toMatchObject([{ status: 'scheduled' }]);
+  });
+
+  test('opens the appointment’s contact', async () => {
+    await openAppointment({ contactId: contact.id });
+
+    await pressButton('More actions');
+    await pressButton('Open contact');
+
+    expect(screen.getByRole('heading', { name: 'Ana Robles' })).toBeOnTheScreen();
   });
 
   test('deletes an appointment after confirmation', async () => {
     await openAppointment();
 
     await pressButton('More actions');
-    await pressButton('Delete');
+    await pressButton('Delete appointment');
     await pressButton('Delete');
 
     expect(screen.getByText('Nothing planned')).toBeOnTheScreen();
