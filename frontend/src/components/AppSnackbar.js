@@ -68,8 +68,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: spacing.lg,
     marginVertical: -PAPER_CONTENT_MARGIN,
+    paddingVertical: spacing.sm,
   },
-  message: { maxWidth: '100%', paddingVertical: PAPER_CONTENT_MARGIN + 1 },
+  message: { maxWidth: '100%', paddingVertical: spacing.sm },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -77,5 +78,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.lg,
     maxWidth: '100%',
     marginStart: 'auto',
+    // The 48 dp targets extend into the padding of `content`.
+    marginVertical: -spacing.sm,
   },
 });

@@ -34,7 +34,7 @@ export default function MyDayEmptyState({ doneCount, hasAgendaItems }) {
           label: t('contacts:add'),
           onPress: () => navigation.navigate('ContactForm'),
         }}
-        style={styles.emptyState}
+        style={!hasAgendaItems && styles.emptyState}
       />
       {steps.length > 0 && (
         <View style={styles.steps}>
