@@ -7,4 +7,7 @@ export const fileSharing = {
     link.click();
     URL.revokeObjectURL(link.href);
   },
+
+  // A download leaves no copy in the app.
+  deleteSharedFiles() {},
 };

@@ -3,11 +3,14 @@ import CreateBusinessScreen from '../screens/auth/CreateBusinessScreen';
 import OnboardingScreen from '../screens/auth/OnboardingScreen';
 import RemovedMemberScreen from '../screens/auth/RemovedMemberScreen';
 import SignInScreen from '../screens/auth/SignInScreen';
+import { useExportCleanup } from '../screens/importExport/useExportCleanup';
 import { Stack } from './Stack';
 import StackNavigator from './StackNavigator';
 
 /** The screens before a business opens, and after access to it ends. `flowName` comes from getFlowName. */
 export default function AuthNavigator({ flowName }) {
+  useExportCleanup();
+
   return (
     <StackNavigator>
       {flowName === 'signedOut' && (

@@ -5,5 +5,8 @@ export function createFakeFileSharing() {
     async shareWorkbook(workbook) {
       sharedWorkbooks.push(workbook);
     },
+    deleteSharedFiles() {
+      sharedWorkbooks.length = 0;
+    },
   };
 }

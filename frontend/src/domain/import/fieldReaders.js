@@ -28,6 +28,8 @@ const DECIMAL_POINT_LOCALE = 'en-US';
 const NO_VALUE_PATTERN = /^([-–—"“”]*|[Nn]\/[Aa]|null|NULL)$/;
 const NO_EXPIRY_PATTERN =
   /^(never|none|nunca|no|no (expiry|caduca|vence|aplica)|(doesn.t|does not) expire|sin .*)$/;
+const CANCELLED_STATUS_PATTERN =
+  /\b(cancel|void|refund|return|reject|anulad|devuelt|devolucion|reembols|rechazad)/;
 const CONTACT_TYPE_PATTERNS = {
   prospect: /\b(prospect|lead|potential|potencial|interesad)/,
   partner: /\b(partner|soci[oa]|distribu|associate|asociad|consult|downline|team|equipo)/,
@@ -57,6 +59,12 @@ function readContactType([cell]) {
 /** 10 can be a percentage or an amount, so the value says only whether the row has a discount. */
 function readDiscount([cell]) {
   return { value: /[1-9]/.test(getCellText(cell)) };
+}
+
+/** "Cancelado" also means paid in some countries, so the error's text says how to import such rows. */
+function readSaleStatus([cell]) {
+  const isCancelled = CANCELLED_STATUS_PATTERN.test(normalizeSearchText(getCellText(cell)));
+  return isCancelled ? { error: { code: 'cancelledSale' } } : { value: null };
 }
 
 function readPhone(cells, countryCode) {
@@ -89,6 +97,8 @@ function createTypeReader(type, { format, countryCode, today }) {
       return (cells) => readPhone(cells, countryCode);
     case 'discount':
       return readDiscount;
+    case 'saleStatus':
+      return readSaleStatus;
     case 'decimal':
       return createNumberReader(buildDecimalField(localeTag));
     case 'quantity':

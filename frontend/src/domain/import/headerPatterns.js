@@ -103,5 +103,6 @@ export const HEADER_PATTERNS = {
     'amount|importe|monto',
     'sub total',
   ),
+  saleStatus: compilePatterns('((order|sale) )?status|(estado|estatus)( (pedido|venta|orden))?'),
   discount: compilePatterns('discount( amount)?|disc|descuento|dcto|dscto|dto'),
 };

@@ -50,6 +50,7 @@ export const FIELDS_BY_KIND = {
     { name: 'unitPrice', type: 'decimal', headers: HEADER_PATTERNS.price },
     { name: 'lineTotal', type: 'decimal', headers: HEADER_PATTERNS.lineTotal },
     { name: 'discount', type: 'discount', headers: HEADER_PATTERNS.discount },
+    { name: 'status', type: 'saleStatus', headers: HEADER_PATTERNS.saleStatus },
     { name: 'unitCost', type: 'decimal', headers: HEADER_PATTERNS.cost },
     UNIT_POINTS,
     PHONE,

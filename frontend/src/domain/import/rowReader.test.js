@@ -49,6 +49,15 @@ test('takes a discounted row’s price from its total', async () => {
   expect(values).toMatchObject([{ unitPrice: '18' }]);
 });
 
+test('accepts a sale whose status is not a cancellation', async () => {
+  const { errors } = await readImportFile(
+    'sales',
+    'Date,Client,Product,Status\n2027-01-05,Ana,Tea,Delivered',
+  );
+
+  expect(errors).toEqual([]);
+});
+
 test('keeps the price of an undiscounted row whose total includes tax', async () => {
   const { values } = await readImportFile(
     'sales',
@@ -102,6 +111,8 @@ test.each([
   ['phone', 'formulaError', 'contacts', 'Name,Phone\nAna,#ERROR!'],
   ['sku', 'formulaError', 'products', 'SKU,Product,Price\n#¡REF!,Tea,28'],
   ['discount', 'unpricedDiscount', 'sales', 'Date,Client,Product,Price,Discount\n2027-01-05,Ana,Tea,20,10'],
+  ['status', 'cancelledSale', 'sales', 'Date,Client,Product,Order Status\n2027-01-05,Ana,Tea,Refunded'],
+  ['status', 'cancelledSale', 'sales', 'Fecha,Cliente,Producto,Estado del pedido\n2027-01-05,Ana,Té,ANULADO'],
   ['lineTotal', 'required', 'sales', 'Date,Client,Product,Total\n2027-01-05,Ana,Tea,'],
 ])('reports the field %s with the code %s', async (field, code, kind, content) => {
   const { errors } = await readImportFile(kind, content);

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildContact, buildProduct, buildReminder } from '../../../test/factories';
+import { signOut } from '../../../test/flows/auth';
 import { renderApp } from '../../../test/renderApp';
 import { openMoreScreen, pressButton, pressElement } from '../../../test/screenActions';
 import { readXlsx } from '../../services/spreadsheets/readXlsx';
@@ -37,6 +38,16 @@ test('shares the second file of an export that one file cannot hold', async () =
   expect(phone.services.fileSharing.sharedWorkbooks).toMatchObject([
     { fileName: 'holadia-2027-03-10_2.xlsx' },
   ]);
+});
+
+test('deletes the phone’s copy of an export on sign-out', async () => {
+  const phone = await openExport(RECORDS);
+  await pressButton('Share Excel file');
+  await phone.restartApp();
+
+  await signOut();
+
+  expect(phone.services.fileSharing.sharedWorkbooks).toEqual([]);
 });
 
 test('says when the file cannot be shared', async () => {

@@ -91,6 +91,7 @@ export default {
     unitPrice: 'Unit price',
     lineTotal: 'Row total',
     discount: 'Discount',
+    status: 'Status',
     unitCost: 'Unit cost',
     month: 'Month',
   },
@@ -189,6 +190,7 @@ export default {
     tooManyCells: 'It has more values than columns. Look for an extra comma.',
     summaryRow: 'It looks like a total or a page footer.',
     formulaError: 'the spreadsheet shows the error “{{text}}”.',
+    cancelledSale: '“{{text}}” looks like a cancelled sale. If it means paid, leave this column out.',
     unpricedDiscount: '“{{text}}” needs a row total with the amount paid. Add one, or leave this column out.',
   },
   progress: {

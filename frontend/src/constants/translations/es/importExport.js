@@ -90,6 +90,7 @@ export default {
     unitPrice: 'Precio unitario',
     lineTotal: 'Total de la fila',
     discount: 'Descuento',
+    status: 'Estado',
     unitCost: 'Costo unitario',
     month: 'Mes',
   },
@@ -189,6 +190,7 @@ export default {
     tooManyCells: 'Tiene más valores que columnas. Busca una coma de más.',
     summaryRow: 'Parece un total o un pie de página.',
     formulaError: 'la hoja de cálculo muestra el error “{{text}}”.',
+    cancelledSale: '“{{text}}” parece una venta anulada. Si significa pagada, no importes esta columna.',
     unpricedDiscount: '“{{text}}” necesita el total pagado en la fila. Agrégalo o no importes esta columna.',
   },
   progress: {
