@@ -35,6 +35,11 @@ const PLATFORM_IMPORT = {
   message: 'The domain layer has no React, I/O or platform dependency.',
 };
 
+// Expo's configuration declares these, so no-undef would accept an undeclared `navigation` or `name`.
+const BROWSER_ONLY_GLOBALS = Object.keys(globals.browser).filter(
+  (name) => !(name in globals['shared-node-browser']) && !name.endsWith('AnimationFrame'),
+);
+
 const COLOR_PATTERN = String.raw`/^(#([0-9a-f]{3,4}|[0-9a-f]{6}|[0-9a-f]{8})$|(rgb|hsl)a?\()/i`;
 const COLOR_LITERALS = [
   `Literal[value=${COLOR_PATTERN}]`,
@@ -73,6 +78,7 @@ module.exports = defineConfig([
     ignores: JEST_FILES,
     rules: {
       'no-console': ['error', { allow: ['warn', 'error'] }],
+      'no-restricted-globals': ['error', ...BROWSER_ONLY_GLOBALS],
       'no-restricted-imports': ['error', { patterns: [MOMENT_IMPORT, BARREL_IMPORT] }],
       'no-restricted-syntax': ['error', ...COLOR_LITERALS],
     },

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,6 +13,7 @@ import ContactAvatar from '../shared/ContactAvatar';
 function DebtorCard({ contact, owedAmount, oldestSaleDate }) {
   const { t } = useTranslation('payments');
   const { formatCurrency, formatShortDate } = useFormatters();
+  const navigation = useNavigation();
   const dayCount = countDaysBetween(oldestSaleDate, useToday());
 
   return (

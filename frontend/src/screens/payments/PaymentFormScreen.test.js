@@ -7,6 +7,7 @@ import { renderApp } from '../../../test/renderApp';
 import { enterText, openMoreScreen, pressButton } from '../../../test/screenActions';
 
 const ana = buildContact({ name: 'Ana Robles', phone: '+12025550111' });
+const greg = buildContact({ name: 'Greg Tanaka' });
 const shake = buildProduct({ price: '20' });
 const sales = [
   buildProductSale(shake, { contactId: ana.id, date: '2027-02-16', unpaidAmount: '20' }),
@@ -14,7 +15,17 @@ const sales = [
 ];
 
 function renderAppWithDebt(payments = []) {
-  return renderApp({ records: { contact: [ana], product: [shake], sale: sales, payment: payments } });
+  return renderApp({ records: { contact: [ana, greg], product: [shake], sale: sales, payment: payments } });
+}
+
+async function openReceivables() {
+  await openMoreScreen('Sales');
+  await pressButton('Owed to you');
+}
+
+async function selectPayer(name) {
+  await pressButton(/^Paid by, /);
+  await pressButton(name);
 }
 
 describe('a new payment', () => {
@@ -28,6 +39,37 @@ describe('a new payment', () => {
       { contactId: ana.id, amount: '35', date: '2027-03-10' },
     ]);
     expect(screen.getByText('Nobody owes you')).toBeOnTheScreen();
+  });
+
+  test('takes the debt of the contact who is chosen in the form', async () => {
+    await renderAppWithDebt();
+    await openReceivables();
+    await pressButton('New payment');
+
+    await selectPayer('Ana Robles');
+
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('35.00');
+  });
+
+  test('does not keep the debt of the previously chosen contact', async () => {
+    await renderAppWithDebt();
+    await openReceivables();
+    await pressButton('New payment');
+    await selectPayer('Ana Robles');
+
+    await selectPayer('Greg Tanaka');
+
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('');
+  });
+
+  test('keeps a typed amount when the contact changes', async () => {
+    await renderAppWithDebt();
+    await openPaymentForm();
+    await enterText('Amount', '12');
+
+    await selectPayer('Greg Tanaka');
+
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('12');
   });
 
   test('goes toward the oldest sale first', async () => {
@@ -104,11 +146,19 @@ describe('a saved payment', () => {
 
 test('Owed to you drafts a reminder with the amount', async () => {
   const phone = await renderAppWithDebt();
-  await openMoreScreen('Sales');
-  await pressButton('Owed to you');
+  await openReceivables();
 
   await pressButton('Send reminder');
   await pressButton('WhatsApp');
 
   expect(phone.services.linking.openUrl).toHaveBeenCalledWith(expect.stringContaining('%2435'));
+});
+
+test('Owed to you opens the contact who owes', async () => {
+  await renderAppWithDebt();
+  await openReceivables();
+
+  await pressButton('Ana Robles');
+
+  expect(screen.getByRole('button', { name: 'Log interaction' })).toBeOnTheScreen();
 });

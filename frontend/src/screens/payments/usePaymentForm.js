@@ -1,3 +1,4 @@
+import { useEffect, useEffectEvent } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -13,7 +14,7 @@ import { isZeroDecimal } from '../../utils/decimal';
 
 /**
  * Returns the result of useRecordForm, with the typed `amount` ('0' while it is invalid), `setAmount`, and
- * the `balances` of previewPayment. A new payment starts as everything that its contact owes.
+ * the `balances` of previewPayment. Until an amount is typed, a new payment is everything that its contact owes.
  */
 export function usePaymentForm({ draft = {} } = {}) {
   const { t } = useTranslation('payments');
@@ -38,6 +39,13 @@ export function usePaymentForm({ draft = {} } = {}) {
   });
   const [contactId, amountText] = useWatch({ control: form.control, name: ['contactId', 'amount'] });
   const amount = schema.shape.amount.safeParse(amountText).data ?? '0';
+
+  const resetDefaultAmount = useEffectEvent(() => {
+    if (!form.original && amountText === form.formState.defaultValues.amount) {
+      form.resetField('amount', { defaultValue: formatAmount(getBalance(records, contactId).owedAmount) });
+    }
+  });
+  useEffect(() => resetDefaultAmount(), [contactId]);
 
   return {
     ...form,
