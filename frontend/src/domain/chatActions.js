@@ -36,7 +36,7 @@ export function getActionState(records, message) {
   if (findActionRecord(records, message)) {
     return 'confirmed';
   }
-  return message.actionStatus === 'confirmed' ? 'deleted' : message.actionStatus;
+  return message.actionStatus === 'confirmed' ? 'deleted' : (message.actionStatus ?? 'proposed');
 }
 
 export function buildActionStatusEdits(message, actionStatus) {

@@ -116,6 +116,12 @@ describe('getActionState', () => {
     );
   });
 
+  test('is proposed when the message has no actionStatus', () => {
+    const message = buildActionMessage(buildReminderAction(), { actionStatus: null });
+
+    expect(getActionState(records, message)).toBe('proposed');
+  });
+
   test('is deleted when the confirmed record is gone', () => {
     const message = buildActionMessage(buildReminderAction(), { actionStatus: 'confirmed' });
 

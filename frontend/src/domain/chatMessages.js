@@ -21,12 +21,28 @@ export function listChatMessages(records) {
   return getSortedMessages(listRecords(records, 'chatMessage'));
 }
 
+/**
+ * Returns a list row for each message, followed by one for its card if it has one.
+ *
+ * @returns {{key: string, type: 'bubble' | 'card', messageIndex: number}[]}
+ */
+export const listChatRows = weakMapMemoize((messages) =>
+  messages.flatMap(({ id, proposedAction, query }, messageIndex) => {
+    const types = proposedAction || query ? ['bubble', 'card'] : ['bubble'];
+    return types.map((type) => ({ key: `${type}:${id}`, type, messageIndex }));
+  }),
+);
+
 export function isFirstOfDay(messages, index) {
   return index === 0 || toLocalDate(messages[index].at) !== toLocalDate(messages[index - 1].at);
 }
 
 export function isUnanswered(messages, index) {
   return messages[index].role === 'user' && messages[index + 1]?.role !== 'assistant';
+}
+
+export function hasReply(records, userMessage) {
+  return listChatMessages(records).some(({ role, at }) => role === 'assistant' && at === userMessage.at);
 }
 
 /** The message sorts last even when the previous one came from a device whose clock is ahead of `nowMs`. */

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { buildActionMessage } from '../../../test/chatFactories';
 import {
   buildBusiness,
   buildChatMessage,
@@ -10,6 +11,7 @@ import {
 import { openChat, sendMessage } from '../../../test/flows/assistant';
 import { renderApp } from '../../../test/renderApp';
 import { enterText, openTab, pressButton, runAndFlush } from '../../../test/screenActions';
+import { buildReplyMessage } from '../../domain/chatMessages';
 import { buildCreate } from '../../domain/edits';
 import { ApiError } from '../../services/api/ApiError';
 
@@ -99,6 +101,25 @@ describe('sending', () => {
     expect(screen.getByRole('progressbar', { name: 'Lía is typing' })).toBeOnTheScreen();
   });
 
+  test('a double tap on a suggestion sends it once', async () => {
+    const phone = await renderChat();
+    phone.handleRequest.mockReturnValue(new Promise(() => {}));
+
+    await pressButton('Who owes me?');
+    await pressButton('Who owes me?');
+
+    expect(phone.listServerRecords('chatMessage')).toHaveLength(1);
+  });
+
+  test('sends the same text again after its reply', async () => {
+    await renderChat();
+    await sendMessage('hello');
+
+    await sendMessage('hello');
+
+    expect(screen.getAllByText(REPLY)).toHaveLength(2);
+  });
+
   test('does not send blank text', async () => {
     const phone = await renderChat();
 
@@ -143,6 +164,20 @@ describe('failure', () => {
       { text: REPLY },
     ]);
     expect(screen.queryByRole('button', { name: 'Retry' })).not.toBeOnTheScreen();
+  });
+
+  test('Retry adds no second reply when another phone got one meanwhile', async () => {
+    const phone = await renderFailedMessage('timeout');
+    const [message] = phone.listServerRecords('chatMessage');
+    const remoteReply = buildReplyMessage(message, { reply: REPLY }, generateTestId());
+    let resolveRequest;
+    phone.handleRequest.mockReturnValue(new Promise((resolve) => (resolveRequest = resolve)));
+    await pressButton('Retry');
+    await phone.saveRemoteEdits([buildCreate('chatMessage', remoteReply)]);
+
+    await runAndFlush(() => resolveRequest({ reply: REPLY }));
+
+    expect(screen.getAllByText(REPLY)).toHaveLength(1);
   });
 
   test('a failed message can be retried after a restart', async () => {
@@ -223,6 +258,12 @@ describe('history', () => {
 
     expect(screen.getAllByText('Yesterday, March 9')).toHaveLength(1);
     expect(screen.getAllByText('Today, March 10')).toHaveLength(1);
+  });
+
+  test('shows a notice in place of a malformed action card', async () => {
+    await renderChat({ records: { chatMessage: [buildActionMessage({ type: 'sale' })] } });
+
+    expect(screen.getByText(/^This card can’t be shown/)).toBeOnTheScreen();
   });
 
   test('shows a message from another phone of the user', async () => {

@@ -67,6 +67,5 @@ const styles = StyleSheet.create({
     marginVertical: 2,
     paddingTop: spacing.md,
     paddingBottom: spacing.md,
-    fieldSizing: 'content',
   },
 });

@@ -1,36 +1,48 @@
-import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ScreenList } from '../../components';
 import { spacing } from '../../constants/theme';
-import { isFirstOfDay, isUnanswered } from '../../domain/chatMessages';
+import { isFirstOfDay, isUnanswered, listChatRows } from '../../domain/chatMessages';
 import { toLocalDate } from '../../utils/dates';
 import DaySeparator from './DaySeparator';
-import Message from './Message';
+import MessageBubble from './MessageBubble';
+import MessageCard from './MessageCard';
 import ReplyStatus from './ReplyStatus';
+import { useLastRowScroll } from './useLastRowScroll';
 
-const SCROLL_ANCHORING = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
-
-const getItemType = ({ proposedAction, query, role }) => proposedAction?.type ?? query?.type ?? role;
+const SCROLL_ANCHORING = { startRenderingFromBottom: true };
 
 /** @param {object} props.chat The result of useChat. */
 export default function MessageList({ messages, chat }) {
-  const listRef = useRef(null);
-  const lastMessageId = messages.at(-1).id;
+  const rows = listChatRows(messages);
+  const { listRef, handleScroll, handleResize } = useLastRowScroll(rows);
 
-  // SCROLL_ANCHORING follows a new message only when the list is already near its end.
-  useEffect(() => {
-    listRef.current.scrollToEnd({ animated: true });
-  }, [lastMessageId]);
-
-  function renderItem({ item: message, index }) {
+  function renderContent({ type, messageIndex }) {
+    const message = messages[messageIndex];
+    if (type === 'card') {
+      // The key resets a card's state when the list recycles this row for another message.
+      return (
+        <View key={message.id} style={styles.card}>
+          <MessageCard message={message} />
+        </View>
+      );
+    }
     return (
-      <View style={styles.item}>
-        {isFirstOfDay(messages, index) && <DaySeparator date={toLocalDate(message.at)} />}
-        <Message message={message} />
-        {isUnanswered(messages, index) && (
+      <>
+        {isFirstOfDay(messages, messageIndex) && <DaySeparator date={toLocalDate(message.at)} />}
+        <MessageBubble message={message} />
+        {isUnanswered(messages, messageIndex) && (
           <ReplyStatus status={chat.getRequestStatus(message)} onRetry={() => chat.requestReply(message)} />
         )}
+      </>
+    );
+  }
+
+  function renderRow({ item: row }) {
+    const isLast = row === rows.at(-1);
+    return (
+      <View onLayout={() => isLast && handleResize()} style={[styles.row, isLast && styles.lastRow]}>
+        {renderContent(row)}
       </View>
     );
   }
@@ -38,10 +50,12 @@ export default function MessageList({ messages, chat }) {
   return (
     <ScreenList
       ref={listRef}
-      data={messages}
-      keyExtractor={(message) => message.id}
-      getItemType={getItemType}
-      renderItem={renderItem}
+      data={rows}
+      keyExtractor={(row) => row.key}
+      getItemType={(row) => row.type}
+      renderItem={renderRow}
+      onScroll={handleScroll}
+      onLayout={handleResize}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       automaticallyAdjustKeyboardInsets={false}
       contentContainerStyle={styles.content}
@@ -50,6 +64,9 @@ export default function MessageList({ messages, chat }) {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: 0 },
-  item: { gap: spacing.sm, paddingBottom: spacing.md },
+  // The rows hold the padding, because scrollToIndex stops at the end of the last row.
+  content: { paddingTop: 0, paddingBottom: 0 },
+  row: { gap: spacing.sm, paddingTop: spacing.cardGap },
+  lastRow: { paddingBottom: spacing.md },
+  card: { width: '100%', maxWidth: 328 },
 });

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useBusiness } from '../../hooks/useBusiness';
-import Bubble from './Bubble';
+import Bubble from '../shared/Bubble';
 import TypingDot from './TypingDot';
 
 const DOT_DELAYS_MS = [0, 160, 320];

@@ -1,8 +1,8 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
-import { buildReplyMessage, buildUserMessage, getSentAt } from '../../domain/chatMessages';
+import { buildReplyMessage, buildUserMessage, getSentAt, hasReply } from '../../domain/chatMessages';
 import { buildCreate } from '../../domain/edits';
 import { useAuthenticatedApi } from '../../hooks/useAuthenticatedApi';
 import { useBusinessStore } from '../../hooks/useBusinessStore';
@@ -16,7 +16,8 @@ import { ApiError, isUnreachableError } from '../../services/api/ApiError';
 /**
  * A user message is stored before its request starts, so a failure or a restart does not lose its text.
  *
- * - `sendMessage(text)` resolves to whether the message was stored, without waiting for the reply.
+ * - `sendMessage(text)` resolves to whether the message was stored, without waiting for the reply. It
+ *   refuses a text whose reply is pending, so a double tap sends once.
  * - `requestReply(message)` sends a stored message again.
  * - `getRequestStatus(message)` is 'pending', 'timeout' or 'failed' for a message that has no reply.
  */
@@ -30,12 +31,21 @@ export function useChat() {
   const showSnackbar = useSnackbar();
   const clearFeedback = useFeedback((feedback) => feedback.clearFeedback);
   const [statusesByMessageId, setStatusesByMessageId] = useState({});
+  const pendingTextsRef = useRef(new Set());
 
   const saveMessage = (message) => businessStore.saveEdits([buildCreate('chatMessage', message)]);
   const getRequestStatus = (message) => statusesByMessageId[message.id] ?? 'failed';
 
   function setRequestStatus(message, status) {
     setStatusesByMessageId((statuses) => ({ ...statuses, [message.id]: status }));
+  }
+
+  async function saveReply(message, response) {
+    // Another phone of the user can retry the same message. Two cards could be confirmed as two records.
+    if (!hasReply(businessStore.getState().records, message)) {
+      await saveMessage(buildReplyMessage(message, response, generateId()));
+      AccessibilityInfo.announceForAccessibility(response.reply);
+    }
   }
 
   async function requestReply(message) {
@@ -48,8 +58,7 @@ export function useChat() {
     setRequestStatus(message, 'pending');
     try {
       const response = await callApi((api, token) => api.sendAssistantMessage(token, request));
-      await saveMessage(buildReplyMessage(message, response, generateId()));
-      AccessibilityInfo.announceForAccessibility(response.reply);
+      await saveReply(message, response);
     } catch (error) {
       if (isUnreachableError(error)) {
         // A sync cycle updates `isOffline`, which disables the composer until the server responds again.
@@ -62,6 +71,11 @@ export function useChat() {
   }
 
   async function sendMessage(text) {
+    const pendingTexts = pendingTextsRef.current;
+    if (pendingTexts.has(text)) {
+      return false;
+    }
+    pendingTexts.add(text);
     const message = buildUserMessage(
       businessStore.getState().records,
       { id: generateId(), text },
@@ -76,9 +90,10 @@ export function useChat() {
     } catch (error) {
       console.warn(`saving chat message ${message.id} failed`, error);
       showSnackbar({ message: t('saveFailed') });
+      pendingTexts.delete(text);
       return false;
     }
-    requestReply(message);
+    requestReply(message).finally(() => pendingTexts.delete(text));
     return true;
   }
 

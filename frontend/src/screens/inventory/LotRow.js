@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { IconTile, ListRow } from '../../components';
-import ExpiryBadge from './ExpiryBadge';
+import ExpiryBadge from '../shared/ExpiryBadge';
 import UnitFigure from './UnitFigure';
 import { useLotTexts } from './useLotTexts';
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
 import { joinDetails } from '../../utils/text';
 import ProductCardFrame from './ProductCardFrame';
-import StockBadges from './StockBadges';
+import StockBadges from '../shared/StockBadges';
 import UnitFigure from './UnitFigure';
 
 const NO_BREAK_SPACE = '\u00A0';

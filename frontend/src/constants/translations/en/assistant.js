@@ -10,6 +10,7 @@ export default {
     expired: 'Sign in again to chat.',
   },
   replyFailure: { timeout: 'That took too long.', failed: 'No reply came back.' },
+  unsupportedCard: 'This card can’t be shown. Update HolaDía, or ask again.',
   intro: {
     title: 'Hi, I’m {{assistantName}}',
     message: 'Tell me what you sold or what’s coming up.\nI save nothing until you confirm.',

@@ -10,6 +10,7 @@ export default {
     expired: 'Inicia sesión para escribirle.',
   },
   replyFailure: { timeout: 'Tardó demasiado.', failed: 'No llegó la respuesta.' },
+  unsupportedCard: 'No se puede mostrar esta tarjeta. Actualiza HolaDía o pídelo de nuevo.',
   intro: {
     title: 'Hola, soy {{assistantName}}',
     message: 'Dime qué vendiste o qué tienes por hacer.\nNo guardo nada hasta que confirmes.',

@@ -235,6 +235,16 @@ describe('missing values', () => {
     expect(phone.listServerRecords('appointment')).toMatchObject([{ startsAt: '2027-03-15T17:30:00.000Z' }]);
   });
 
+  test('a future sale date is corrected on the card', async () => {
+    const phone = await renderSale({ date: '2027-03-12' });
+    await pressButton('Confirm');
+    await enterDateTime('Date', '2027-03-05');
+
+    await pressButton('Confirm');
+
+    expect(phone.listServerRecords('sale')).toMatchObject([{ date: '2027-03-05' }]);
+  });
+
   test('a reminder can link none of its matches', async () => {
     const phone = await renderAction(buildReminderAction({ contactIds: [ana.id, otherAna.id] }));
     await pressButton('No contact');

@@ -13,7 +13,11 @@ export default function AgendaProposal({ message }) {
   const hasPerson = contactIds.length > 0 || Boolean(contactName);
 
   return (
-    <ProposalCard proposal={proposal} overline={t(`assistant:action.types.${type}`)} title={title ?? text}>
+    <ProposalCard
+      proposal={proposal}
+      overline={t(`assistant:action.types.${type}`)}
+      title={type === 'appointment' ? title : text}
+    >
       {hasPerson && (
         <ContactMatchField
           isOptional

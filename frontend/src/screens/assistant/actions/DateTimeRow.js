@@ -15,6 +15,7 @@ export default function DateTimeRow({ mode, proposal }) {
   const describeDay = useDayText();
   const { error, onChange } = proposal.getFieldProps(mode);
   const value = proposal.draft[mode];
+  const isStatedValue = Boolean(value) && value === proposal.action[mode];
   const formatValue = mode === 'date' ? describeDay : formatTime;
   const { openPicker, picker } = useDateTimePicker({ mode, title: t(mode), value, onChange });
 
@@ -23,7 +24,7 @@ export default function DateTimeRow({ mode, proposal }) {
       label={t(mode)}
       value={value && formatValue(value)}
       placeholder={t('assistant:action.choose')}
-      isEditable={!proposal.action[mode]}
+      isEditable={!isStatedValue || Boolean(error)}
       error={error}
       onPress={openPicker}
     >

@@ -16,9 +16,9 @@ const COMPONENTS_BY_QUERY_TYPE = {
   stock: StockAnswer,
 };
 
-/** Answers `query` from the current records. A query type from a newer server has no card. */
+/** Answers `query` from the current records. */
 export default function Answer({ query }) {
   const QueryAnswer = COMPONENTS_BY_QUERY_TYPE[query.type];
 
-  return QueryAnswer ? <QueryAnswer query={query} /> : null;
+  return <QueryAnswer query={query} />;
 }

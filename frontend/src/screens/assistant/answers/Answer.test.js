@@ -127,8 +127,8 @@ describe('long answers', () => {
   });
 });
 
-test('an unknown query type shows only the reply', async () => {
+test('an unknown query type shows a notice in place of its card', async () => {
   await askQuery({ type: 'forecast' });
 
-  expect(screen.getByText('Here it is.')).toBeOnTheScreen();
+  expect(screen.getByText(/^This card can’t be shown/)).toBeOnTheScreen();
 });

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { ListRow } from '../../../components';
-import StockBadges from '../../inventory/StockBadges';
 import ProductTile from '../../shared/ProductTile';
+import StockBadges from '../../shared/StockBadges';
 
 /**
  * A row that opens the product of `stock`. Other props go to ListRow.

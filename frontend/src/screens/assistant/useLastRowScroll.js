@@ -1,0 +1,42 @@
+import { useEffect, useEffectEvent, useRef } from 'react';
+
+const VISIBILITY_MARGIN = 48;
+
+/**
+ * Scrolls a FlashList of `rows` to a new last row, and keeps that row in view when it or the viewport is
+ * resized. The target is the row's top, so a card that is taller than the viewport shows its start.
+ */
+export function useLastRowScroll(rows) {
+  const listRef = useRef(null);
+  const isLastRowVisibleRef = useRef(true);
+  const lastIndex = rows.length - 1;
+  const lastKey = rows[lastIndex].key;
+
+  const scrollToLastRow = useEffectEvent(() =>
+    listRef.current.scrollToIndex({ index: lastIndex, animated: true }),
+  );
+
+  useEffect(() => {
+    // The native list has the new row's height only on the next frame.
+    const frameId = requestAnimationFrame(() => scrollToLastRow());
+    return () => cancelAnimationFrame(frameId);
+  }, [lastKey]);
+
+  function getLastRowOffset() {
+    const list = listRef.current;
+    return list.getFirstItemOffset() + (list.getLayout(lastIndex)?.y ?? 0);
+  }
+
+  function handleScroll({ nativeEvent: { contentOffset, layoutMeasurement } }) {
+    const viewportEnd = contentOffset.y + layoutMeasurement.height;
+    isLastRowVisibleRef.current = viewportEnd + VISIBILITY_MARGIN >= getLastRowOffset();
+  }
+
+  function handleResize() {
+    if (isLastRowVisibleRef.current) {
+      listRef.current.scrollToOffset({ offset: getLastRowOffset(), animated: true });
+    }
+  }
+
+  return { listRef, handleScroll, handleResize };
+}
