@@ -27,7 +27,7 @@ const FIELDS_BY_PLACEHOLDER = new Map([
 ]);
 
 const PLACEHOLDER_PATTERN = /\{[^{}]*\}/g;
-const TITLE_PATTERN = /^(mrs?|ms|miss|dra?|sra?|srta|senora?|dona|ti[ao]|aunt|uncle|lic|ing|prof)\.?$/;
+const TITLE_PATTERN = /^(mrs?|ms|miss|dra?|sra?|srta|senora?|dona|ti[ao]|aunt|uncle|lic|ing|prof|ma)\.?$/;
 
 const getPlaceholderField = (placeholder) => FIELDS_BY_PLACEHOLDER.get(placeholder.toLowerCase());
 
@@ -52,11 +52,15 @@ export function fillTemplate(templateText, valuesByField) {
   );
 }
 
-/** Returns the first word of `fullName`, with the next one after a title: "Ana", "Doña Lupita". */
+function isNameWord(word) {
+  return /\p{L}/u.test(word) && !TITLE_PATTERN.test(normalizeSearchText(word));
+}
+
+/** Returns `fullName` through its first word that is not a title or a symbol: "Ana", "Doña Lupita", "🌸 Ana". */
 export function getFirstName(fullName) {
   const words = fullName.split(/ +/);
-  const wordCount = TITLE_PATTERN.test(normalizeSearchText(words[0])) ? 2 : 1;
-  return words.slice(0, wordCount).join(' ');
+  const nameIndex = words.findIndex(isNameWord);
+  return nameIndex === -1 ? fullName : words.slice(0, nameIndex + 1).join(' ');
 }
 
 function listTemplates(records, reason) {

@@ -15,6 +15,9 @@ test.each(['Hi {nmae}', 'You owe {amount}'])('cannot fill %p for a restock', (te
 });
 
 test.each([
+  ['🌸 Ana Robles', '🌸 Ana'],
+  ['Ma. Elena Ruiz', 'Ma. Elena'],
+  ['Sra. Ma. Elena Ruiz', 'Sra. Ma. Elena'],
   ['Ana Robles', 'Ana'],
   ['Doña Lupita Hernández', 'Doña Lupita'],
   ['Mrs. Okafor', 'Mrs. Okafor'],

@@ -1,8 +1,8 @@
 import { useMemo, useState } from 'react';
 
 import { usePreference } from '../../hooks/usePreference';
-import ChannelSheet from '../messages/ChannelSheet';
 import { ContactActionsContext } from '../shared/useContactActions';
+import ChannelSheet from './ChannelSheet';
 import { useContactLinks } from './useContactLinks';
 import { useMarkContacted } from './useMarkContacted';
 import { useSnoozeContact } from './useSnoozeContact';

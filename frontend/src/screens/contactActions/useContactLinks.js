@@ -11,7 +11,7 @@ import { useServices } from '../../hooks/useServices';
 import { useSnackbar } from '../../hooks/useSnackbar';
 import { normalizePhone } from '../../utils/phone';
 import { buildCallUrl, buildMessageUrl } from '../../utils/phoneLinks';
-import { formatDraft, getTemplateText } from '../messages/drafts';
+import { formatDraft, getTemplateText } from '../shared/messageDrafts';
 
 /**
  * Opens the system dialer or a messenger; nothing is sent. `onOpened(contact, kind)` is called once the other

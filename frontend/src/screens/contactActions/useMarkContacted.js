@@ -20,32 +20,35 @@ export function useMarkContacted() {
   const businessStore = useBusinessStore();
   const saveWithFeedback = useSaveWithFeedback();
   const showSnackbar = useSnackbar();
-  const outreachRef = useRef(null);
+  const outreachesByContactIdRef = useRef(new Map());
+  const contactToOfferRef = useRef(null);
 
   const trackOutreach = useCallback(
     (contact, kind) => {
-      outreachRef.current = {
-        contact,
-        kind,
-        expiresAtMs: clock.getTime() + OUTREACH_LIFETIME_MS,
-        isOfferPending: true,
-      };
+      const expiresAtMs = clock.getTime() + OUTREACH_LIFETIME_MS;
+      outreachesByContactIdRef.current.set(contact.id, { kind, expiresAtMs });
+      contactToOfferRef.current = contact;
     },
     [clock],
   );
 
-  const getRecentOutreach = useCallback(() => {
-    const outreach = outreachRef.current;
-    return outreach && clock.getTime() < outreach.expiresAtMs ? outreach : null;
-  }, [clock]);
+  const findRecentOutreach = useCallback(
+    (contact) => {
+      const outreach = outreachesByContactIdRef.current.get(contact.id);
+      return outreach && clock.getTime() < outreach.expiresAtMs ? outreach : null;
+    },
+    [clock],
+  );
 
   const markContacted = useCallback(
     (contact) => {
-      const outreach = getRecentOutreach();
+      if (contactToOfferRef.current?.id === contact.id) {
+        contactToOfferRef.current = null;
+      }
       const { edits, undoEdits } = buildMarkContactedEdits(businessStore.getState().records, {
         interactionId: generateId(),
         contactId: contact.id,
-        kind: outreach?.contact.id === contact.id ? outreach.kind : 'call',
+        kind: findRecentOutreach(contact)?.kind ?? 'call',
         now: clock.getTime(),
       });
       return saveWithFeedback(edits, {
@@ -53,21 +56,21 @@ export function useMarkContacted() {
         undoEdits,
       });
     },
-    [businessStore, clock, generateId, getRecentOutreach, saveWithFeedback, t],
+    [businessStore, clock, findRecentOutreach, generateId, saveWithFeedback, t],
   );
 
   useEffect(() => {
     return appState.subscribeToForeground(() => {
-      const outreach = getRecentOutreach();
-      if (outreach?.isOfferPending) {
-        outreach.isOfferPending = false;
+      const contact = contactToOfferRef.current;
+      contactToOfferRef.current = null;
+      if (contact && findRecentOutreach(contact)) {
         showSnackbar({
-          message: t('outreachQuestion', { name: getFirstName(outreach.contact.name) }),
-          actions: [{ label: t('markContacted'), onPress: () => markContacted(outreach.contact) }],
+          message: t('outreachQuestion', { name: getFirstName(contact.name) }),
+          actions: [{ label: t('markContacted'), onPress: () => markContacted(contact) }],
         });
       }
     });
-  }, [appState, getRecentOutreach, markContacted, showSnackbar, t]);
+  }, [appState, findRecentOutreach, markContacted, showSnackbar, t]);
 
   return { markContacted, trackOutreach };
 }

@@ -13,15 +13,17 @@ import {
 import { MESSAGE_REASONS } from '../../domain/messageTemplates';
 import { usePreference } from '../../hooks/usePreference';
 import { useRecords } from '../../hooks/useRecords';
+import { getTemplateText } from '../shared/messageDrafts';
 import { REASON_STYLES } from '../shared/reasonStyles';
 import SyncedScrollView from '../shared/SyncedScrollView';
-import { getTemplateText } from './drafts';
-import { useChannelOptions } from './useChannelOptions';
+import { useChannelOptions } from '../shared/useChannelOptions';
+import { useTemplatePreview } from './useTemplatePreview';
 
 export default function MessageSettingsScreen({ navigation }) {
   const { t } = useTranslation('messages');
   const records = useRecords();
   const channelOptions = useChannelOptions();
+  const formatPreview = useTemplatePreview();
   const [channel, setChannel] = usePreference('messageChannel');
 
   return (
@@ -37,7 +39,7 @@ export default function MessageSettingsScreen({ navigation }) {
             onChange={setChannel}
           />
         </Card>
-        <GroupLabel label={t('templates')} />
+        <GroupLabel label={t('templates')} detail={t('examples')} />
         <RowGroup>
           {MESSAGE_REASONS.map((reason) => (
             <ListRow
@@ -46,7 +48,7 @@ export default function MessageSettingsScreen({ navigation }) {
                 <IconTile icon={`${REASON_STYLES[reason].icon}-outline`} tone={REASON_STYLES[reason].tone} />
               }
               title={t(`myDay:reasons.${reason}`)}
-              subtitle={getTemplateText(records, reason, t)}
+              subtitle={formatPreview(getTemplateText(records, reason, t))}
               chevron="forward"
               onPress={() => navigation.navigate('MessageTemplateForm', { reason })}
             />

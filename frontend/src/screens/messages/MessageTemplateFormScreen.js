@@ -1,3 +1,4 @@
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components';
@@ -10,7 +11,7 @@ import { useScreenForm } from '../../hooks/useScreenForm';
 import { useServices } from '../../hooks/useServices';
 import EditedBy from '../shared/EditedBy';
 import FormScreen from '../shared/FormScreen';
-import { getDefaultTemplateText, getTemplateText } from './drafts';
+import { getDefaultTemplateText, getTemplateText } from '../shared/messageDrafts';
 import TemplateField from './TemplateField';
 
 /** Route params: `reason`, one of MESSAGE_REASONS. */
@@ -38,16 +39,19 @@ export default function MessageTemplateFormScreen({ route }) {
     defaultValues: { text: getTemplateText(records, reason, t) },
     onSubmit: saveTemplate,
   });
+  const isCustomText = useWatch({ control: form.control, name: 'text' }) !== defaultText;
 
   return (
     <FormScreen form={form} title={t(`myDay:reasons.${reason}`)} submitLabel={t('save')}>
       <FormInput as={TemplateField} control={form.control} name="text" reason={reason} />
-      <Button
-        variant="text"
-        icon="refresh-outline"
-        label={t('restoreDefault')}
-        onPress={() => form.setValue('text', defaultText, { shouldDirty: true, shouldValidate: true })}
-      />
+      {isCustomText && (
+        <Button
+          variant="text"
+          icon="refresh-outline"
+          label={t('restoreDefault')}
+          onPress={() => form.setValue('text', defaultText, { shouldDirty: true, shouldValidate: true })}
+        />
+      )}
       {template && <EditedBy record={template} />}
     </FormScreen>
   );

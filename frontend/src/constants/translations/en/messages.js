@@ -6,6 +6,7 @@ export default {
   channelHint: 'You can change this in Settings.',
   neverAutomatic: 'HolaDía only writes the draft. You always press Send yourself.',
   templates: 'Drafts',
+  examples: 'Shown with examples',
   templateLabel: 'Your message',
   placeholdersLabel: 'Filled in for each person',
   placeholders: { name: '{name}', product: '{product}', amount: '{amount}', time: '{time}' },
@@ -30,6 +31,6 @@ export default {
       'Hi {name}! I was thinking of you. Would you like to try something, or can I answer any questions?',
     partnerCheckIn: 'Hi {name}! How is your month going? Tell me if I can help with anything.',
     coldClient: 'Hi {name}! It’s been a while. How have you been?',
-    unpaidBalance: 'Hi {name}! A friendly reminder that {amount} is still open on your order. Thank you!',
+    unpaidBalance: 'Hi {name}! A friendly reminder that {amount} is still due on your order. Thank you!',
   },
 };

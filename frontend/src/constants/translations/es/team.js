@@ -23,7 +23,7 @@ export default {
     hiddenCount_other: '+{{count}} socios',
   },
   member: {
-    position: 'Nivel {{level}} · con {{sponsorName}}',
+    position: 'Nivel {{level}} · equipo de {{sponsorName}}',
     groupPoints: 'Grupo {{points}}',
     increase: '+{{points}} vs. {{month}}',
     decrease: '−{{points}} vs. {{month}}',

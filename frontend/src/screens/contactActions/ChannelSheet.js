@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { ActionSheet } from '../../components';
-import { useChannelOptions } from './useChannelOptions';
+import { useChannelOptions } from '../shared/useChannelOptions';
 
 /** Asks which messenger to use. */
 export default function ChannelSheet({ isVisible, onSelect, onClose }) {
