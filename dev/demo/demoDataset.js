@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { addDays, toInstant } from 'frontend/src/utils/dates';
 
 import { buildActivity } from './activity';
@@ -10,6 +12,11 @@ import { buildConsumptions, buildStock } from './stock';
 
 const BUSINESS_AGE_DAYS = 220;
 const ENTRY_TIME = '10:00';
+
+const MESSAGE_TEMPLATE = {
+  reason: 'coldClient',
+  text: 'Hi {name}, it’s Rosa! New flavors just came in. Would you like a sample?',
+};
 
 /** Dates each record's creation by its own date field, or by `defaultDate` when it has none. */
 function addCreatedAt(records, defaultDate) {
@@ -51,6 +58,7 @@ export function buildDemoDataset(today) {
       appointment: addCreatedAt(activity.appointments, lastWeek),
       reminder: addCreatedAt([...activity.reminders, chat.reminder], lastWeek),
       partnerPoints: addCreatedAt(buildPartnerPoints(today), lastWeek),
+      messageTemplate: addCreatedAt([{ id: randomUUID(), ...MESSAGE_TEMPLATE }], lastWeek),
       chatMessage: addCreatedAt(chat.messages),
     },
   };

@@ -31,6 +31,15 @@ for (const today of ['2027-01-01', '2027-03-10', '2027-08-31', '2028-02-29']) {
       ]);
     });
 
+    test('has a product of an earlier sale that is also running out', () => {
+      const supplies = listMyDayCards(records, today).flatMap(({ alsoRunningOut }) => alsoRunningOut);
+
+      assert.deepEqual(
+        supplies.map(({ product }) => product.name),
+        ['Collagen'],
+      );
+    });
+
     test('leaves only the current lots in stock', () => {
       const counts = listInventory(records, today).map(({ product, onHandCount }) => [
         product.name,

@@ -21,7 +21,20 @@ function buildLines(order) {
   });
 }
 
-export function buildSales(today) {
+/** A sale that the company shipped. It precedes the client's latest sale and is also running out. */
+function buildShippedSale(today) {
+  return {
+    id: randomUUID(),
+    contactId: getContactId('Greg Tanaka'),
+    date: addDays(today, -29),
+    source: 'manual',
+    lines: buildLines({ collagen: 1 }),
+    deductsStock: false,
+    unpaidAmount: '0',
+  };
+}
+
+function buildRepeatedSales(today) {
   return CLIENTS.flatMap(({ name, order, lastOrderDaysAgo, orderCount, unpaidAmount = '0' }, clientIndex) => {
     const intervalDays = ORDER_INTERVALS_DAYS[clientIndex % ORDER_INTERVALS_DAYS.length];
     return Array.from({ length: orderCount }, (_, orderIndex) => ({
@@ -34,6 +47,10 @@ export function buildSales(today) {
       unpaidAmount: orderIndex === 0 ? unpaidAmount : '0',
     }));
   });
+}
+
+export function buildSales(today) {
+  return [...buildRepeatedSales(today), buildShippedSale(today)];
 }
 
 export function buildPayments(today) {

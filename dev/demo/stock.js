@@ -69,7 +69,9 @@ function buildCurrentStock(today) {
 /** Returns lots and adjustments that cover `sales` and `consumptions` exactly and leave CURRENT_LOTS. */
 export function buildStock(today, { sales, consumptions }) {
   const { lots, adjustments } = buildCurrentStock(today);
-  const saleLines = sales.flatMap(({ date, lines }) => lines.map((line) => ({ ...line, date })));
+  const saleLines = sales
+    .filter((sale) => sale.deductsStock)
+    .flatMap(({ date, lines }) => lines.map((line) => ({ ...line, date })));
   const deductionsByProduct = groupBy([...saleLines, ...consumptions], ({ productId }) => productId);
 
   for (const [productId, productDeductions] of deductionsByProduct) {
