@@ -1,2 +1,2 @@
-/** The server's address. Expo inlines it at build time, and app.config.js requires https in production. */
+/** The server's address. Expo inlines it at build time, and app.config.js requires https. */
 export const API_URL = process.env.EXPO_PUBLIC_API_URL;
