@@ -4,6 +4,7 @@ import { registerRootComponent } from 'expo';
 import { createDeviceServices } from 'frontend/src/services/createDeviceServices';
 import { Platform } from 'react-native';
 
+import { addBrowserStyles } from './preview/browserStyles';
 import PreviewApp from './preview/PreviewApp';
 import { saveLinkedSession } from './preview/previewSession';
 import { API_URL } from './preview/serverUrls';
@@ -17,6 +18,7 @@ const deviceServices = createDeviceServices({ apiUrl: API_URL });
 
 if (Platform.OS === 'web') {
   const browserServices = { ...deviceServices, ...browserStandIns };
+  addBrowserStyles();
   saveLinkedSession(browserServices).then(() => registerApp(browserServices));
 } else {
   registerApp(deviceServices);

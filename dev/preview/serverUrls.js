@@ -1,10 +1,9 @@
-import Constants from 'expo-constants';
-import { Platform } from 'react-native';
-
-/** The servers of `npm run dev` run on the computer that served this bundle. */
+/**
+ * The servers of `npm run dev` run on the computer that served this bundle. On a phone, @expo/metro-runtime
+ * sets `window.location` to that computer, in Expo Go and in a debug build.
+ */
 function buildUrl(port) {
-  const host = Platform.OS === 'web' ? window.location.hostname : Constants.expoConfig.hostUri.split(':')[0];
-  return port && `http://${host}:${port}`;
+  return port && `http://${window.location.hostname}:${port}`;
 }
 
 // Browser tests set testApiUrl, because their server's port is chosen after the export.

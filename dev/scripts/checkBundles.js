@@ -14,6 +14,9 @@ const EXPORT_DIRECTORY = path.join(OUTPUT_DIRECTORY, 'bundles');
 const ENTRY_POINT = '/frontend/index.js';
 const FORBIDDEN_SOURCE_PATTERN = /^\/(dev|frontend\/test|node_modules\/react-native-web)\//;
 
+// The Hermes compiler rejects syntax that a phone cannot run. It has no Linux Arm build.
+const HAS_HERMES_COMPILER = !(process.platform === 'linux' && process.arch === 'arm64');
+
 async function listBundledSources(platform) {
   const bundleDirectory = path.join(EXPORT_DIRECTORY, '_expo/static/js', platform);
   const mapNames = (await readdir(bundleDirectory)).filter((name) => name.endsWith('.map'));
@@ -35,11 +38,11 @@ async function checkBundle(platform) {
 
 async function main() {
   const platformArgs = PLATFORMS.flatMap((platform) => ['--platform', platform]);
-  // The Hermes compiler has no Linux Arm build, hence --no-bytecode.
+  const bytecodeArgs = HAS_HERMES_COMPILER ? [] : ['--no-bytecode'];
   const args = [
     'export',
     ...platformArgs,
-    '--no-bytecode',
+    ...bytecodeArgs,
     '--source-maps',
     '--output-dir',
     EXPORT_DIRECTORY,

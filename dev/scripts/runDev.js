@@ -56,7 +56,7 @@ function printInstructions({ apiPort, expoPort }) {
   console.log(`
 HolaDía
   Demo in a browser  http://localhost:${expoPort}/?demo
-  Demo on a phone    Scan the QR code with Expo Go, then tap "Open demo"
+  Demo on a phone    Scan the QR code with Expo Go, then tap "Open demo" (iPhone: see docs/phone.md)
   Sign in            Any email at http://localhost:${expoPort}; the code is printed here
   Demo members       ${DEMO_OWNER_EMAIL} (owner), ${DEMO_CO_OWNER_EMAIL} (co-owner)
   Server             http://localhost:${apiPort}, log in ${SERVER_LOG_PATH}

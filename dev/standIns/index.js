@@ -6,6 +6,7 @@ import { linking } from './linking';
 import { photoFiles } from './photoFiles';
 import { photoPicker } from './photoPicker';
 import { push } from './push';
+import { systemAppearance } from './systemAppearance';
 import { textSharing } from './textSharing';
 import { tokenStorage } from './tokenStorage';
 
@@ -19,6 +20,7 @@ export const browserStandIns = {
   photoFiles,
   photoPicker,
   push,
+  systemAppearance,
   textSharing,
   tokenStorage,
 };

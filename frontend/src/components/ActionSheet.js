@@ -1,5 +1,3 @@
-import { StyleSheet } from 'react-native';
-
 import { useActionAfterClose } from '../hooks/useActionAfterClose';
 import IconTile from './IconTile';
 import ListRow from './ListRow';
@@ -15,7 +13,7 @@ export default function ActionSheet({ actions, onClose, ...sheetProps }) {
   const { closeThenRun, handleClosed } = useActionAfterClose(onClose);
 
   return (
-    <Sheet {...sheetProps} onClose={onClose} onClosed={handleClosed} contentContainerStyle={styles.content}>
+    <Sheet {...sheetProps} onClose={onClose} onClosed={handleClosed} isPadded={false}>
       {actions.map(({ label, icon, onPress, subtitle, tone = 'teal', isDestructive, isDisabled }) => (
         <ListRow
           key={label}
@@ -30,7 +28,3 @@ export default function ActionSheet({ actions, onClose, ...sheetProps }) {
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { gap: 0, paddingHorizontal: 0 },
-});

@@ -18,7 +18,7 @@ export default function ActionTile({ icon, label, tone = 'teal', onPress, isDisa
       <Card isPadded={false} style={styles.square}>
         <Icon name={icon} size={24} color={tone} />
       </Card>
-      <AppText variant="caption" align="center" maxFontSizeMultiplier={1.3} style={styles.label}>
+      <AppText variant="caption" align="center" maxFontSizeMultiplier={1.2} style={styles.label}>
         {label}
       </AppText>
     </PressableScale>
@@ -35,5 +35,6 @@ const styles = StyleSheet.create({
     height: 56,
     borderRadius: radii.button,
   },
+  // With the cap on its scale, this keeps a long word on one line at 360 dp.
   label: { marginHorizontal: -6, letterSpacing: -0.3 },
 });

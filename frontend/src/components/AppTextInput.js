@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput } from 'react-native';
 
 import { sizes, typography } from '../constants/theme';
@@ -14,12 +15,15 @@ export default function AppTextInput({
   style,
   ...inputProps
 }) {
+  const { t } = useTranslation('components');
   const { colors, isDark } = useTheme();
   return (
     <TextInput
       placeholderTextColor={colors[placeholderColor]}
       cursorColor={colors[color]}
       keyboardAppearance={isDark ? 'dark' : 'light'}
+      // iOS number pads have no return key. This label adds one in a bar above them.
+      inputAccessoryViewButtonLabel={t(inputProps.enterKeyHint === 'next' ? 'next' : 'done')}
       {...inputProps}
       style={[styles.input, { color: colors[color] }, style]}
     />
@@ -27,12 +31,5 @@ export default function AppTextInput({
 }
 
 const styles = StyleSheet.create({
-  input: {
-    ...typography.input,
-    minWidth: 0,
-    minHeight: sizes.touchTarget,
-    padding: 0,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
-  },
+  input: { ...typography.input, minWidth: 0, minHeight: sizes.touchTarget, padding: 0 },
 });

@@ -16,7 +16,6 @@ import InputFrame from './InputFrame';
  */
 export default function CodeInput({
   label,
-  isLabelHidden,
   value,
   onChange,
   onComplete,
@@ -41,7 +40,7 @@ export default function CodeInput({
   }
 
   return (
-    <Field label={label} isLabelHidden={isLabelHidden} error={error} hint={hint}>
+    <Field label={label} error={error} hint={hint}>
       <View>
         <View aria-hidden style={styles.boxes}>
           {Array.from({ length }, (_, index) => (
@@ -59,7 +58,6 @@ export default function CodeInput({
           aria-label={label}
           inputMode="numeric"
           autoComplete="one-time-code"
-          caretHidden
           color="transparent"
           {...inputProps}
           value={value}
@@ -76,6 +74,6 @@ export default function CodeInput({
 const styles = StyleSheet.create({
   boxes: { flexDirection: 'row', gap: spacing.sm },
   box: { flex: 1, justifyContent: 'center', minHeight: 56 },
-  // iOS delivers no touches to a view with opacity below 0.01, which would disable the paste menu.
+  // The paste menu is disabled by an opacity below 0.01 on iOS, and by `caretHidden` on Android.
   input: { opacity: 0.02 },
 });

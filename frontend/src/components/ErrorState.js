@@ -2,28 +2,17 @@ import { useTranslation } from 'react-i18next';
 
 import EmptyState from './EmptyState';
 
-/**
- * A failure with a retry button. `title` and `message` default to generic text.
- * @param {Function} [props.onRetry]
- * @param {boolean} [props.isRetrying]
- */
-export default function ErrorState({
-  title,
-  message,
-  icon = 'alert-circle-outline',
-  onRetry,
-  isRetrying,
-  ...emptyStateProps
-}) {
+/** A failure, described by `message`, with a retry button. */
+export default function ErrorState({ message, onRetry }) {
   const { t } = useTranslation('components');
+
   return (
     <EmptyState
-      icon={icon}
+      icon="alert-circle-outline"
       tone="red"
-      title={title ?? t('errorTitle')}
-      message={message ?? t('errorMessage')}
-      action={onRetry && { label: t('retry'), icon: 'refresh', onPress: onRetry, isLoading: isRetrying }}
-      {...emptyStateProps}
+      title={t('errorTitle')}
+      message={message}
+      action={{ label: t('retry'), icon: 'refresh', onPress: onRetry }}
     />
   );
 }

@@ -1,14 +1,18 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useScrollOnFocus } from '../hooks/useScrollOnFocus';
 import AppText from './AppText';
 
 /**
  * The layout of every input: `label` above the control in `children`, and `error` or `hint` below it.
  * @param {boolean} [props.isLabelHidden] The control still uses `label` as its accessible name.
+ * @param {Ref} [props.ref] See useScrollOnFocus.
  */
-export default function Field({ label, isLabelHidden = false, error, hint, style, children }) {
+export default function Field({ label, isLabelHidden = false, error, hint, style, children, ref }) {
+  const viewRef = useScrollOnFocus(ref);
+
   return (
-    <View style={[styles.field, style]}>
+    <View ref={viewRef} style={[styles.field, style]}>
       {label && !isLabelHidden ? <AppText variant="labelStrong">{label}</AppText> : null}
       {children}
       {error ? (

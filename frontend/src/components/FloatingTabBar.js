@@ -10,7 +10,7 @@ import TabBarItem from './TabBarItem';
 
 /**
  * The tab bar, which floats over the screen. Content stays clear of it with useBottomInset.
- * @param {{key: string, label: string, icon: string, isRaised?: boolean, accessibilityLabel?: string}[]} props.items
+ * @param {{key: string, label: string, icon: string, isRaised?: boolean}[]} props.items
  *   `icon` is a filled Ionicons name; an inactive tab shows its outline form.
  * @param {string} props.activeKey
  * @param {(key: string) => void} props.onSelect

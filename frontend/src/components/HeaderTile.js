@@ -55,7 +55,11 @@ export default function HeaderTile({
         </AppText>
         {renderCaption(valueSuffix)}
       </View>
-      {!isLarge && renderCaption(label)}
+      {!isLarge && (
+        <AppText variant="caption" color="onPrimary" maxFontSizeMultiplier={1.1} style={styles.narrowLabel}>
+          {label}
+        </AppText>
+      )}
       {renderCaption(caption)}
       {progress !== undefined && (
         <ProgressBar
@@ -75,5 +79,7 @@ const createStyles = ({ colors }) =>
     tile: { padding: spacing.md, borderRadius: radii.tile, backgroundColor: colors.headerTile },
     line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.xs },
     labelLine: { justifyContent: 'space-between' },
+    // With the cap on its scale, this keeps a long word on one line at 360 dp.
+    narrowLabel: { marginEnd: -spacing.cardGap },
     progress: { marginTop: 6, marginBottom: spacing.xs },
   });

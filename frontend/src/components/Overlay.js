@@ -31,12 +31,7 @@ export default function Overlay({ isVisible, onClose, children }) {
       onRequestClose={handleBack}
     >
       <GestureHandlerRootView onAccessibilityEscape={handleBack} style={styles.root}>
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={() => onClose()}
-          style={[StyleSheet.absoluteFill, styles.backdrop]}
-        />
+        <Pressable aria-hidden tabIndex={-1} onPress={() => onClose()} style={StyleSheet.absoluteFill} />
         {children}
       </GestureHandlerRootView>
     </Modal>
@@ -46,5 +41,4 @@ export default function Overlay({ isVisible, onClose, children }) {
 const createStyles = ({ colors }) =>
   StyleSheet.create({
     root: { flex: 1, backgroundColor: colors.backdrop },
-    backdrop: { outlineStyle: 'solid', outlineWidth: 0 },
   });

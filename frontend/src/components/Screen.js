@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { useThemedStyles } from '../hooks/useThemedStyles';
 
 /** The page container: a ScreenHeader followed by a ScreenList, ScreenScrollView or FormLayout. */
-export default function Screen({ style, ...viewProps }) {
+export default function Screen({ children }) {
   const styles = useThemedStyles(createStyles);
-  return <View {...viewProps} style={[styles.screen, style]} />;
+  return <View style={styles.screen}>{children}</View>;
 }
 
 const createStyles = ({ colors }) =>

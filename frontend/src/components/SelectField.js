@@ -41,6 +41,7 @@ export default function SelectField({
       <InputFrame hasError={Boolean(error)}>
         <PressableOpacity
           aria-label={`${label}, ${text}`}
+          accessibilityHint={error}
           isDisabled={isDisabled}
           onPress={handlePress}
           style={styles.button}

@@ -13,13 +13,14 @@ import SheetPanel from './SheetPanel';
  * @param {string} [props.title]
  * @param {string} [props.subtitle]
  * @param {ReactNode} [props.footer] Fixed under the scrolling content; usually a Button.
+ * @param {boolean} [props.isPadded] Pass false when the children are rows with their own padding.
  * @param {boolean} [props.isFullHeight] Fills the window, and leaves padding and scrolling to `children`.
  */
 export default function Sheet({
   isVisible,
   onClose,
   isFullHeight = false,
-  contentContainerStyle,
+  isPadded = true,
   children,
   ...panelProps
 }) {
@@ -32,7 +33,7 @@ export default function Sheet({
           <ScrollView
             keyboardShouldPersistTaps="handled"
             alwaysBounceVertical={false}
-            contentContainerStyle={[styles.content, contentContainerStyle]}
+            contentContainerStyle={[styles.content, isPadded && styles.padded]}
           >
             {children}
           </ScrollView>
@@ -43,5 +44,6 @@ export default function Sheet({
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.lg, paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs },
+  content: { paddingVertical: spacing.xs },
+  padded: { gap: spacing.lg, paddingHorizontal: spacing.gutter },
 });

@@ -19,7 +19,6 @@ export default function Stepper({
   label,
   value,
   onChange,
-  onBlur,
   min = 1,
   max = 999999,
   error,
@@ -53,7 +52,6 @@ export default function Stepper({
           aria-label={label}
           value={text}
           onChangeText={onChange}
-          onBlur={onBlur}
           inputMode="numeric"
           selectTextOnFocus
           style={[styles.input, { width: inputWidth }]}

@@ -7,14 +7,14 @@ import Icon from './Icon';
 import PressableScale from './PressableScale';
 
 /** One item of FloatingTabBar. As in system tab bars, the label has a fixed size and a long press enlarges it on iOS. */
-export default function TabBarItem({ label, icon, isRaised, isActive, onPress, accessibilityLabel = label }) {
+export default function TabBarItem({ label, icon, isRaised, isActive, onPress }) {
   const styles = useThemedStyles(createStyles);
   const roleProps = isRaised ? { role: 'button' } : { role: 'tab', 'aria-selected': isActive };
 
   return (
     <PressableScale
       {...roleProps}
-      aria-label={accessibilityLabel}
+      aria-label={label}
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={label}
       onPress={onPress}

@@ -26,22 +26,10 @@ export default function TextField({
   icon,
   prefix,
   suffix,
-  onFocus,
-  onBlur,
   style,
   ...inputProps
 }) {
   const [isFocused, setIsFocused] = useState(false);
-
-  function handleFocus(event) {
-    setIsFocused(true);
-    onFocus?.(event);
-  }
-
-  function handleBlur(event) {
-    setIsFocused(false);
-    onBlur?.(event);
-  }
 
   return (
     <Field label={label} isLabelHidden={isLabelHidden} error={error} hint={hint} style={style}>
@@ -57,9 +45,9 @@ export default function TextField({
           accessibilityHint={error || hint}
           value={value ?? ''}
           onChangeText={onChange}
-          onFocus={handleFocus}
-          onBlur={handleBlur}
           {...inputProps}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
           style={[styles.input, inputProps.multiline && styles.multiline]}
         />
         {suffix ? (

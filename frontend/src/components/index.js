@@ -38,7 +38,6 @@ export { default as MenuTile } from './MenuTile';
 export { default as NoResultsState } from './NoResultsState';
 export { default as PickerSheet } from './PickerSheet';
 export { default as PressableOpacity } from './PressableOpacity';
-export { default as PressableScale } from './PressableScale';
 export { default as ProgressBar } from './ProgressBar';
 export { default as ProgressRing } from './ProgressRing';
 export { default as RowGroup } from './RowGroup';

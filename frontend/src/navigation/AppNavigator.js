@@ -9,6 +9,7 @@ import AuthNavigator from './AuthNavigator';
 import BusinessNavigator from './BusinessNavigator';
 import { getFlowKey, getFlowName } from './sessionFlow';
 import { useFeedbackReset } from './useFeedbackReset';
+import { useSystemAppearance } from './useSystemAppearance';
 
 // The splash screen stays until the first screen is ready.
 preventAutoHideAsync();
@@ -20,6 +21,7 @@ export default function AppNavigator() {
   const flowName = useSession(getFlowName);
   const flowKey = useSession(getFlowKey);
   useFeedbackReset();
+  useSystemAppearance();
 
   if (flowName === 'loading') {
     return null;

@@ -15,6 +15,7 @@ import { createNetwork } from './network';
 import { photoFiles } from './photoFiles';
 import { createPhotoPicker } from './photoPicker';
 import { createPushService } from './pushService';
+import { systemAppearance } from './systemAppearance';
 import { textSharing } from './textSharing';
 import { tokenStorage } from './tokenStorage';
 
@@ -37,6 +38,7 @@ export function createDeviceServices({ apiUrl }) {
     photoFiles,
     photoPicker: createPhotoPicker(photoFiles),
     push: createPushService(),
+    systemAppearance,
     textSharing,
     tokenStorage,
   };

@@ -28,6 +28,7 @@ export function createFakeServices({ server, clock, localeTag = 'en-US' }) {
     localization: createFakeLocalization(localeTag),
     photoPicker: createFakePhotoPicker(),
     push: createFakePush({ clock }),
+    systemAppearance: { setColorScheme: jest.fn(), setBackgroundColor: jest.fn().mockResolvedValue() },
     textSharing: { shareText: jest.fn().mockResolvedValue() },
   };
 }

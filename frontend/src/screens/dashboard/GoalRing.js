@@ -35,7 +35,7 @@ export default function GoalRing({ progress: { percent, ratio } }) {
             ? t('goal.overPercent', { percent: MAX_PERCENT })
             : t('goal.percent', { percent })}
         </AppText>
-        <AppText variant="caption" {...TEXT_PROPS}>
+        <AppText variant="caption" maxFontSizeMultiplier={1.1} {...TEXT_PROPS}>
           {t('goal.percentCaption')}
         </AppText>
       </View>

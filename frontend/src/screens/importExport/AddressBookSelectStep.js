@@ -87,6 +87,7 @@ export default function AddressBookSelectStep({
         data={visibleRows}
         renderItem={renderItem}
         keyExtractor={({ entryId }) => entryId}
+        keyboardDismissMode="on-drag"
         ListHeaderComponent={header}
         ListEmptyComponent={rows.length > 0 ? <NoResultsState /> : emptyState}
       />

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components';
+import { Button, Sheet } from '../../components';
 import { acceptsSeveralColumns } from '../../domain/import/importFields';
 import CheckRow from './CheckRow';
-import ChoiceSheet from './ChoiceSheet';
 
 /**
  * Chooses the file's columns for `field`.
@@ -45,7 +44,8 @@ export default function ColumnPickerSheet({
   );
 
   return (
-    <ChoiceSheet
+    <Sheet
+      isPadded={false}
       isVisible={isVisible}
       title={label}
       subtitle={t(isMultiple ? 'columns.chooseSeveral' : 'columns.chooseOne')}
@@ -62,6 +62,6 @@ export default function ColumnPickerSheet({
           onPress={() => (isMultiple ? toggleColumn(index) : selectAndClose([index]))}
         />
       ))}
-    </ChoiceSheet>
+    </Sheet>
   );
 }

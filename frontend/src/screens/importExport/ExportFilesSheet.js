@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, IconTile, ListRow } from '../../components';
-import ChoiceSheet from './ChoiceSheet';
+import { Button, IconTile, ListRow, Sheet } from '../../components';
 
 const OPENED_TILE = { icon: 'checkmark', tone: 'teal' };
 const UNOPENED_TILE = { icon: 'share-outline', tone: 'blue' };
@@ -15,7 +14,8 @@ export default function ExportFilesSheet({ isVisible, files, onShare, onClose })
   const isPreparing = files.some(({ status }) => status === 'preparing');
 
   return (
-    <ChoiceSheet
+    <Sheet
+      isPadded={false}
       isVisible={isVisible}
       title={t('export.files.title', { fileCount: files.length })}
       subtitle={t('export.files.hint')}
@@ -37,6 +37,6 @@ export default function ExportFilesSheet({ isVisible, files, onShare, onClose })
           onPress={() => onShare(file)}
         />
       ))}
-    </ChoiceSheet>
+    </Sheet>
   );
 }

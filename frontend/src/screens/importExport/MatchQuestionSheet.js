@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { Avatar } from '../../components';
+import { Avatar, Sheet } from '../../components';
 import { formatPhone } from '../../utils/phone';
 import { joinDetails } from '../../utils/text';
 import ContactAvatar from '../shared/ContactAvatar';
 import CheckRow from './CheckRow';
-import ChoiceSheet from './ChoiceSheet';
 
 /** @param {(contactId: string | null) => void} props.onAnswer Null means a different person. */
 export default function MatchQuestionSheet({ isVisible, question, onAnswer, onClose }) {
@@ -14,7 +13,8 @@ export default function MatchQuestionSheet({ isVisible, question, onAnswer, onCl
   const getPhoneText = (value) => (value ? formatPhone(value) : t('noPhone'));
 
   return (
-    <ChoiceSheet
+    <Sheet
+      isPadded={false}
       isVisible={isVisible}
       title={t('questions.title', { name })}
       subtitle={getPhoneText(phone)}
@@ -39,6 +39,6 @@ export default function MatchQuestionSheet({ isVisible, question, onAnswer, onCl
         isChecked={selectedId === null}
         onPress={() => onAnswer(null)}
       />
-    </ChoiceSheet>
+    </Sheet>
   );
 }

@@ -1,12 +1,11 @@
 import { useState } from 'react';
 
-import { SelectField } from '../../components';
+import { SelectField, Sheet } from '../../components';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useToday } from '../../hooks/useToday';
 import { getMonth, listMonthsEndingAt } from '../../utils/dates';
 import { capitalizeText } from '../../utils/text';
 import CheckRow from './CheckRow';
-import ChoiceSheet from './ChoiceSheet';
 
 const OFFERED_MONTH_COUNT = 36;
 
@@ -30,7 +29,12 @@ export default function MonthField({ label, value, onChange }) {
         value={getMonthText(value)}
         onPress={() => setIsSheetVisible(true)}
       />
-      <ChoiceSheet isVisible={isSheetVisible} title={label} onClose={() => setIsSheetVisible(false)}>
+      <Sheet
+        isPadded={false}
+        isVisible={isSheetVisible}
+        title={label}
+        onClose={() => setIsSheetVisible(false)}
+      >
         {months.map((month) => (
           <CheckRow
             key={month}
@@ -40,7 +44,7 @@ export default function MonthField({ label, value, onChange }) {
             onPress={() => selectMonth(month)}
           />
         ))}
-      </ChoiceSheet>
+      </Sheet>
     </>
   );
 }

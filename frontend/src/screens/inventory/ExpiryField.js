@@ -6,13 +6,14 @@ import { DateField, RowGroup, SwitchRow } from '../../components';
  * The expiry date of a lot, and the switch for one that does not expire.
  * @param {?string} props.value A date, null for no expiry, or '' until the user has chosen.
  */
-export default function ExpiryField({ value, onChange, error, minimumDate }) {
+export default function ExpiryField({ value, onChange, error, minimumDate, ref }) {
   const { t } = useTranslation('inventory');
   const hasNoExpiry = value === null;
 
   return (
     <>
       <DateField
+        ref={ref}
         label={t('lotForm.expiresOn')}
         value={value || null}
         onChange={onChange}

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { Icon, IconTile, ListRow, SelectField, Sheet } from '../../components';
 import { joinDetails } from '../../utils/text';
@@ -50,14 +49,10 @@ export default function LotField({ lots, value, onChange }) {
         isVisible={isSheetVisible}
         title={t('lot.label')}
         onClose={() => setIsSheetVisible(false)}
-        contentContainerStyle={styles.options}
+        isPadded={false}
       >
         {lots.filter((status) => status.remainingCount > 0 || isSelected(status)).map(renderOption)}
       </Sheet>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  options: { gap: 0, paddingHorizontal: 0 },
-});

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { Icon, ListRow, Sheet } from '../../components';
 import { usePreference } from '../../hooks/usePreference';
@@ -32,7 +31,7 @@ export default function PreferenceRow({ name, values, ...rowProps }) {
         isVisible={isSheetVisible}
         title={t('title')}
         onClose={() => setIsSheetVisible(false)}
-        contentContainerStyle={styles.options}
+        isPadded={false}
       >
         {values.map((value) => (
           <ListRow
@@ -50,7 +49,3 @@ export default function PreferenceRow({ name, values, ...rowProps }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  options: { gap: 0, paddingHorizontal: 0 },
-});

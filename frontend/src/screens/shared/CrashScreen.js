@@ -16,7 +16,7 @@ export default function CrashScreen({ resetErrorBoundary }) {
     <Screen>
       <ScreenHeader title="HolaDía" />
       <ScreenScrollView>
-        <ErrorState title={t('crash.title')} message={t('crash.message')} onRetry={resetErrorBoundary} />
+        <ErrorState message={t('crashMessage')} onRetry={resetErrorBoundary} />
       </ScreenScrollView>
     </Screen>
   );

@@ -3,8 +3,8 @@ import { useDateTimePicker } from '../../hooks/useDateTimePicker';
 import { useFormatters } from '../../hooks/useFormatters';
 import SelectRow from './SelectRow';
 
-/** A DateField in the shape of a row, for a RowGroup. */
-export default function DateRowField({ label, value, onChange, maximumDate, error }) {
+/** A DateField in the shape of a row, for a RowGroup. Other props go to SelectRow. */
+export default function DateRowField({ label, value, onChange, maximumDate, ...rowProps }) {
   const { formatDay } = useFormatters();
   const { openPicker, picker } = useDateTimePicker({
     mode: 'date',
@@ -17,10 +17,10 @@ export default function DateRowField({ label, value, onChange, maximumDate, erro
   return (
     <>
       <SelectRow
+        {...rowProps}
         leading={<IconTile icon="calendar-outline" tone="blue" />}
         label={label}
         value={formatDay(value)}
-        error={error}
         onPress={openPicker}
       />
       {picker}

@@ -27,7 +27,7 @@ function getPhotoState(photoId, source) {
  * The input of a `photoId`, for FormInput.
  * @param {'contact'|'product'} props.entity
  */
-export default function PhotoField({ entity, value, onChange, error }) {
+export default function PhotoField({ entity, value, onChange, error, ref }) {
   const { t } = useTranslation('photos');
   const { colors } = useTheme();
   const styles = useThemedStyles(createStyles);
@@ -43,7 +43,7 @@ export default function PhotoField({ entity, value, onChange, error }) {
   }
 
   return (
-    <Field error={error}>
+    <Field ref={ref} error={error}>
       <PressableOpacity aria-busy={isPending} disabled={isPending} onPress={openMenu} style={styles.row}>
         <View>
           {entity === 'contact' ? (

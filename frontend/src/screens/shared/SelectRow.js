@@ -1,12 +1,14 @@
 import { Keyboard } from 'react-native';
 
 import { Field, ListRow } from '../../components';
+import { useScrollOnFocus } from '../../hooks/useScrollOnFocus';
 
 /**
  * A row that opens a picker, named "<label>, <value>" like a SelectField.
  * @param {?string} props.value The text of the current choice.
  */
-export default function SelectRow({ leading, label, value, placeholder, error, onPress }) {
+export default function SelectRow({ leading, label, value, placeholder, error, onPress, ref }) {
+  const viewRef = useScrollOnFocus(ref);
   const text = value || placeholder;
 
   function handlePress() {
@@ -16,6 +18,7 @@ export default function SelectRow({ leading, label, value, placeholder, error, o
 
   return (
     <ListRow
+      ref={viewRef}
       aria-label={`${label}, ${text}`}
       accessibilityHint={error}
       leading={leading}

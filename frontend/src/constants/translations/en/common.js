@@ -31,10 +31,7 @@ export default {
     message: 'It was removed from your business, here or on another phone.',
     action: 'Go back',
   },
-  crash: {
-    title: 'Something went wrong',
-    message: 'Everything you saved is still on this phone.',
-  },
+  crashMessage: 'Everything you saved is still on this phone.',
   contactPicker: {
     search: 'Search name, phone or notes',
     empty: 'No contacts yet',

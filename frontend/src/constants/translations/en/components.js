@@ -3,6 +3,7 @@ export default {
   close: 'Close',
   cancel: 'Cancel',
   done: 'Done',
+  next: 'Next',
   loading: 'Loading',
   search: 'Search',
   clearSearch: 'Clear search',
@@ -16,6 +17,5 @@ export default {
   noResultsTitle: 'No results',
   noResultsMessage: 'Check the spelling or try another word.',
   errorTitle: 'Something went wrong',
-  errorMessage: 'We couldn’t load this. Please try again.',
   retry: 'Try again',
 };

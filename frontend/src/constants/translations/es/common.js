@@ -31,10 +31,7 @@ export default {
     message: 'Se quitó de tu negocio, aquí o en otro teléfono.',
     action: 'Volver',
   },
-  crash: {
-    title: 'Algo salió mal',
-    message: 'Todo lo que guardaste sigue en este teléfono.',
-  },
+  crashMessage: 'Todo lo que guardaste sigue en este teléfono.',
   contactPicker: {
     search: 'Busca nombre, teléfono o notas',
     empty: 'Aún no hay contactos',

@@ -3,6 +3,7 @@ export default {
   close: 'Cerrar',
   cancel: 'Cancelar',
   done: 'Listo',
+  next: 'Siguiente',
   loading: 'Cargando',
   search: 'Buscar',
   clearSearch: 'Borrar búsqueda',
@@ -16,6 +17,5 @@ export default {
   noResultsTitle: 'Sin resultados',
   noResultsMessage: 'Revisa cómo lo escribiste o prueba con otra palabra.',
   errorTitle: 'Algo salió mal',
-  errorMessage: 'No pudimos cargar esto. Inténtalo de nuevo.',
   retry: 'Reintentar',
 };

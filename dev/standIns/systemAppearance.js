@@ -1,0 +1,9 @@
+export const systemAppearance = {
+  setColorScheme(appearance) {
+    document.documentElement.style.colorScheme = appearance === 'system' ? 'light dark' : appearance;
+  },
+
+  async setBackgroundColor(color) {
+    document.body.style.backgroundColor = color;
+  },
+};
