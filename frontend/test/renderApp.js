@@ -4,7 +4,7 @@ import App from '../App';
 import { createFakeClock } from './fakes/clock';
 import { createFakeServer } from './fakes/server';
 import { createFakeServices } from './fakes/services';
-import { flushUpdates, runAndFlush } from './screenActions';
+import { expectAccessibleTree, flushUpdates, runAndFlush } from './screenActions';
 import { signInDevice } from './testDevice';
 
 /** Starts the app on `services`, as a launch of the phone app does. */
@@ -12,6 +12,7 @@ export async function launchApp(services) {
   jest.useFakeTimers();
   await renderAsync(<App services={services} />);
   await flushUpdates();
+  expectAccessibleTree();
 }
 
 /** Closes the app on screen. One app is on screen at a time; startTestDevice runs one without screens. */

@@ -2,6 +2,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { pickDateTime } from './fakes/DateTimePicker';
+import { listTreeViolations } from './treeViolations';
 
 const ANIMATION_DURATION_MS = 500;
 
@@ -21,11 +22,17 @@ export async function runAndFlush(action) {
   await flushUpdates();
 }
 
+/** Runs after each launch and press, so that every screen, sheet and dialog that a test reaches is checked. */
+export function expectAccessibleTree() {
+  expect(listTreeViolations(screen.toJSON())).toEqual([]);
+}
+
 /** Does not await the press handler, which may be waiting for a dialog. */
 export async function pressElement(element) {
   await runAndFlush(() => {
     fireEvent.press(element);
   });
+  expectAccessibleTree();
 }
 
 export async function pressButton(name) {
