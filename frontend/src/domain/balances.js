@@ -22,7 +22,7 @@ import { sumLineField } from './saleTotals';
 const SETTLED_BALANCE = Object.freeze({ owedAmount: '0', creditAmount: '0', unpaidSales: [] });
 
 /** `unpaidAmount` exceeds the total when one phone set it while another removed units from the sale. */
-function getUnpaidAmount({ lines, unpaidAmount }, currency) {
+export function getUnpaidAmount({ lines, unpaidAmount }, currency) {
   const isAboveTotal = toFixedPoint(unpaidAmount) > sumLineField(lines, 'unitPrice');
   return isAboveTotal ? computeAmountDue(lines, currency) : unpaidAmount;
 }

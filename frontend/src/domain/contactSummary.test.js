@@ -44,10 +44,17 @@ test('summarizes sales, balance, last contact and points', () => {
   });
 });
 
-test('counts 0 days since an appointment that was completed ahead of its date', () => {
-  const appointment = [buildAppointment({ contactId, status: 'done', startsAt: '2027-03-12T09:00:00.000Z' })];
+test('counts an appointment that was completed ahead of its date from its completion', () => {
+  const appointment = [
+    buildAppointment({
+      contactId,
+      status: 'done',
+      startsAt: '2027-03-12T09:00:00.000Z',
+      editedAt: '2027-03-07T09:00:00.000Z',
+    }),
+  ];
 
-  expect(getContactSummary(buildRecords({ appointment }), contactId, TODAY).daysSinceContact).toBe(0);
+  expect(getContactSummary(buildRecords({ appointment }), contactId, TODAY).daysSinceContact).toBe(3);
 });
 
 test.each([

@@ -11,15 +11,22 @@ export function getLastContactAt(records, contactId) {
       lastContactAt = at;
     }
   }
-  for (const { status, startsAt } of listRecordsBy(records, 'appointment', 'contactId', contactId)) {
-    if (status === 'done' && startsAt > lastContactAt) {
-      lastContactAt = startsAt;
+  for (const { status, startsAt, editedAt } of listRecordsBy(
+    records,
+    'appointment',
+    'contactId',
+    contactId,
+  )) {
+    // An appointment that was completed ahead of its start counts from that edit.
+    const completedAt = editedAt < startsAt ? editedAt : startsAt;
+    if (status === 'done' && completedAt > lastContactAt) {
+      lastContactAt = completedAt;
     }
   }
   return lastContactAt || null;
 }
 
-/** Returns null when `lastContactAt` is null. An appointment completed before its date counts as 0 days. */
+/** Returns null when `lastContactAt` is null. An instant after `today` counts as 0 days. */
 export function countDaysSinceContact(lastContactAt, today) {
   if (lastContactAt === null) {
     return null;

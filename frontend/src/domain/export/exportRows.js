@@ -1,9 +1,10 @@
 /** The rows of each exported table, keyed by column name. `context` is `{records, today, t}`. */
 import { compareValues, groupBy, sumBy } from '../../utils/collections';
 import { toLocalDate, toLocalTime } from '../../utils/dates';
+import { getUnpaidAmount } from '../balances';
 import { compareChronologically, sortByName } from '../ordering';
 import { findPartnerPoints } from '../partnerPoints';
-import { getRecord, listRecords, listRecordsBy } from '../records';
+import { getBusiness, getRecord, listRecords, listRecordsBy } from '../records';
 import { computeTotals } from '../saleTotals';
 import { getProductStock } from '../stock';
 
@@ -78,7 +79,7 @@ export function listSaleRows(context) {
         unitPoints: line.points,
         total: amount,
         profit,
-        unpaidAmount: lineIndex === 0 ? sale.unpaidAmount : null,
+        unpaidAmount: lineIndex === 0 ? getUnpaidAmount(sale, getBusiness(records).currency) : null,
       };
     }),
   );
