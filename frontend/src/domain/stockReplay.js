@@ -119,13 +119,13 @@ const HANDLERS_BY_ENTITY = {
 };
 
 /**
- * A lot is received at the start of its day, unless it was entered after a count of that day. The count has
- * settled the sales before it, and they must not be deducted again from the new lot.
+ * A lot is received at the start of its day, unless it was entered after that day's count of another lot. The
+ * count has settled the sales before it, and they must not be deducted again from the new lot.
  */
 function createLotEvent(lot, adjustments) {
   const isAfterCount = adjustments.some(
-    ({ reason, date, createdAt }) =>
-      reason === 'count' && date === lot.receivedOn && createdAt < lot.createdAt,
+    ({ lotId, reason, date, createdAt }) =>
+      reason === 'count' && lotId !== lot.id && date === lot.receivedOn && createdAt < lot.createdAt,
   );
   return { entity: 'stockLot', record: lot, date: lot.receivedOn, isAtDayStart: !isAfterCount };
 }

@@ -117,6 +117,14 @@ describe('adjustments', () => {
     expect(replayCounts({ lots: [buildLot('a', 10)], sales, adjustments })).toEqual({ a: 4, oversold: 0 });
   });
 
+  test('a counted lot is in stock although the phone that saved it has a clock ahead', () => {
+    const lots = [buildLot('a', 5, { receivedOn: '2027-03-10', createdAt: '2027-03-10T11:00:00.000Z' })];
+    const adjustments = [buildCount('a', 4, { createdAt: '2027-03-10T09:05:00.000Z' })];
+    const consumptions = [buildConsumption({ productId, qty: 1, createdAt: '2027-03-10T09:10:00.000Z' })];
+
+    expect(replayCounts({ lots, adjustments, consumptions })).toEqual({ a: 3, oversold: 0 });
+  });
+
   test('a count clears the earlier shortfall, so a later lot stays whole', () => {
     const lots = [buildLot('a', 1), buildLot('b', 5, { receivedOn: '2027-03-20' })];
     const sales = [buildUnitSale(3, { date: '2027-03-09' })];
