@@ -91,14 +91,19 @@ func (alignment *alignment) canPair(cursor *token.Cursor, wordIndex int) bool {
 	if len(alignment.wordIndexes) == 0 {
 		return wordIndex == 0 || next.Has(unitTags...) || typed.IsWord() && !typed.IsNumber() && !typed.IsFunctionWord()
 	}
-	if typed.Has(vocabulary.Recipient) && (next.IsUnknownWord() || next.Has(vocabulary.Homonym)) {
-		return false
-	}
-	if alignment.startsDuration(cursor) {
+	if alignment.startsRecipient(cursor) || alignment.startsDuration(cursor) {
 		return false
 	}
 	followsPreviousWord := alignment.wordIndexes[len(alignment.wordIndexes)-1] == wordIndex-1
 	return followsPreviousWord || next.Has(unitTags...) || len(typed.Text) >= minSizeDigitCount && typed.IsNumeric()
+}
+
+// startsRecipient reports whether the "a" at the cursor leads to a person. It does in "vitamina a Rosa",
+// but not in "olla a presión".
+func (alignment *alignment) startsRecipient(cursor *token.Cursor) bool {
+	next := cursor.Sentence.At(cursor.Index + 1)
+	mayBePerson := next.IsUnknownWord() || next.Has(vocabulary.Homonym)
+	return cursor.Peek().Has(vocabulary.Recipient) && mayBePerson && !alignment.hasNameWord(next.Text)
 }
 
 // startsDuration reports whether a time unit that the name lacks follows the number at the cursor.
@@ -107,8 +112,12 @@ func (alignment *alignment) startsDuration(cursor *token.Cursor) bool {
 	unit := cursor.Sentence.At(cursor.Index + 1)
 	isTimeUnit := unit.Has(vocabulary.MinuteUnit, vocabulary.DayUnit, vocabulary.MonthUnit) &&
 		!unit.Has(vocabulary.RelativeDay, vocabulary.DayNumberPrefix)
-	return isTimeUnit && !slices.ContainsFunc(alignment.name.words, func(word string) bool {
-		return alignment.rules.compareWords(unit.Text, word) == identical
+	return isTimeUnit && !alignment.hasNameWord(unit.Text)
+}
+
+func (alignment *alignment) hasNameWord(typed string) bool {
+	return slices.ContainsFunc(alignment.name.words, func(word string) bool {
+		return alignment.rules.compareWords(typed, word) == identical
 	})
 }
 

@@ -15,6 +15,7 @@ var testCatalog = catalog.Catalog{
 	Contacts: []catalog.Entry{
 		{Name: "Ana"}, {Name: "Ana Robles"}, {Name: "María González"}, {Name: "María Fernanda Ibarra"},
 		{Name: "Sofía de la Cruz"}, {Name: "Marcus Green"}, {Name: "Sara Hale"}, {Name: "Sarah Nguyen"},
+		{Name: "Christina Vogel"}, {Name: "Yolanda Soto"},
 	},
 	Products: []catalog.Entry{
 		{Name: "Green Tea", SKU: "GT-201"}, {Name: "Green Tea Extract"}, {Name: "Omega 3", SKU: "A-150"},
@@ -62,6 +63,17 @@ func TestATypoMatchesOnlyWhenNothingMatchesExactly(t *testing.T) {
 	for text, expected := range map[string]string{
 		"marcsu": "Marcus Green",
 		"sara":   "Sara Hale",
+	} {
+		assert.Equal(t, expected, joinNames(findMatches(text).Contacts), text)
+	}
+}
+
+func TestANameMatchesAnotherSpellingOfOneSound(t *testing.T) {
+	t.Parallel()
+	for text, expected := range map[string]string{
+		"sophia":   "Sofía de la Cruz",
+		"kristina": "Christina Vogel",
+		"llolanda": "Yolanda Soto",
 	} {
 		assert.Equal(t, expected, joinNames(findMatches(text).Contacts), text)
 	}

@@ -36,10 +36,11 @@ type fieldAnalyzer struct {
 
 func newFieldAnalyzer(message []token.Token, rules matchRules) *fieldAnalyzer {
 	messageWords := listDistinctWords(message)
+	spellings := slices.Concat(messageWords, listInitialVariants(messageWords))
 	return &fieldAnalyzer{
 		rules:          rules,
 		messageWords:   messageWords,
-		prefixFilter:   token.NewPrefixFilter(strings.Join(messageWords, " ")),
+		prefixFilter:   token.NewPrefixFilter(strings.Join(spellings, " ")),
 		compactMessage: joinTokens(message),
 		fieldsByText:   map[string]*nameField{},
 		exactWords:     map[string]bool{},
@@ -97,7 +98,7 @@ func (analyzer *fieldAnalyzer) analyzeField(text string) *nameField {
 // similarity of any. It records the exact matches.
 func (analyzer *fieldAnalyzer) compareWithMessage(word string) (similarWords []string, best similarity) {
 	for _, typed := range analyzer.messageWords {
-		if !hasSimilarStart(typed, word) {
+		if !hasSimilarStart(typed, word) && !startsWithSameSound(typed, word) && !startsWithSameSound(word, typed) {
 			continue
 		}
 		current := analyzer.rules.compareWords(typed, word)
@@ -119,7 +120,7 @@ func (analyzer *fieldAnalyzer) mayContinueName(word token.Token) bool {
 	return !word.IsWord() || strings.Contains(analyzer.compactMessage, prefix) || isConnector(word.Text)
 }
 
-// hasSimilarStart is a fast precondition of every similarity: a typo, an ending or a joined word leaves
+// hasSimilarStart is a fast precondition: a one-letter typo, an ending or a joined word leaves
 // one of the first two letters among the first two.
 func hasSimilarStart(a, b string) bool {
 	return a[0] == b[0] || len(a) > 1 && len(b) > 1 && (a[1] == b[1] || a[0] == b[1] || a[1] == b[0])

@@ -47,7 +47,7 @@ func compareContactWords(typed, word string) similarity {
 	switch {
 	case typed == word:
 		return identical
-	case min(len(typed), len(word)) < minTypoLength || !token.IsOneEditApart(typed, word):
+	case min(len(typed), len(word)) < minTypoLength || !isMisspelling(typed, word):
 		return different
 	case isFeminineForm(typed, word) || isFeminineForm(word, typed):
 		return different
@@ -57,6 +57,10 @@ func compareContactWords(typed, word string) similarity {
 	default:
 		return possibleTypo
 	}
+}
+
+func isMisspelling(typed, word string) bool {
+	return token.IsOneEditApart(typed, word) || isDigraphVariant(typed, word)
 }
 
 // isFeminineForm reports whether the names belong to two people: Maria and Mario, Luisa and Luis.
@@ -77,8 +81,8 @@ func compareProductWords(typed, word string) similarity {
 		return identical
 	}
 	typedSingular, wordSingular := strings.TrimSuffix(typed, "s"), strings.TrimSuffix(word, "s")
-	isTypo := token.IsOneEditApart(typed, word) || token.IsOneEditApart(typedSingular, wordSingular) ||
-		token.IsOneEditApart(strings.TrimSuffix(typed, "es"), word)
+	isTypo := isMisspelling(typed, word) || isMisspelling(typedSingular, wordSingular) ||
+		isMisspelling(strings.TrimSuffix(typed, "es"), word)
 	switch {
 	case !isTypo || min(len(typed), len(word)) < minTypoLength:
 		return different

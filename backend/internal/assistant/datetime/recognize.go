@@ -2,6 +2,8 @@
 package datetime
 
 import (
+	"slices"
+
 	"holadia/backend/internal/assistant/token"
 	"holadia/backend/internal/assistant/vocabulary"
 )
@@ -72,13 +74,19 @@ func Recognize(sentence *token.Sentence, isMonthFirst bool) Expressions {
 		readTime, readTimeRange, readNamedHour, readDayPeriod,
 	}
 	for start := 0; start < len(sentence.Tokens); start++ {
-		if longest := readLongest(sentence, start, rules); longest.fields != nil {
+		longest := readLongest(sentence, start, rules)
+		if longest.fields != nil && !slices.ContainsFunc(sentence.Tokens[start:longest.End], isNumberInNoun) {
 			sentence.AssignRole(longest.Span, token.DateTimeRole)
 			result.expressions = append(result.expressions, longest)
 			start = longest.End - 1
 		}
 	}
 	return result
+}
+
+// isNumberInNoun matches the numbers of "1 on 1", which state neither a day nor an hour.
+func isNumberInNoun(current token.Token) bool {
+	return current.IsNumber() && current.Has(vocabulary.AppointmentNoun)
 }
 
 // readLongest tries every rule at start, and again after a preposition and an article there.

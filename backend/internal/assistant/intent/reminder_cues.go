@@ -67,10 +67,11 @@ func isImperativeTask(cursor *token.Cursor, facts Facts) bool {
 	next := cursor.Sentence.At(verb.End)
 	isMeeting := cursor.IsAt(vocabulary.AppointmentNoun) || next.Has(vocabulary.MeetVerb) // call with Ana
 	isNoun := next.Has(vocabulary.Topic) && !next.Has(vocabulary.Of)                      // text from Ana
+	isSubject := next.Has(vocabulary.Copula, vocabulary.ContactActivity)                  // Chase is away
 	isSale := facts.IsListOnly && facts.HasQuantity && !facts.HasDate                     // sell 2 shakes to Ana
 	isWish := cursor.PeekPrevious().Has(vocabulary.Wish) && (!facts.hasMoment() || facts.HasKnownProduct)
 	switch {
-	case !ok || isMeeting || isNoun || isSale || isWish || cursor.IsAt(vocabulary.Cancellation) && !facts.hasMoment():
+	case !ok, isMeeting, isNoun, isSubject, isSale, isWish, cursor.IsAt(vocabulary.Cancellation) && !facts.hasMoment():
 		return false
 	case cursor.IsAt(vocabulary.LookupVerb) && verb.Tag != vocabulary.ContactVerb: // check the stock on Friday
 		return facts.HasDate && !cursor.Sentence.Contains(vocabulary.AgendaSubject, vocabulary.TotalsSubject)

@@ -1,12 +1,14 @@
 package intent
 
 import (
+	"holadia/backend/internal/assistant/number"
 	"holadia/backend/internal/assistant/token"
 	"holadia/backend/internal/assistant/vocabulary"
 )
 
 func isSaleCue(sentence *token.Sentence, index int, facts Facts) bool {
-	cue, ok := sentence.GetPhrase(index, vocabulary.SellVerb, vocabulary.BuyVerb, vocabulary.TransferVerb, vocabulary.SaleNoun)
+	cue, ok := sentence.GetPhrase(index, vocabulary.SellVerb, vocabulary.BuyVerb, vocabulary.TransferVerb,
+		vocabulary.ReceiptVerb, vocabulary.InstallmentVerb, vocabulary.SaleNoun)
 	if !ok || !isAsserted(sentence, index) || !isNewSale(sentence, cue, facts) {
 		return false
 	}
@@ -18,10 +20,20 @@ func isSaleCue(sentence *token.Sentence, index int, facts Facts) bool {
 	case vocabulary.TransferVerb:
 		hasBuyer := facts.HasPerson || facts.HasQuantity && sentence.At(index-1).Has(vocabulary.Pronoun, vocabulary.Relation)
 		return hasBuyer && (facts.HasKnownProduct || facts.HasContact && facts.HasSeveralUnits)
+	case vocabulary.ReceiptVerb:
+		return facts.HasPerson && facts.HasKnownProduct && sentence.Contains(vocabulary.SaleSource)
+	case vocabulary.InstallmentVerb:
+		return facts.HasPerson && isAtCountedProduct(sentence.NewCursor(cue.End))
 	default:
 		return followsCreateVerb(sentence, index) || facts.HasKnownProduct && facts.HasQuantity ||
 			isAtOpening(sentence, index) && (facts.HasPerson || facts.HasKnownProduct)
 	}
+}
+
+// isAtCountedProduct matches "2 batidos", but not "200 del batido".
+func isAtCountedProduct(cursor *token.Cursor) bool {
+	_, hasCount := number.ReadCount(cursor)
+	return hasCount && number.IsBeforeProduct(cursor)
 }
 
 // isNewSale rules out a future or cancelled sale, a summary ("sold 30 this month") and a purchase

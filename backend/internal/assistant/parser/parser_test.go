@@ -56,6 +56,21 @@ func TestAnUnknownProductKeepsItsName(t *testing.T) {
 	}`, encodeJSON(t, response.ProposedAction))
 }
 
+func TestAPartialPaymentIsNotASale(t *testing.T) {
+	t.Parallel()
+	assert.Nil(t, parse(t, "es-MX", "ana me abonó 200 del batido").ProposedAction)
+}
+
+func TestConsumingAProductIsNotASale(t *testing.T) {
+	t.Parallel()
+	assert.Nil(t, parse(t, "en-US", "ana had 2 shakes yesterday").ProposedAction)
+}
+
+func TestAStatementAboutANameThatIsAlsoAVerbIsNotATask(t *testing.T) {
+	t.Parallel()
+	assert.Nil(t, parse(t, "en-US", "chase works tomorrow").ProposedAction)
+}
+
 func TestTheReplyNamesWhatTheUserMustCheck(t *testing.T) {
 	t.Parallel()
 	for text, expected := range map[string]string{

@@ -70,10 +70,13 @@ func isVerbParticle(marker token.Token) bool {
 	return marker.Has(vocabulary.MotionVerb, vocabulary.Obligation, vocabulary.Future)
 }
 
-// isSubject matches the X of "X owes me" and "X: 2 shakes", but not of "hope you are well".
+// isSubject matches the X of "X owes me", "mañana llega X" and "X: 2 shakes", but not of "hope you
+// are well".
 func isSubject(sentence *token.Sentence, span token.Span) bool {
 	previous, next := sentence.At(span.Start-1), sentence.At(span.End)
-	if next.Has(vocabulary.DebtSubject, vocabulary.MeetVerb) {
+	hasPersonalVerb := previous.Has(vocabulary.PersonalVerb) ||
+		next.Has(vocabulary.PersonalVerb) && !previous.Has(vocabulary.Determiner) // la luz vuelve
+	if next.Has(vocabulary.DebtSubject, vocabulary.MeetVerb) || hasPersonalVerb && sentence.At(span.Start).IsContactWord {
 		return true
 	}
 	opensClause := sentence.GetClause(span.Start).Start == span.Start || previous.Role == token.DateTimeRole ||

@@ -72,6 +72,9 @@ func listMentions(sentence *token.Sentence, matches []catalog.Match) []mention {
 		}
 	}
 	for _, match := range matches {
+		if isVerbBeforeName(sentence, match, matches) {
+			continue
+		}
 		if span := extendName(sentence, match); span != match.Span {
 			addMention(mention{Span: span, confidence: max(rateUnknownName(sentence, span), possible)})
 		} else {
@@ -85,6 +88,17 @@ func listMentions(sentence *token.Sentence, matches []catalog.Match) []mention {
 	}
 	slices.SortFunc(mentions, func(a, b mention) int { return a.Start - b.Start })
 	return mentions
+}
+
+// isVerbBeforeName matches the first word of "chase Nigel" and "bill Ana", even when it names a contact.
+func isVerbBeforeName(sentence *token.Sentence, match catalog.Match, matches []catalog.Match) bool {
+	word := sentence.At(match.Start)
+	if !word.Has(vocabulary.TaskVerbs...) || word.EndsClause() || rateContext(sentence, match.Span) == strongContext {
+		return false
+	}
+	return slices.ContainsFunc(matches, func(next catalog.Match) bool {
+		return next.Start == match.End && next.HasFirstWord && sentence.At(next.Start).Role != token.DateTimeRole
+	})
 }
 
 // rateMatch accepts a full name or an exact first name anywhere. A surname, a typo or a name that

@@ -18,6 +18,9 @@ var English = indexLanguage(
 			"sched": "schedule", "schedual": "schedule", "scedual": "schedule", "skedule": "schedule",
 			"apointmant": "appointment", "tomarow": "tomorrow", "tommarow": "tomorrow",
 			"wensdy": "wednesday", "thersdy": "thursday", "rmnd": "remind", "bawt": "bought",
+			"soled": "sold", "selled": "sold", "sols": "sold", "aold": "sold", "dold": "sold",
+			"sild": "sold", "spld": "sold", "sokd": "sold", "buyed": "bought", "payed": "paid",
+			"piad": "paid", "tooked": "took", "tok": "took",
 		},
 		Keywords: strings.Fields(`bought purchased picked grabbed remind reminder remember forget
 			schedule appointment meeting calendar follow message coffee dinner breakfast cancel
@@ -63,6 +66,8 @@ var englishGrammar = phraseTable{
 		girl, woman, man, grandma, grandpa, niece, nephew, named`,
 	Relatives: `kid, kids, children, sons, daughters, parents, grandkids, family, baby, boyfriend,
 		girlfriend`,
+	PersonalVerb: `turns, arrives, leaves, returns, travels, graduates, pays, picks up,
+		gets back|paid|married, has a|her|his birthday`,
 	Homonym: `will, may, april, june, august, bill, mark, hope, grace, joy, faith, rose, pat, sue, rob,
 		art, dawn, summer, autumn, amber, ginger, olive, honey, cherry, holly, ivy, lily, violet, ruby,
 		pearl, penny, chase, drew, grant, rich, frank, jack, ray, chip, candy, crystal, sage, green,

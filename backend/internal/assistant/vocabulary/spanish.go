@@ -14,7 +14,8 @@ var Spanish = indexLanguage(
 			"prox": "proximo", "ase": "hace", "boy": "voy", "kiere": "quiere", "ola": "hola",
 			"yamada": "llamada", "videoyamada": "videollamada", "yevar": "llevar",
 			"yevarle": "llevarle", "yebo": "llevo", "bisita": "visita",
-			"bisitar": "visitar", "kede": "quede", "kiero": "quiero",
+			"bisitar": "visitar", "kede": "quede", "kiero": "quiero", "konpro": "compro",
+			"agaro": "agarro", "recojio": "recogio", "cojio": "cogio",
 		},
 		Keywords: strings.Fields(`vendi vendimos compro compraron llevo recuerdame recordarme
 			recordatorio acuerdame avisame olvide agenda agendame agendar reunion videollamada
@@ -79,6 +80,8 @@ var spanishGrammar = phraseTable{
 		que se llama, de nombre`,
 	Relatives: `hijos, hijas, ninos, ninas, nietos, papas, padres, suegros, familia, bebe, novio,
 		novia`,
+	PersonalVerb: `cumple, cumple anos, cumpleanos, llega, regresa, vuelve, viaja, cobra, paga, recoge,
+		retira, se casa|gradua|muda|va`,
 	Homonym: `luz, rosa, sol, paz, cruz, flor, mar, alba, aurora, blanca, clara, dulce, estrella,
 		esperanza, gloria, consuelo, dolores, mercedes, pilar, rocio, soledad, victoria, angel, alma,
 		paloma, perla, violeta, margarita, jazmin, celeste, nieves, reyes, santos, domingo, julio,

@@ -28,6 +28,7 @@ const (
 	Honorific                    // Mrs., doña
 	Relation                     // neighbor, client
 	Relatives                    // kids, hijos
+	PersonalVerb                 // its subject is a person: arrives, cumple años
 	Homonym                      // a common word that is also a name: bill, luz
 	CommonWord                   // never the name of an unknown person or product
 	Idiom                        // a phrase whose words lose their own tags: sold out
@@ -49,6 +50,9 @@ const (
 	SellVerb        Tag = iota + 200 // sold
 	BuyVerb                          // bought
 	TransferVerb                     // took: a sale only when a product changes hands
+	ReceiptVerb                      // had: a sale only with a SaleSource
+	SaleSource                       // from me
+	InstallmentVerb                  // me abonó: a sale only before a counted product, otherwise a partial payment
 	PersonMarker                     // a person follows: bought by, told
 	SaleNoun                         // sale
 	CreateVerb                       // add, record
