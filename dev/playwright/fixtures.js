@@ -16,6 +16,10 @@ function forwardCodeRequests(page) {
   );
 }
 
+function buildAppPath(account) {
+  return `/?${new URLSearchParams(account && { session: JSON.stringify(getSession(account)) })}`;
+}
+
 /** Every test gets its own users and businesses, so it can change any data. */
 export const test = baseTest.extend({
   datasetName: ['demo', { option: true }],
@@ -50,14 +54,22 @@ export const test = baseTest.extend({
       const devToolsSession = await context.newCDPSession(page);
       await devToolsSession.send('Emulation.setSafeAreaInsetsOverride', { insets: safeAreaInsets });
 
-      const query = new URLSearchParams(account && { session: JSON.stringify(getSession(account)) });
-      await page.goto(`/?${query}`);
+      await page.goto(buildAppPath(account));
       return page;
     });
 
     await Promise.all(contexts.map((context) => context.close()));
     expect(pageErrors, 'uncaught page errors').toEqual([]);
   },
+
+  /** Like `openApp`, but the first pull stays pending. Returns `{page, completePull}`. */
+  openLoadingApp: ({ openApp }, provide) =>
+    provide(async (account) => {
+      const page = await openApp();
+      const firstPull = new Promise((resolve) => page.route('**/sync/pull*', resolve, { times: 1 }));
+      await page.goto(buildAppPath(account));
+      return { page, completePull: async () => (await firstPull).continue() };
+    }),
 
   /** The owner of a seeded business, with `coOwner` and `records`. */
   demoAccount: async ({ backend, datasetName }, provide) => {

@@ -1,52 +1,58 @@
 import { expect, test } from '../playwright/sceneFixtures';
-
-async function openCalendar(page, t) {
-  await page.getByRole('tab', { name: t('tabs.more') }).click();
-  await page
-    .getByRole('button', { name: t('more:tiles.calendar') })
-    .last()
-    .click();
-}
+import { createScreenActions } from '../playwright/screenActions';
 
 test('agenda', async ({ demoPage: page, t, captureScreen }) => {
-  await openCalendar(page, t);
+  const { openMoreTile, pressButton } = createScreenActions(page, t);
+  await openMoreTile('calendar');
   await expect(page.getByRole('checkbox').first()).toBeVisible();
   await captureScreen(page, 'week');
 
-  await page.getByRole('button', { name: t('calendar:month.show') }).click();
+  await pressButton(t('calendar:month.show'));
   await captureScreen(page, 'month');
 
-  await page.getByRole('button', { name: /^Product demo/ }).click();
+  await pressButton(t('calendar:week.show'));
+  await pressButton(/^Product demo/);
   await captureScreen(page, 'edit-appointment');
 
-  await page
-    .getByRole('button', { name: t('optionalLabel', { label: t('calendar:contact') }) })
-    .first()
-    .click();
+  await pressButton(`${t('optionalLabel', { label: t('calendar:contact') })}, Carmen`);
   await captureScreen(page, 'contact-picker');
-  await page.keyboard.press('Escape');
 
-  await page.getByRole('button', { name: t('moreActions') }).click();
+  await page.keyboard.press('Escape');
+  await pressButton(t('moreActions'));
   await captureScreen(page, 'appointment-menu');
 
-  await page.getByRole('button', { name: t('delete') }).click();
+  await pressButton(t('calendar:cancelAppointment'));
+  await expect(page.getByText(t('calendar:appointment.editTitle'))).toHaveCount(0);
+  await captureScreen(page, 'cancelled');
+
+  await pressButton(/^Product demo/);
+  await expect(page.getByText(t('calendar:cancelledNotice'))).toBeVisible();
+  await captureScreen(page, 'edit-cancelled');
+
+  await pressButton(t('moreActions'));
+  await pressButton(t('calendar:appointment.delete'));
   await expect(page.getByText(t('calendar:appointment.deleteTitle'))).toBeVisible();
   await captureScreen(page, 'delete-dialog');
 });
 
-test('first reminder', async ({ emptyPage: page, t, captureScreen }) => {
-  await openCalendar(page, t);
-  await expect(page.getByText(t('calendar:emptyTitle'))).toBeVisible();
+test('first reminder', async ({ openLoadingApp, emptyAccount, t, captureScreen }) => {
+  const { page, completePull } = await openLoadingApp(emptyAccount);
+  const { openMoreTile, pressButton } = createScreenActions(page, t);
+  await openMoreTile('calendar');
+  await captureScreen(page, 'loading');
+
+  await completePull();
+  await expect(page.getByText(t('calendar:emptyTitle')).last()).toBeVisible();
   await captureScreen(page, 'empty');
 
-  await page.getByRole('button', { name: t('calendar:emptyAction') }).click();
+  await pressButton(t('calendar:emptyAction'));
   await captureScreen(page, 'add-sheet');
 
-  await page.getByRole('button', { name: t('calendar:reminder.description') }).click();
-  await page.getByRole('button', { name: t('calendar:reminder.save') }).click();
+  await pressButton(t('calendar:reminder.description'));
+  await pressButton(t('calendar:reminder.save'));
   await captureScreen(page, 'reminder-errors');
 
   await page.getByLabel(t('calendar:reminder.textLabel')).fill(t('calendar:reminder.textPlaceholder'));
-  await page.getByRole('button', { name: t('components:close') }).click();
+  await pressButton(t('components:close'));
   await captureScreen(page, 'discard-dialog');
 });

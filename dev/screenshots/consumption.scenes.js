@@ -17,9 +17,13 @@ test('history', async ({ demoPage: page, t, captureScreen }) => {
   await captureScreen(page, 'delete');
 });
 
-test('new business', async ({ emptyPage: page, t, captureScreen }) => {
+test('new business', async ({ openLoadingApp, emptyAccount, t, captureScreen }) => {
+  const { page, completePull } = await openLoadingApp(emptyAccount);
   const actions = createInventoryActions(page, t);
   await actions.openMoreTile('consumption');
+  await captureScreen(page, 'loading');
+
+  await completePull();
   await expect(page.getByRole('heading', { name: t('consumption:emptyTitle') })).toBeVisible();
   await captureScreen(page, 'empty');
 

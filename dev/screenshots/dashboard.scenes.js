@@ -1,7 +1,7 @@
 import { toLocalDate } from 'frontend/src/utils/dates';
 import { buildContact, buildProduct, buildProductSale } from 'frontend/test/factories';
 
-import { createOwner, getSession, pushRecords } from '../lib/accounts';
+import { createOwner, pushRecords } from '../lib/accounts';
 import { expect, test } from '../playwright/sceneFixtures';
 import { createScreenActions } from '../playwright/screenActions';
 
@@ -36,14 +36,12 @@ test('six months', async ({ demoPage: page, t, captureScreen }) => {
   await captureScreen(page, 'partner-form-error');
 });
 
-test('new business', async ({ openApp, emptyAccount, t, captureScreen }) => {
-  const page = await openApp();
-  const firstPull = new Promise((resolve) => page.route('**/sync/pull*', resolve, { times: 1 }));
-  await page.goto(`/?${new URLSearchParams({ session: JSON.stringify(getSession(emptyAccount)) })}`);
+test('new business', async ({ openLoadingApp, emptyAccount, t, captureScreen }) => {
+  const { page, completePull } = await openLoadingApp(emptyAccount);
   await createScreenActions(page, t).openMoreTile('dashboard');
   await captureScreen(page, 'loading');
 
-  await (await firstPull).continue();
+  await completePull();
   await expect(page.getByText(t('dashboard:chart.empty'))).toBeVisible();
   await captureScreen(page, 'no-data');
 

@@ -85,9 +85,13 @@ test('detail', async ({ demoPage: page, t, captureScreen }) => {
   await captureScreen(page, 'edit-lot');
 });
 
-test('new business', async ({ emptyPage: page, emptyAccount, t, captureScreen }) => {
+test('new business', async ({ openLoadingApp, emptyAccount, t, captureScreen }) => {
+  const { page, completePull } = await openLoadingApp(emptyAccount);
   const actions = createInventoryActions(page, t);
   await actions.openMoreTile('products');
+  await captureScreen(page, 'loading');
+
+  await completePull();
   await expect(page.getByText(t('inventory:empty.all.title'))).toBeVisible();
   await captureScreen(page, 'empty');
 
@@ -118,6 +122,11 @@ test('new business', async ({ emptyPage: page, emptyAccount, t, captureScreen })
   await actions.openProduct(product.name);
   await captureScreen(page, 'detail-empty');
 
+  await actions.pressButton('inventory:productForm.editTitle');
+  await expect(page.getByText(t('inventory:productForm.save'))).toBeVisible();
+  await captureScreen(page, 'edit-product');
+
+  await actions.pressClose();
   const sale = buildProductSale(product, { contactId: contact.id, qty: 2, date: '2026-12-01' });
   await pushRecords(emptyAccount, { sale: [sale] });
   await expect(page.getByText(t('inventory:detail.oversoldNotice', { count: 2 }))).toBeVisible();

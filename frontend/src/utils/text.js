@@ -1,3 +1,9 @@
+const NO_BREAK_SPACE = '\u00A0';
+
+export function preventLineBreaks(text) {
+  return text.replaceAll(' ', NO_BREAK_SPACE);
+}
+
 export function capitalizeText(text) {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }

@@ -47,7 +47,7 @@ export async function logUse({ productName = 'Vanilla Shake', qty = 1 } = {}) {
   await pressButton(/^Product, /);
   await pressButton(productName);
   await enterText('Quantity', String(qty));
-  await pressButton('Save use');
+  await pressButton('Save entry');
 }
 
 /** Checks the figure on Product detail. */

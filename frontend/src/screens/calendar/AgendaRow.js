@@ -79,7 +79,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   time: { width: 68 },
   card: { flex: 1 },
-  content: { gap: spacing.cardGap, paddingStart: spacing.md, paddingEnd: 0, paddingVertical: spacing.md },
+  content: { gap: spacing.cardGap, paddingStart: spacing.md, paddingVertical: spacing.md },
   closedTitle: { textDecorationLine: 'line-through' },
   checkbox: { alignItems: 'center' },
 });

@@ -50,7 +50,7 @@ test('logs another unit from the product’s row', async () => {
   await renderConsumption([buildIntake('2027-02-26')]);
 
   await pressButton('Log use of Vanilla Shake');
-  await pressButton('Save use');
+  await pressButton('Save entry');
 
   expect(screen.getByText('Restock Mar 20')).toBeOnTheScreen();
 });
@@ -74,7 +74,7 @@ test('moves the restock date when an intake is edited', async () => {
 
   await pressButton('Mar 5 · 1 unit');
   await enterDateTime('Date', '2027-03-08');
-  await pressButton('Save use');
+  await pressButton('Save entry');
 
   expect(screen.getByText('Restock Mar 18')).toBeOnTheScreen();
 });
@@ -83,7 +83,7 @@ test('shows the empty state after the only intake is deleted', async () => {
   await renderConsumption([buildIntake('2027-03-05')]);
 
   await pressButton('Mar 5 · 1 unit');
-  await pressButton('Delete use');
+  await pressButton('Delete entry');
   await pressButton('Delete');
 
   expect(screen.getByText('Track what you use')).toBeOnTheScreen();

@@ -42,7 +42,7 @@ export default function TopSales({ month }) {
             key={product.id}
             leading={<ProductTile product={product} />}
             title={product.name}
-            subtitle={joinDetails([t('unitCount', { count: unitCount }), describePoints(points)])}
+            subtitle={joinDetails([t('inventory:unitCount', { count: unitCount }), describePoints(points)])}
             trailing={formatCurrency(amount)}
             onPress={() => navigation.navigate('ProductDetail', { id: product.id })}
           />

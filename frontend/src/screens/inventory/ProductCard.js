@@ -2,12 +2,10 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks/useFormatters';
-import { joinDetails } from '../../utils/text';
+import { joinDetails, preventLineBreaks } from '../../utils/text';
 import ProductCardFrame from './ProductCardFrame';
 import StockBadges from '../shared/StockBadges';
 import UnitFigure from './UnitFigure';
-
-const NO_BREAK_SPACE = '\u00A0';
 
 /** @param {import('../../domain/stock').ProductStock} props.stock */
 function ProductCard({ stock }) {
@@ -15,8 +13,7 @@ function ProductCard({ stock }) {
   const { formatCurrency, formatShortDate } = useFormatters();
   const { product, onHandCount, nextExpiry } = stock;
   const expiryText =
-    nextExpiry &&
-    t('list.expiresOn', { date: formatShortDate(nextExpiry.date) }).replaceAll(' ', NO_BREAK_SPACE);
+    nextExpiry && preventLineBreaks(t('list.expiresOn', { date: formatShortDate(nextExpiry.date) }));
 
   return (
     <ProductCardFrame

@@ -22,12 +22,17 @@ async function renderDetail(records) {
   return phone;
 }
 
-test('shows the figures and the last editor', async () => {
+test('shows the stock, the units sold and the next expiry', async () => {
   await renderDetail({ stockLot: [buildLot({ expiresOn: '2027-03-16' })], sale: [buildShakeSale(3)] });
 
   expectStockCount(7);
   expect(screen.getByLabelText('Sold, 3')).toBeOnTheScreen();
   expect(screen.getByLabelText('Next expiry, 6 days')).toBeOnTheScreen();
+});
+
+test('shows the last editor', async () => {
+  await renderDetail();
+
   expect(screen.getByText(/^Edited by rosa@example.com/)).toBeOnTheScreen();
 });
 

@@ -96,7 +96,7 @@ export default function ProductsScreen({ navigation, route }) {
         hasCardGap
         keyboardDismissMode="on-drag"
         header={hasProducts && listHeader}
-        skeleton={<ListSkeleton leading="tile" rowCount={6} />}
+        skeleton={<ListSkeleton variant="cards" leading="tile" />}
         emptyState={<ProductsEmptyState query={query} filter={filter} />}
       />
       {isOrderList && items.length > 0 && <ShareOrderFooter items={items} />}

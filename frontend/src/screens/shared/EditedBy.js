@@ -4,8 +4,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../components';
 import { spacing } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
-
-const NO_BREAK_SPACE = '\u00A0';
+import { preventLineBreaks } from '../../utils/text';
 
 /** The closing line of a record's screen: who last edited `record`, and when. */
 export default function EditedBy({ record }) {
@@ -16,7 +15,7 @@ export default function EditedBy({ record }) {
   if (!record.editedBy) {
     return null;
   }
-  const dateTime = formatDateTime(record.editedAt).replaceAll(' ', NO_BREAK_SPACE);
+  const dateTime = preventLineBreaks(formatDateTime(record.editedAt));
   return (
     <AppText variant="caption" color="textSecondary" align="center" style={styles.text}>
       {t('editedBy', { email: record.editedBy, dateTime })}

@@ -41,7 +41,5 @@ export default {
   },
   topProducts: 'Top products',
   topClients: 'Top clients',
-  unitCount_one: '{{count}} unit',
-  unitCount_other: '{{count}} units',
   noSalesMessage: 'Your top products and clients will show up here.',
 };

@@ -23,7 +23,7 @@ export default {
   empty: {
     all: {
       title: 'No products yet',
-      message: 'Add what you sell to follow its stock, expiry dates, points and profit.',
+      message: 'Add what you sell to track its stock, expiry dates, points and profit.',
     },
     expiring: {
       title: 'Nothing expires soon',
@@ -153,7 +153,8 @@ export default {
     title: 'Remove from stock',
     reason: 'Reason',
     reasons: { gift: 'Gift', damaged: 'Damaged', expired: 'Expired' },
-    quantityHint: 'This lot has {{count}} left.',
+    quantityHint_one: 'This lot has {{count}} unit left.',
+    quantityHint_other: 'This lot has {{count}} units left.',
     writeOff: 'Write off',
     writeOffHint: 'Take the expired units off your records',
   },

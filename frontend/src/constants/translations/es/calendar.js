@@ -18,7 +18,7 @@ export default {
   cancelAppointment: 'Cancelar cita',
   reopen: 'Marcar como pendiente',
   openContact: 'Ver contacto',
-  rescheduleHint: 'Elige una fecha futura para que vuelva a estar pendiente.',
+  rescheduleHint: 'Para reprogramar, elige una fecha futura.',
   timeRequired: 'Elige una hora.',
   statusChanged: {
     done: 'Marcado como listo',

@@ -41,7 +41,5 @@ export default {
   },
   topProducts: 'Productos más vendidos',
   topClients: 'Mejores clientes',
-  unitCount_one: '{{count}} unidad',
-  unitCount_other: '{{count}} unidades',
   noSalesMessage: 'Aquí aparecerán tus mejores productos y clientes.',
 };

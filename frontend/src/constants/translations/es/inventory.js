@@ -29,7 +29,7 @@ export default {
   empty: {
     all: {
       title: 'Aún no hay productos',
-      message: 'Agrega lo que vendes para seguir sus existencias, vencimientos, puntos y ganancia.',
+      message: 'Agrega lo que vendes para llevar el control de existencias, vencimientos, puntos y ganancia.',
     },
     expiring: {
       title: 'Nada vence pronto',
@@ -111,8 +111,8 @@ export default {
     receipt_other: '{{count}} recibidas, {{date}}',
     remainingCount_one: 'Queda {{count}}',
     remainingCount_other: 'Quedan {{count}}',
-    left_one: 'queda',
-    left_other: 'quedan',
+    left_one: 'unidad',
+    left_other: 'unidades',
     showEmpty_one: 'Mostrar {{count}} lote vacío',
     showEmpty_other: 'Mostrar {{count}} lotes vacíos',
     hideEmpty: 'Ocultar lotes vacíos',
@@ -134,7 +134,7 @@ export default {
     newTitle: 'Nuevo producto',
     editTitle: 'Editar producto',
     daysUnit: 'días',
-    daysHint: 'Marca la recompra. Escribe 0 si no se acaba.',
+    daysHint: 'Con esto calculamos la recompra. Escribe 0 si no se acaba.',
     firstLotQuantity: 'Unidades que tienes ahora',
     save: 'Guardar producto',
     saved: 'Producto guardado',
@@ -163,7 +163,8 @@ export default {
     title: 'Dar de baja',
     reason: 'Motivo',
     reasons: { gift: 'Regalo', damaged: 'Dañado', expired: 'Vencido' },
-    quantityHint: 'Este lote tiene {{count}}.',
+    quantityHint_one: 'En este lote queda {{count}} unidad.',
+    quantityHint_other: 'En este lote quedan {{count}} unidades.',
     writeOff: 'Dar de baja',
     writeOffHint: 'Quita de tu registro las unidades vencidas',
   },
