@@ -68,6 +68,7 @@ export function listProductRows({ records, today }) {
 
 /** One row for each line. The sale's unpaid amount is on its first line, so that the column can be summed. */
 export function listSaleRows(context) {
+  const { currency } = getBusiness(context.records);
   return listOldestFirst(context.records, 'sale').flatMap((sale) =>
     sale.lines.map((line, lineIndex) => {
       const { amount, profit } = computeTotals([line]);
@@ -79,7 +80,7 @@ export function listSaleRows(context) {
         unitPoints: line.points,
         total: amount,
         profit,
-        unpaidAmount: lineIndex === 0 ? getUnpaidAmount(sale, getBusiness(records).currency) : null,
+        unpaidAmount: lineIndex === 0 ? getUnpaidAmount(sale, currency) : null,
       };
     }),
   );
