@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,7 +19,8 @@ const SUGGESTED_QUERY_TYPES = ['balances', 'monthTotals', 'myDay', 'expiring', '
 export default function ChatFooter({ onSend }) {
   const { t } = useTranslation('assistant');
   const { colors } = useTheme();
-  const hasSnackbar = useFeedback((feedback) => feedback.snackbar !== null);
+  const isFocused = useIsFocused();
+  const hasSnackbar = useFeedback((feedback) => isFocused && feedback.snackbar !== null);
   const unavailableReason = useUnavailableReason();
   const paddingBottom = useBottomInset() + spacing.md;
   const [composerHeight, setComposerHeight] = useState(0);
