@@ -65,6 +65,31 @@ test('a request without a response times out, and Retry gets the card', async ({
   await expect(page.getByText('2 × Vanilla Shake')).toBeVisible();
 });
 
+test.describe('on a small phone', () => {
+  test.use({ viewport: { width: 360, height: 640 } });
+
+  test('a card that is taller than the list opens at its heading', async ({ emptyPage: page, t }) => {
+    const chat = await openChat(page, t);
+
+    await chat.askAssistant('sold 2 lipsticks to Nora');
+
+    await expect(page.getByRole('button', { name: 'Create new contact' })).toBeInViewport({ ratio: 1 });
+    await expect(page.getByText('sold 2 lipsticks to Nora')).not.toBeInViewport();
+    await expect(page.getByRole('button', { name: 'Client, Choose' })).toBeInViewport({ ratio: 1 });
+  });
+
+  test('the last row stays in view when the list shrinks', async ({ emptyPage: page, t }) => {
+    const chat = await openChat(page, t);
+    await chat.askAssistant('sold two shakes to Ana today');
+    await chat.askAssistant('Who owes me?');
+    await expect(page.getByText('Nobody owes you')).toBeInViewport({ ratio: 1 });
+
+    await page.setViewportSize({ width: 360, height: 480 });
+
+    await expect(page.getByText('Nobody owes you')).toBeInViewport({ ratio: 1 });
+  });
+});
+
 test.describe('in Mexico City', () => {
   test.use({ timezoneId: 'America/Mexico_City' });
 

@@ -30,6 +30,17 @@ test('saves the points of several partners at once', async () => {
   expect(screen.getByText('915.5')).toBeOnTheScreen();
 });
 
+test('syncs the points that were saved offline', async () => {
+  const phone = await renderTeamPoints();
+  await phone.setConnected(false);
+  await enterText('Points for Will', '215');
+  await pressButton('Save 1 change');
+
+  await phone.setConnected(true);
+
+  expect(listServerPoints(phone, will)).toMatchObject([{ month: '2027-03', points: '215' }]);
+});
+
 test('clearing an input removes the points of that month', async () => {
   const phone = await renderTeamPoints();
 
