@@ -1,6 +1,6 @@
 import { weakMapMemoize } from 'reselect';
 
-import { compareValues, groupBy, sumBy } from '../utils/collections';
+import { compareValues, groupBy, listFirstSorted, sumBy } from '../utils/collections';
 import { addMonths, countDaysBetween, countDaysInMonth, getMonth, listMonthsEndingAt } from '../utils/dates';
 import {
   divideDecimals,
@@ -90,13 +90,14 @@ export function listChartPoints(records, selectedMonth, today) {
 
 /** Returns the groups whose sale lines have the highest amounts, highest first. */
 function listTopGroups(groupsById, listLines) {
-  return Array.from(groupsById, ([id, group]) => ({
+  const entries = Array.from(groupsById, ([id, group]) => ({
     id,
     group,
     amount: sumLineField(listLines(group), 'unitPrice'),
-  }))
-    .sort((left, right) => compareValues(right.amount, left.amount) || compareValues(left.id, right.id))
-    .slice(0, TOP_ENTRY_COUNT);
+  }));
+  const compareEntries = (left, right) =>
+    compareValues(right.amount, left.amount) || compareValues(left.id, right.id);
+  return listFirstSorted(entries, compareEntries, TOP_ENTRY_COUNT);
 }
 
 const listTopLineGroups = weakMapMemoize((sales) => {

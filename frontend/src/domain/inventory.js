@@ -1,11 +1,12 @@
 import { weakMapMemoize } from 'reselect';
 
 import { sumBy } from '../utils/collections';
+import { addDays } from '../utils/dates';
 import { fromFixedPoint, toFixedPoint } from '../utils/decimal';
 import { createSearchMatcher, normalizeSearchText } from '../utils/searchText';
 import { sortByName } from './ordering';
 import { listRecords, listRecordsBy } from './records';
-import { getProductStock } from './stock';
+import { EXPIRY_WARNING_DAYS, getProductStock } from './stock';
 import { countProductUnits } from './stockReplay';
 
 const PREDICATES_BY_FILTER = {
@@ -42,6 +43,16 @@ export function listInventory(records, today, { query = '', filter = 'all' } = {
     .filter(PREDICATES_BY_FILTER[filter]);
 }
 
+/** Replays the stock of only those products that have a lot near its expiry date. */
+export function countExpiringLots(records, today) {
+  const lastDate = addDays(today, EXPIRY_WARNING_DAYS);
+  const isNearExpiry = ({ expiresOn }) => Boolean(expiresOn) && today <= expiresOn && expiresOn <= lastDate;
+  const products = listRecords(records, 'product').filter((product) =>
+    listRecordsBy(records, 'stockLot', 'productId', product.id).some(isNearExpiry),
+  );
+  return sumBy(products, (product) => getProductStock(records, product, today).expiringLotCount);
+}
+
 /**
  * Totals the sellable stock, including what is left of archived products.
  *
@@ -52,7 +63,7 @@ export function getInventoryTotals(records, today) {
   return {
     unitCount: sumBy(stocks, (stock) => stock.onHandCount),
     costValue: fromFixedPoint(stocks.reduce((sum, stock) => sum + getCostValue(stock), 0n)),
-    expiringLotCount: sumBy(stocks, (stock) => stock.expiringLotCount),
+    expiringLotCount: countExpiringLots(records, today),
   };
 }
 

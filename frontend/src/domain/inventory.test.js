@@ -1,5 +1,5 @@
 import { buildProduct, buildRecords, buildStockLot } from '../../test/factories';
-import { getInventoryTotals, listInventory, searchProducts } from './inventory';
+import { countExpiringLots, getInventoryTotals, listInventory, searchProducts } from './inventory';
 
 const TODAY = '2027-03-10';
 const records = buildRecords({
@@ -31,6 +31,15 @@ test.each([
   ['archived', ['archived']],
 ])('the filter %s lists %j', (filter, expected) => {
   expect(listInventory(records, TODAY, { filter }).map((stock) => stock.product.id)).toEqual(expected);
+});
+
+test.each([
+  ['2027-04-04', 1],
+  ['2027-04-05', 0],
+  ['2028-11-30', 0],
+  ['2028-12-01', 1],
+])('on %s, %i lots are expiring', (today, expected) => {
+  expect(countExpiringLots(records, today)).toBe(expected);
 });
 
 test('totals the sellable units and their cost', () => {

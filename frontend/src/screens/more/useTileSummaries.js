@@ -4,7 +4,7 @@ import { getReceivables } from '../../domain/balances';
 import { getAgenda } from '../../domain/calendar';
 import { listConsumptionSummaries } from '../../domain/consumption';
 import { getGoalProgress } from '../../domain/dashboard';
-import { getInventoryTotals } from '../../domain/inventory';
+import { countExpiringLots, getInventoryTotals } from '../../domain/inventory';
 import { getMonthTotals } from '../../domain/saleTotals';
 import { countPartners } from '../../domain/team';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -36,10 +36,11 @@ export function useTileSummaries() {
   }
 
   function describeProducts() {
-    const { expiringLotCount, unitCount } = getInventoryTotals(records, today);
+    const expiringLotCount = countExpiringLots(records, today);
     if (expiringLotCount > 0) {
       return t('expiringLotCount', { count: expiringLotCount });
     }
+    const { unitCount } = getInventoryTotals(records, today);
     return t('common:inStock', { unitCount: formatNumber(unitCount) });
   }
 
