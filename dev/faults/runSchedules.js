@@ -1,7 +1,7 @@
 import { parseArgs } from 'node:util';
 
+import { readPositiveInteger } from '../lib/options';
 import { runScript } from '../lib/runScript';
-import { SetupError } from '../lib/SetupError';
 import { startTestBackend } from '../lib/testBackend';
 import { runSimulation } from './simulation';
 
@@ -11,17 +11,13 @@ const OPTIONS = {
   'first-seed': { type: 'string', default: '1' },
 };
 
-function readPositiveInteger(optionName) {
-  const text = parseArgs({ options: OPTIONS }).values[optionName];
-  if (!/^[1-9]\d*$/.test(text)) {
-    throw new SetupError(`--${optionName} must be an integer >= 1, got ${text}`);
-  }
-  return Number(text);
-}
-
 async function runSchedules() {
-  const firstSeed = readPositiveInteger('first-seed');
-  const allSeeds = Array.from({ length: readPositiveInteger('count') }, (_, index) => firstSeed + index);
+  const { values } = parseArgs({ options: OPTIONS });
+  const firstSeed = readPositiveInteger(values, 'first-seed');
+  const allSeeds = Array.from(
+    { length: readPositiveInteger(values, 'count') },
+    (_, index) => firstSeed + index,
+  );
   const eventCounts = {};
   function countEvent(name, count = 1) {
     eventCounts[name] = (eventCounts[name] ?? 0) + count;

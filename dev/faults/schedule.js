@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 
+import { createRandom } from 'frontend/test/random';
+
 import { addCoOwner, createOwner } from '../lib/accounts';
 import { createLedger, TRACKED_ENTITIES } from './ledger';
-import { createRandom } from './random';
 import { startSimulatedPhone } from './simulatedPhone';
 
 const STEP_COUNT = 30;

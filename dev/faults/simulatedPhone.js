@@ -1,9 +1,9 @@
+import { createRandom } from 'frontend/test/random';
 import { restartDevice, signInDevice, startTestDevice } from 'frontend/test/testDevice';
 
 import { getSession } from '../lib/accounts';
 import { createFaultyApi } from './faultyApi';
 import { createNodeServices } from './nodeServices';
-import { createRandom } from './random';
 import { buildCorrections, pickEdits } from './userEdits';
 
 const DAY_MS = 24 * 60 * 60 * 1000;

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 
-import { createRandom } from './random';
+import { createRandom } from 'frontend/test/random';
+
 import { prepareSchedule } from './schedule';
 import { createServerKiller } from './serverKiller';
 import { isInjectedStorageError } from './simulatedPhone';

@@ -11,6 +11,10 @@ const SESSION = {
   business: buildBusiness({ id: 'business-1' }),
 };
 
+export function buildPulledChange(entity, { editedAt, editedBy, ...payload }) {
+  return { entity, op: 'upsert', payload, editedAt, editedBy };
+}
+
 /** Opens a business store without a sync engine. */
 export async function openTestStore(keyValueStorage = createFakeKeyValueStorage()) {
   const clock = createFakeClock(NOW);
@@ -21,23 +25,22 @@ export async function openTestStore(keyValueStorage = createFakeKeyValueStorage(
     return store.savePage({ changes, cursor, hasMore: false, serverTime: NOW }, clock.getTime());
   }
 
+  /** Pulls lists of records, such as `{contact: [...]}`, as one page. */
+  function pullRecords(recordListsByEntity, cursor) {
+    const changes = Object.entries(recordListsByEntity).flatMap(([entity, recordList]) =>
+      recordList.map((record) => buildPulledChange(entity, record)),
+    );
+    return pullChanges(changes, cursor);
+  }
+
   return {
     ...store,
     keyValueStorage,
     pullChanges,
+    pullRecords,
     getContact: (id) => getRecord(store.getState().records, 'contact', id),
     listContacts: () => listRecords(store.getState().records, 'contact'),
-
-    pullContacts(contacts, cursor) {
-      const toChange = ({ editedAt, editedBy, ...payload }) => ({
-        entity: 'contact',
-        op: 'upsert',
-        payload,
-        editedAt,
-        editedBy,
-      });
-      return pullChanges(contacts.map(toChange), cursor);
-    },
+    pullContacts: (contacts, cursor) => pullRecords({ contact: contacts }, cursor),
 
     acknowledgeBatch() {
       const batch = store.getNextBatch();
