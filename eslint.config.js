@@ -30,6 +30,11 @@ const BARREL_IMPORT = {
   regex: '^(@expo/vector-icons|@expo-google-fonts/montserrat)$',
   message: 'Import a single icon set or font weight; the package index bundles all of them.',
 };
+const RAW_CONTROL_IMPORT = {
+  regex: '^react-native(-gesture-handler|-paper)?$',
+  importNamePattern: '^(Button|Modal|Pressable|Switch|Text|TextInput|Touchable.*)$',
+  message: 'Use src/components, whose controls set their own role, label and theme.',
+};
 const PLATFORM_IMPORT = {
   regex: '^@?(react|expo)($|[-/])',
   message: 'The domain layer has no React, I/O or platform dependency.',
@@ -81,6 +86,13 @@ module.exports = defineConfig([
       'no-restricted-globals': ['error', ...BROWSER_ONLY_GLOBALS],
       'no-restricted-imports': ['error', { patterns: [MOMENT_IMPORT, BARREL_IMPORT] }],
       'no-restricted-syntax': ['error', ...COLOR_LITERALS],
+    },
+  },
+  {
+    files: ['frontend/src/{navigation,screens}/**/*.js'],
+    ignores: JEST_FILES,
+    rules: {
+      'no-restricted-imports': ['error', { patterns: [MOMENT_IMPORT, BARREL_IMPORT, RAW_CONTROL_IMPORT] }],
     },
   },
   {
