@@ -5,14 +5,14 @@ import { groupBy } from '../../utils/collections';
 import { normalizePhone } from '../../utils/phone';
 import { sortByName } from '../ordering';
 import { getBusiness, getRecord, listRecords } from '../records';
-import { buildNameKey } from './nameKey';
+import { buildNameKey, listNamePrefixes } from './nameKey';
 
 /**
  * @typedef {object} MatchQuestion A match that the user should confirm.
  * @property {string} key The person's key in `decisions`.
  * @property {string} name
  * @property {string | null} phone
- * @property {object[]} candidates The stored contacts with that phone or name.
+ * @property {object[]} candidates The stored contacts with that phone, or a name that starts with `name`.
  * @property {string | null} selectedId Null when the person is added as a new contact.
  */
 
@@ -64,6 +64,29 @@ function applyMatchRules(people, storedPeople) {
   return contactsByKey;
 }
 
+/** Returns a function that lists those of `people` whose name starts with the words of a person's name. */
+function createPrefixFinder(people) {
+  const entries = people.flatMap((person) =>
+    listNamePrefixes(person.nameKey).map((prefix) => ({ prefix, person })),
+  );
+  const entriesByPrefix = groupBy(entries, ({ prefix }) => prefix);
+  return ({ nameKey }) =>
+    (entriesByPrefix.get(nameKey) ?? []).slice(0, MAX_CANDIDATE_COUNT).map(({ person }) => person);
+}
+
+/** Extends `matchedContacts`: a bare 'Greg' matches 'Greg Tanaka' when neither side has another Greg. */
+function addPrefixMatches(matchedContacts, people, findStoredByPrefix) {
+  const findPeopleByPrefix = createPrefixFinder(people);
+  const takenContacts = new Set(matchedContacts.values());
+  for (const person of people.filter(({ key, hasOnlyName }) => hasOnlyName && !matchedContacts.has(key))) {
+    const contacts = findStoredByPrefix(person).map(({ contact }) => contact);
+    const isUnique = contacts.length === 1 && findPeopleByPrefix(person).length === 1;
+    if (isUnique && !takenContacts.has(contacts[0])) {
+      matchedContacts.set(person.key, contacts[0]);
+    }
+  }
+}
+
 /**
  * A file often gives a person's phone on only some of their rows. Maps the key of each unmatched person who
  * has only a name to the key of the one other person in the file with that name.
@@ -79,7 +102,7 @@ function findNamesakeKeys(people, matchedContacts) {
   return namesakeKeys;
 }
 
-function createCandidateFinder(people, storedPeople) {
+function createCandidateFinder(people, storedPeople, findStoredByPrefix) {
   const peopleByName = groupBy(people, getName);
   const storedByPhone = groupBy(storedPeople.filter(getPhone), getPhone);
   const storedByName = groupBy(storedPeople, getName);
@@ -93,7 +116,8 @@ function createCandidateFinder(people, storedPeople) {
     if (hasMatchedName && (isUniqueName || (person.phone && matchedContact.phone))) {
       return [];
     }
-    const contacts = [samePhone, sameName].flatMap((group) =>
+    const samePrefix = person.phone ? [] : findStoredByPrefix(person);
+    const contacts = [samePhone, sameName, samePrefix].flatMap((group) =>
       group.slice(0, MAX_CANDIDATE_COUNT).map(({ contact }) => contact),
     );
     return [...new Set([...contacts, matchedContact].filter(Boolean))];
@@ -114,9 +138,11 @@ export function matchContacts(rowPeople, { records, decisions = {}, generateId }
     describeContact(contact, countryCode),
   );
   const matchedContacts = applyMatchRules(people, storedPeople);
+  const findStoredByPrefix = createPrefixFinder(storedPeople);
+  addPrefixMatches(matchedContacts, people, findStoredByPrefix);
   const namesakeKeys = findNamesakeKeys(people, matchedContacts);
   const distinctPeople = people.filter(({ key }) => !namesakeKeys.has(key));
-  const findCandidates = createCandidateFinder(distinctPeople, storedPeople);
+  const findCandidates = createCandidateFinder(distinctPeople, storedPeople, findStoredByPrefix);
   const contactIdsByKey = new Map();
   const questions = [];
 

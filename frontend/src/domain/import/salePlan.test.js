@@ -127,3 +127,31 @@ describe('with two contacts of one name', () => {
     expect(edits).toEqual([]);
   });
 });
+
+describe('with only a first name', () => {
+  const line = '2027-01-05,Greg,Tea,1,20';
+  const tanaka = buildContact({ name: 'Greg Tanaka' });
+  const wilson = buildContact({ name: 'Greg Wilson' });
+
+  test('proposes the only contact with that first name', async () => {
+    const contact = [tanaka, buildContact({ name: 'Gregory Hall' })];
+
+    const { questions } = await importSales(line, createStoredRecords({ contact }));
+
+    expect(questions).toMatchObject([{ candidates: [tanaka], selectedId: tanaka.id }]);
+  });
+
+  test('proposes neither of two such contacts, and asks', async () => {
+    const { questions } = await importSales(line, createStoredRecords({ contact: [tanaka, wilson] }));
+
+    expect(questions).toMatchObject([{ candidates: [tanaka, wilson], selectedId: null }]);
+  });
+
+  test('proposes nobody when the file has another person with that first name', async () => {
+    const lines = `${line}\n2027-01-06,Greg Wilson,Tea,1,20`;
+
+    const { questions } = await importSales(lines, createStoredRecords({ contact: [tanaka] }));
+
+    expect(questions).toMatchObject([{ candidates: [tanaka], selectedId: null }]);
+  });
+});

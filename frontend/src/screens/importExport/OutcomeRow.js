@@ -25,7 +25,7 @@ function listValueDetails(kind, values, t, { formatCurrency, formatMonth, format
       return [
         formatShortDate(values.date),
         `${formatNumber(values.qty)} × ${values.productName}`,
-        values.unitPrice && formatCurrency(values.unitPrice),
+        values.unitPrice && t('assistant:action.unitPrice', { amount: formatCurrency(values.unitPrice) }),
       ];
     case 'partners':
       return [
