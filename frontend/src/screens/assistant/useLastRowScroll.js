@@ -5,6 +5,9 @@ const VISIBILITY_MARGIN = 48;
 /**
  * Scrolls a FlashList of `rows` to a new last row, and keeps that row in view when it or the viewport is
  * resized. The target is the row's top, so a card that is taller than the viewport shows its start.
+ *
+ * No scroll is animated: an animated `scrollToIndex` first jumps back to its start offset, which can cancel an
+ * overlapping scroll and leave a fast reply out of view.
  */
 export function useLastRowScroll(rows) {
   const listRef = useRef(null);
@@ -13,7 +16,7 @@ export function useLastRowScroll(rows) {
   const lastKey = rows[lastIndex].key;
 
   const scrollToLastRow = useEffectEvent(() =>
-    listRef.current.scrollToIndex({ index: lastIndex, animated: true }),
+    listRef.current.scrollToIndex({ index: lastIndex, animated: false }),
   );
 
   useEffect(() => {
@@ -34,7 +37,7 @@ export function useLastRowScroll(rows) {
 
   function handleResize() {
     if (isLastRowVisibleRef.current) {
-      listRef.current.scrollToOffset({ offset: getLastRowOffset(), animated: true });
+      listRef.current.scrollToOffset({ offset: getLastRowOffset(), animated: false });
     }
   }
 
