@@ -2,7 +2,7 @@ import { weakMapMemoize } from 'reselect';
 
 import { compareValues } from '../utils/collections';
 import { addMonths, getMonth, getTimeZoneKey, listMonthsEndingAt, toLocalDate } from '../utils/dates';
-import { fromFixedPoint, sumDecimals, toFixedPoint } from '../utils/decimal';
+import { fromFixedPoint, subtractDecimals, sumDecimals, toFixedPoint } from '../utils/decimal';
 import { createMemoCache } from '../utils/memoCache';
 import { createSearchMatcher, normalizeSearchText } from '../utils/searchText';
 import { TOP_ENTRY_COUNT } from './dashboard';
@@ -21,7 +21,8 @@ import { flattenSponsorTree } from './sponsorTree';
  * @property {number} descendantCount
  * @property {string} points The month's own points; '0' when none are recorded.
  * @property {string} groupPoints The month's points of the partner and everyone below.
- * @property {string} pointsChange The month's own points minus the previous month's.
+ * @property {string | null} previousPoints The previous month's own points; null when none are recorded.
+ * @property {string | null} pointsChange `points` minus `previousPoints`; null unless both are recorded.
  * @property {number | null} daysSinceContact Null when the partner was never contacted.
  * @property {boolean} isCheckInDue Never contacted, or not for 14 days.
  * @property {('noContact' | 'noPoints' | 'pointsDown')[]} supportReasons Empty unless the partner needs support.
@@ -43,6 +44,13 @@ function getCheckInStatus(records, contact, today) {
   const daysSinceContact = countDaysSinceContact(getLastContactAt(records, contact.id), today);
   const isCheckInDue = daysSinceContact === null || daysSinceContact >= PARTNER_CHECK_IN_DAYS;
   return { daysSinceContact, isCheckInDue };
+}
+
+function comparePoints(records, contact, { month, previousMonth }) {
+  const points = findPartnerPoints(records, contact.id, month);
+  const previousPoints = findPartnerPoints(records, contact.id, previousMonth);
+  const isComparable = points !== null && previousPoints !== null;
+  return { previousPoints, pointsChange: isComparable ? subtractDecimals(points, previousPoints) : null };
 }
 
 function findPointsReason(records, contact, { lastMonth, monthBeforeLast }) {
@@ -90,7 +98,7 @@ function computeTeam(records, nodes, { today, month }) {
       descendantCount,
       points: fromFixedPoint(ownPoints[index]),
       groupPoints: fromFixedPoint(groupPoints[index]),
-      pointsChange: fromFixedPoint(ownPoints[index] - readPoints(records, contact, previousMonth)),
+      ...comparePoints(records, contact, { month, previousMonth }),
       daysSinceContact,
       isCheckInDue,
       supportReasons: [contactReason, pointsReason].filter(Boolean),

@@ -66,8 +66,14 @@ describe('a team of four', () => {
     expect(listTeam(records, TODAY, '2027-02')[0]).toMatchObject({
       points: '100',
       groupPoints: '100',
-      pointsChange: '100',
     });
+  });
+
+  test.each([
+    ['2027-02', null],
+    ['2027-04', '90.1'],
+  ])('gives no change for %s, because one of the two months has no record', (month, previousPoints) => {
+    expect(listTeam(records, '2027-04-01', month)[0]).toMatchObject({ pointsChange: null, previousPoints });
   });
 
   test('counts each partner once in the team total', () => {

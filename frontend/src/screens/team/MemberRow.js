@@ -41,7 +41,7 @@ function MemberRow({ member, month, indentLevel, isCollapsed, shouldShowReasons 
           <AppText variant="caption" color="textSecondary" numberOfLines={1}>
             {contact.rank || t('noRank')}
           </AppText>
-          <PointsChange change={member.pointsChange} month={month} style={styles.figure} />
+          <PointsChange member={member} month={month} style={styles.figure} />
         </View>
         <View style={styles.line}>
           <DaysSinceContact member={member} />

@@ -9,26 +9,32 @@ import { isNegativeDecimal, isPositiveDecimal, subtractDecimals } from '../../ut
 /** A decrease has the error color only once the month is complete, because points are still being added. */
 function classifyChange(change, isMonthComplete) {
   if (isPositiveDecimal(change)) {
-    return { direction: 'increase', magnitude: change, color: 'success' };
+    return { textKey: 'member.increase', points: change, color: 'success' };
   }
   if (isNegativeDecimal(change)) {
     const color = isMonthComplete ? 'error' : 'textSecondary';
-    return { direction: 'decrease', magnitude: subtractDecimals(0, change), color };
+    return { textKey: 'member.decrease', points: subtractDecimals(0, change), color };
   }
-  return { direction: 'noChange', magnitude: change, color: 'textSecondary' };
+  return { textKey: 'member.noChange', points: change, color: 'textSecondary' };
 }
 
-/** The `change` in a partner's points from the month before `month`. */
-export default function PointsChange({ change, month, style }) {
+/** The change in a TeamMember's points from the month before `month`, or those points until `month` has its own. */
+export default function PointsChange({ member: { pointsChange, previousPoints }, month, style }) {
   const { t } = useTranslation('team');
   const { formatNumber, formatShortMonthName } = useFormatters();
   const today = useToday();
-  const { direction, magnitude, color } = classifyChange(change, month < getMonth(today));
 
+  if (previousPoints === null) {
+    return null;
+  }
+  const { textKey, points, color } =
+    pointsChange === null
+      ? { textKey: 'teamPoints.previousPoints', points: previousPoints, color: 'textSecondary' }
+      : classifyChange(pointsChange, month < getMonth(today));
   return (
     <AppText variant="caption" color={color} style={style}>
-      {t(`member.${direction}`, {
-        points: formatNumber(magnitude),
+      {t(textKey, {
+        points: formatNumber(points),
         month: formatShortMonthName(addMonths(month, -1)),
       })}
     </AppText>

@@ -52,6 +52,12 @@ describe('tree', () => {
     expect(getRow('Will')).toHaveTextContent(/−300 vs Jan/);
   });
 
+  test('shows last month’s points, not a decrease, until this month’s are entered', async () => {
+    await renderTeam({ contact: [carmen], partnerPoints: [buildPoints(carmen, '2027-02', '500')] });
+
+    expect(getRow('Carmen')).toHaveTextContent(/Feb: 500/);
+  });
+
   test('collapsing a partner replaces everyone below with their count', async () => {
     await renderTeam();
 
