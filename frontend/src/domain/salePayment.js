@@ -26,6 +26,12 @@ function computePaidAmount(sale, currency) {
   return subtractDecimals(computeAmountDue(sale.lines, currency), sale.unpaidAmount);
 }
 
+/** Returns by how much the payment at the time of `sale` exceeds `amountDue`, or null when it does not. */
+export function computeRefundAmount(sale, amountDue, currency) {
+  const refundAmount = subtractDecimals(computePaidAmount(sale, currency), amountDue);
+  return isPositiveDecimal(refundAmount) ? refundAmount : null;
+}
+
 /** @returns {SalePayment} What was paid at the time of `sale`, without later payments. */
 export function getSalePayment(sale, currency) {
   if (isZeroDecimal(sale.unpaidAmount ?? '0')) {

@@ -1,6 +1,7 @@
 import { sumBy } from '../utils/collections';
 import { countDaysBetween } from '../utils/dates';
 import { createMemoCache } from '../utils/memoCache';
+import { compareChronologically } from './ordering';
 import { getRecord, listRecordsBy } from './records';
 import { countProductUnits, isSellableOn, replayStock } from './stockReplay';
 
@@ -112,6 +113,14 @@ export function findLotToCount(stock) {
 /** @returns {LotStatus | undefined} The first expired lot that still has units. */
 export function findLotToWriteOff(stock) {
   return stock.lots.find((status) => status.isExpired && status.remainingCount > 0);
+}
+
+/** Returns whether a product of `sale` was counted after it. Removing the sale does not change a counted lot. */
+export function hasLaterCount(records, sale) {
+  return sale.lines
+    .flatMap(({ productId }) => listRecordsBy(records, 'stockLot', 'productId', productId))
+    .flatMap((lot) => listRecordsBy(records, 'stockAdjustment', 'lotId', lot.id))
+    .some((adjustment) => adjustment.reason === 'count' && compareChronologically(adjustment, sale) > 0);
 }
 
 /** Returns today's stock, plus the units of `originalSale` when a saved sale is being edited. */

@@ -7,7 +7,7 @@ import {
   buildStockLot,
 } from '../../test/factories';
 import { updateRecords } from './records';
-import { getProductStock, listStockShortages } from './stock';
+import { getProductStock, hasLaterCount, listStockShortages } from './stock';
 
 const TODAY = '2027-06-15';
 const shake = buildProduct();
@@ -147,4 +147,16 @@ describe('listStockShortages', () => {
 
     expect(shortages).toEqual([{ productId, availableCount: 2 }]);
   });
+});
+
+test.each([
+  ['count', '2027-06-11', true],
+  ['count', '2027-06-09', false],
+  ['gift', '2027-06-11', false],
+])('with a %s on %s, hasLaterCount is %s for a sale of June 10', (reason, date, expected) => {
+  const lot = buildLot();
+  const stockAdjustment = [buildStockAdjustment({ lotId: lot.id, reason, date })];
+  const records = buildShakeRecords({ stockLot: [lot], stockAdjustment });
+
+  expect(hasLaterCount(records, buildProductSale(shake, { date: '2027-06-10' }))).toBe(expected);
 });

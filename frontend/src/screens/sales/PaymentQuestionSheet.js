@@ -1,7 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
 import { ActionSheet } from '../../components';
-import { computeAmountDue, computeUnpaidAmount, listPaymentOptions } from '../../domain/salePayment';
+import {
+  computeAmountDue,
+  computeRefundAmount,
+  computeUnpaidAmount,
+  listPaymentOptions,
+} from '../../domain/salePayment';
 import { useBusiness } from '../../hooks/useBusiness';
 import { useFormatters } from '../../hooks/useFormatters';
 import { isZeroDecimal } from '../../utils/decimal';
@@ -25,6 +30,10 @@ export default function PaymentQuestionSheet({ form, question, amountDue, hint }
     previousAmount: formatCurrency(computeAmountDue(form.original.lines, currency)),
     amount: formatCurrency(amountDue),
   });
+  const refundAmount = computeRefundAmount(form.original, amountDue, currency);
+  const settledText = refundAmount
+    ? t('paymentQuestion.refund', { amount: formatCurrency(refundAmount) })
+    : t('paymentQuestion.nothingLeft');
 
   function setPayment({ paymentStatus, paidAmount }) {
     question.markAnswered(amountDue);
@@ -51,7 +60,7 @@ export default function PaymentQuestionSheet({ form, question, amountDue, hint }
         ? t('paymentQuestion.partialAmount', { amount: formatCurrency(paidAmount) })
         : t(`paymentStatus.${paymentStatus}`),
       subtitle: isZeroDecimal(unpaidAmount)
-        ? t('paymentQuestion.nothingLeft')
+        ? settledText
         : t('leftToPay', { amount: formatCurrency(unpaidAmount) }),
       onPress: () => handleOptionPress(payment),
     };

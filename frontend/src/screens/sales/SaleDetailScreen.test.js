@@ -5,6 +5,7 @@ import {
   buildPayment,
   buildProduct,
   buildProductSale,
+  buildStockAdjustment,
   buildStockLot,
 } from '../../../test/factories';
 import { openSaleDetail, saveSale } from '../../../test/flows/sales';
@@ -73,6 +74,19 @@ describe('detail', () => {
     expect(screen.getByText(/payments you recorded stay/)).toBeOnTheScreen();
   });
 
+  test('asks before a deletion to count again stock that was counted after the sale', async () => {
+    const lot = buildStockLot({ productId: shake.id });
+    await renderSaleDetail({
+      sale: [{ ...sale, date: '2027-03-08' }],
+      stockLot: [lot],
+      stockAdjustment: [buildStockAdjustment({ lotId: lot.id, reason: 'count', date: '2027-03-09' })],
+    });
+
+    await pressButton('Delete sale');
+
+    expect(screen.getByText(/count again if its items came back/)).toBeOnTheScreen();
+  });
+
   test('keeps the sale when its deletion is cancelled', async () => {
     const phone = await renderSaleDetail();
 
@@ -128,6 +142,14 @@ describe('editing', () => {
     await pressButton(answer);
 
     expect(phone.listServerRecords('sale')).toMatchObject([{ unpaidAmount: expected }]);
+  });
+
+  test('says how much to give back for a returned unit', async () => {
+    await renderSaleDetail();
+
+    await saveQuantity('1');
+
+    expect(screen.getByText('You give back $20.00')).toBeOnTheScreen();
   });
 
   test('accepts another amount as the answer', async () => {

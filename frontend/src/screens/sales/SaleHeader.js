@@ -5,10 +5,18 @@ import { HeaderTile, HeaderTileRow, ScreenHeader } from '../../components';
 import { hasAppliedPayments } from '../../domain/balances';
 import { getRecord } from '../../domain/records';
 import { computeTotals } from '../../domain/saleTotals';
+import { hasLaterCount } from '../../domain/stock';
 import { useConfirmedDelete } from '../../hooks/useConfirmedDelete';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useRecords } from '../../hooks/useRecords';
 import HeaderAmount from '../shared/HeaderAmount';
+
+function getDeleteMessageKey(records, sale) {
+  if (!sale.deductsStock) {
+    return 'detail.deleteMessage';
+  }
+  return hasLaterCount(records, sale) ? 'detail.deleteMessageAfterCount' : 'detail.deleteMessageWithStock';
+}
 
 /** The header of Sale detail: the totals, Edit and Delete. */
 export default function SaleHeader({ sale }) {
@@ -22,7 +30,7 @@ export default function SaleHeader({ sale }) {
   const hasProducts = sale.lines.every((line) => getRecord(records, 'product', line.productId));
 
   async function handleDelete() {
-    const message = t(sale.deductsStock ? 'detail.deleteMessageWithStock' : 'detail.deleteMessage');
+    const message = t(getDeleteMessageKey(records, sale));
     const isDeleted = await deleteRecord({
       entity: 'sale',
       id: sale.id,

@@ -49,6 +49,7 @@ export default {
     totalChanged: 'The total went from {{previousAmount}} to {{amount}}.',
     partialAmount: '{{amount}}, as before',
     nothingLeft: 'Nothing left to pay',
+    refund: 'You give back {{amount}}',
     otherAmount: 'Another amount',
   },
   detail: {
@@ -64,6 +65,8 @@ export default {
     deleteTitle: 'Delete this sale?',
     deleteMessage: 'Its points and profit come off your totals.',
     deleteMessageWithStock: 'Its points and profit come off your totals, and its items go back into stock.',
+    deleteMessageAfterCount:
+      'Its points and profit come off your totals. You counted stock after this sale, so count again if its items came back.',
     deletePaymentsNote: 'The payments you recorded stay in the client’s favor.',
     deleted: 'Sale deleted',
   },

@@ -49,6 +49,7 @@ export default {
     totalChanged: 'El total pasó de {{previousAmount}} a {{amount}}.',
     partialAmount: '{{amount}}, como antes',
     nothingLeft: 'No queda nada por pagar',
+    refund: 'Le devuelves {{amount}}',
     otherAmount: 'Otro monto',
   },
   detail: {
@@ -65,6 +66,8 @@ export default {
     deleteMessage: 'Sus puntos y su ganancia se restan de tus totales.',
     deleteMessageWithStock:
       'Sus puntos y su ganancia se restan de tus totales, y los productos vuelven a tus existencias.',
+    deleteMessageAfterCount:
+      'Sus puntos y su ganancia se restan de tus totales. Contaste existencias después de esta venta; vuelve a contarlas si te devolvieron los productos.',
     deletePaymentsNote: 'Los pagos que registraste quedan a favor del cliente.',
     deleted: 'Venta eliminada',
   },
