@@ -30,6 +30,8 @@ func (message analysis) buildFallbackReply() string {
 		return messages.Greeting
 	case isOnlyCourtesy:
 		return messages.Thanks
+	case message.sale.HasKnownProduct && message.person.Name == "":
+		return messages.ProductHint
 	default:
 		return messages.NotUnderstood + " " + message.buildExamples()
 	}

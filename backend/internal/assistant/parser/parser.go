@@ -3,6 +3,7 @@
 package parser
 
 import (
+	"fmt"
 	"slices"
 	"time"
 
@@ -52,6 +53,9 @@ func Parse(request Request) api.AssistantResponse {
 	case intent.Reminder:
 		return message.proposeReminder()
 	default:
+		if intent.ReportsPayment(message.sentence, facts) {
+			return api.AssistantResponse{Reply: fmt.Sprintf(message.messages.PaymentHint, message.person.Name)}
+		}
 		if queryType, ok := intent.ClassifyQuery(message.sentence, facts); ok {
 			return message.answerQuery(queryType)
 		}

@@ -61,6 +61,13 @@ func TestAPartialPaymentIsNotASale(t *testing.T) {
 	assert.Nil(t, parse(t, "es-MX", "ana me abonó 200 del batido").ProposedAction)
 }
 
+func TestAQuestionOrDenialIsNotAReportedPayment(t *testing.T) {
+	t.Parallel()
+	for _, text := range []string{"has ana paid?", "ana hasn't paid", "ana no me pagó"} {
+		assert.NotContains(t, parse(t, "en-US", text).Reply, "Record payment", text)
+	}
+}
+
 func TestConsumingAProductIsNotASale(t *testing.T) {
 	t.Parallel()
 	assert.Nil(t, parse(t, "en-US", "ana had 2 shakes yesterday").ProposedAction)
@@ -78,13 +85,13 @@ func TestTheReplyNamesWhatTheUserMustCheck(t *testing.T) {
 		"sold a tea to ana":                        "More than one product matches “tea”",
 		"sold a shake to Harriet":                  "Harriet isn’t in your contacts",
 		"sold a candle to ana":                     "I couldn’t find “candle”",
-		"sold a shake":                             "Who bought it?",
+		"sold a shake":                             "Pick who bought it on the card",
 		"sold a shake to ana and a tea to rosa":    "A sale has one client",
 		"sold 2 shakes to ana 80":                  "I didn’t use 80",
 		"sold a shake to ana, she owes me":         "tap Edit to note what’s owed",
 		"sold a shake to ana last week":            "I dated it today",
 		"sold ana a shake, remind me to call her":  "To record the sale too",
-		"meeting with ana":                         "What day and time?",
+		"meeting with ana":                         "Choose the day and time on the card",
 		"dinner with ana friday at 8":              "You didn’t say a.m. or p.m.",
 		"call ana every monday":                    "I can’t make it repeat",
 		"sold a shake to ana i mean rosa":          "I may have missed your correction",
@@ -104,6 +111,10 @@ func TestAMessageWithoutACardGetsAnExplanation(t *testing.T) {
 		"help":                          "I can record sales",
 		"cancel my meeting with ana":    "I can’t change or cancel records",
 		"ana might buy a shake":         "nothing to record",
+		"ana paid me 20":                "Open Ana in Contacts and tap Record payment",
+		"ana me abonó 200":              "Open Ana in Contacts and tap Record payment",
+		"received 6 shakes":             "Add stock in More → Products",
+		"I opened a shake for myself":   "log your own use",
 		"sold 2.5 shakes to ana":        "Quantities are whole numbers",
 		"sold a shake to ana on feb 30": "That date isn’t on the calendar",
 		"what did Harriet buy":          "I couldn’t find Harriet",

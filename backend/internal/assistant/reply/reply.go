@@ -7,7 +7,7 @@ import (
 )
 
 // Messages are the assistant's sentences in one language. The comments name each message's fmt
-// arguments.
+// arguments. None asks for an answer, because each message is parsed without the earlier ones.
 type Messages struct {
 	SaleFor            string // contact name
 	Sale               string
@@ -55,6 +55,8 @@ type Messages struct {
 	Thanks          string
 	Help            string
 	CannotChange    string
+	PaymentHint     string // person's name
+	ProductHint     string
 	NothingToRecord string
 	NotUnderstood   string
 	Examples        string // product name, contact name
