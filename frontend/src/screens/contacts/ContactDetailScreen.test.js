@@ -34,6 +34,12 @@ describe('figures', () => {
     expect(screen.getByLabelText(expected)).toBeOnTheScreen();
   });
 
+  test('shows the last sale of a client who has no logged contact', async () => {
+    await openDetail(debtRecords);
+
+    expect(screen.getByLabelText('Last sale, 7 days')).toBeOnTheScreen();
+  });
+
   test('shows the current points of a partner', async () => {
     const points = buildPartnerPoints({ contactId, month: '2027-03', points: '640' });
 

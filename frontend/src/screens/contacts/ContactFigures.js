@@ -4,7 +4,7 @@ import { getContactSummary } from '../../domain/contactSummary';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useRecords } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
-import { getMonth } from '../../utils/dates';
+import { countDaysBetween, getMonth } from '../../utils/dates';
 import { isPositiveDecimal } from '../../utils/decimal';
 
 /**
@@ -18,16 +18,22 @@ export default function ContactFigures({ as: Tile, contact }) {
   const today = useToday();
   const summary = getContactSummary(records, contact.id, today);
 
-  function describeLastContact(dayCount) {
+  function describeDayCount(dayCount) {
     if (dayCount === null) {
       return t('figures.never');
     }
-    return dayCount === 0 ? t('common:today') : t('common:dayCount', { count: dayCount });
+    return dayCount <= 0 ? t('common:today') : t('common:dayCount', { count: dayCount });
   }
 
   const boughtTile = <Tile label={t('figures.bought')} value={formatShortCurrency(summary.boughtAmount)} />;
-  const lastContactTile = (
-    <Tile label={t('figures.lastContact')} value={describeLastContact(summary.daysSinceContact)} />
+  const hasOnlySales = summary.daysSinceContact === null && summary.lastSaleDate !== null;
+  const activityTile = hasOnlySales ? (
+    <Tile
+      label={t('figures.lastSale')}
+      value={describeDayCount(countDaysBetween(summary.lastSaleDate, today))}
+    />
+  ) : (
+    <Tile label={t('figures.lastContact')} value={describeDayCount(summary.daysSinceContact)} />
   );
 
   if (contact.type === 'partner') {
@@ -38,7 +44,7 @@ export default function ContactFigures({ as: Tile, contact }) {
           value={formatNumber(summary.monthlyPoints ?? 0)}
         />
         {boughtTile}
-        {lastContactTile}
+        {activityTile}
       </>
     );
   }
@@ -50,7 +56,7 @@ export default function ContactFigures({ as: Tile, contact }) {
       ) : (
         <Tile label={t('figures.owes')} value={formatShortCurrency(summary.owedAmount)} />
       )}
-      {lastContactTile}
+      {activityTile}
     </>
   );
 }

@@ -39,6 +39,7 @@ export default {
     owes: 'Owes',
     credit: 'Credit',
     lastContact: 'Last contact',
+    lastSale: 'Last sale',
     never: 'Never',
   },
   actions: {

@@ -39,6 +39,7 @@ export default {
     owes: 'Debe',
     credit: 'A favor',
     lastContact: 'Últ. contacto',
+    lastSale: 'Últ. venta',
     never: 'Nunca',
   },
   actions: {
