@@ -11,7 +11,7 @@ import {
   saveSale,
 } from '../../../test/flows/sales';
 import { renderApp } from '../../../test/renderApp';
-import { pressElement } from '../../../test/screenActions';
+import { enterText, pressButton, pressElement } from '../../../test/screenActions';
 
 const shake = buildProduct({ name: 'Vanilla Shake' });
 
@@ -57,6 +57,17 @@ test('a sale shipped by the company needs no stock', async () => {
   await saveSale();
 
   expect(phone.listServerRecords('sale')).toMatchObject([{ deductsStock: false }]);
+});
+
+test('the product picker ignores case and accents', async () => {
+  await renderApp({ records: { product: [shake, buildProduct({ name: 'Té de limón' })] } });
+  await openNewSaleForm();
+  await pressButton('Add product');
+
+  await enterText('Search name or SKU', 'LIMON');
+
+  expect(screen.getByText('Té de limón')).toBeOnTheScreen();
+  expect(screen.queryByText('Vanilla Shake')).not.toBeOnTheScreen();
 });
 
 test('a product created from the picker becomes a line', async () => {

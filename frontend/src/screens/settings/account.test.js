@@ -4,7 +4,8 @@ import { buildContact } from '../../../test/factories';
 import { enterEmailedCode, openSetting, renderCoOwnerApp, signIn, signOut } from '../../../test/flows/auth';
 import { addContact } from '../../../test/flows/contacts';
 import { renderApp } from '../../../test/renderApp';
-import { enterText, pressButton, runAndFlush } from '../../../test/screenActions';
+import { enterText, openMoreScreen, pressButton, runAndFlush } from '../../../test/screenActions';
+import { ApiError } from '../../services/api/ApiError';
 
 const listMemberEmails = (phone) => phone.listServerRecords('member').map((member) => member.email);
 
@@ -44,6 +45,20 @@ describe('expired session', () => {
 });
 
 describe('Sign out', () => {
+  test('sends pending changes before it asks for confirmation', async () => {
+    const phone = await renderApp();
+    const pushChanges = jest.spyOn(phone.services.api, 'pushChanges');
+    pushChanges.mockRejectedValue(new ApiError({ code: 'network' }));
+    await addContact({ name: 'Nora Vidal' });
+    await openMoreScreen('Settings');
+    pushChanges.mockRestore();
+
+    await pressButton('Sign out');
+
+    expect(phone.listServerRecords('contact')).toMatchObject([{ name: 'Nora Vidal' }]);
+    expect(screen.getByText('You can come back any time with a new code.')).toBeOnTheScreen();
+  });
+
   test('warns with the count of unsent changes', async () => {
     await addContactOffline(await renderApp());
 
