@@ -1,7 +1,9 @@
+import { weakMapMemoize } from 'reselect';
+
 import { MAX_DATE } from '../constants/limits';
 import { compareValues } from '../utils/collections';
 import { fromEpochDay, toEpochDay } from '../utils/dates';
-import { getRecord } from './records';
+import { listRecords } from './records';
 
 const MAX_RESTOCK_DAY = toEpochDay(MAX_DATE);
 
@@ -23,6 +25,11 @@ const MAX_RESTOCK_DAY = toEpochDay(MAX_DATE);
  * @property {number} daysLeft 0 on `restockDate` and negative after it.
  * @property {number} remainingRatio From 1 on `date` to 0 on `restockDate`.
  */
+
+// To order looks up a product for each of tens of thousands of sale lines, for which getRecord is too slow.
+const getProductsById = weakMapMemoize(
+  (products) => new Map(products.map((product) => [product.id, product])),
+);
 
 function createSupply(product, { date, qty }) {
   const startDay = toEpochDay(date);
@@ -49,10 +56,11 @@ export function computeSupplies(records, entries) {
     }
   }
 
+  const productsById = getProductsById(listRecords(records, 'product'));
   const supplies = [];
   for (const latest of latestByProductId.values()) {
     // During a paged pull, a sale can arrive before its product.
-    const product = getRecord(records, 'product', latest.productId);
+    const product = productsById.get(latest.productId);
     if (product && product.daysPerUnit > 0) {
       supplies.push(createSupply(product, latest));
     }
