@@ -1,1 +1,9 @@
-module.exports = { presets: ['babel-preset-expo'] };
+module.exports = function buildConfig(api) {
+  // Jest evaluates the app again for each test file. With lazy imports, it evaluates only what the file uses.
+  const lazyImports = api.env('test') ? () => true : undefined;
+
+  return {
+    presets: [['babel-preset-expo', { lazyImports }]],
+    env: { production: { plugins: ['react-native-paper/babel'] } },
+  };
+};
