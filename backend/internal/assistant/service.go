@@ -16,7 +16,6 @@ import (
 	"holadia/backend/internal/api"
 	"holadia/backend/internal/apperror"
 	"holadia/backend/internal/assistant/assistantdb"
-	"holadia/backend/internal/assistant/catalog"
 	"holadia/backend/internal/assistant/parser"
 	"holadia/backend/internal/validation"
 )
@@ -85,24 +84,4 @@ func (s *Service) resolveSentAt(ctx context.Context, businessID uuid.UUID, reque
 		return s.getTime().In(location), nil
 	}
 	return request.SentAt.In(location), nil
-}
-
-func (s *Service) loadCatalog(ctx context.Context, businessID uuid.UUID) (catalog.Catalog, error) {
-	contacts, err := s.queries.GetContactNames(ctx, businessID)
-	if err != nil {
-		return catalog.Catalog{}, fmt.Errorf("get contact names of business %s: %w", businessID, err)
-	}
-	products, err := s.queries.ListProducts(ctx, businessID)
-	if err != nil {
-		return catalog.Catalog{}, fmt.Errorf("list products of business %s: %w", businessID, err)
-	}
-
-	entries := catalog.Catalog{Contacts: make([]catalog.Entry, len(contacts.Ids)), Products: make([]catalog.Entry, len(products))}
-	for index, id := range contacts.Ids {
-		entries.Contacts[index] = catalog.Entry{ID: uuid.UUID(id), Name: contacts.Names[index]}
-	}
-	for index, product := range products {
-		entries.Products[index] = catalog.Entry{ID: product.ID.Bytes, Name: product.Name, SKU: product.Sku, ListPrice: product.ListPrice}
-	}
-	return entries, nil
 }
