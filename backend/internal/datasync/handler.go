@@ -1,12 +1,12 @@
 package datasync
 
 import (
+	"io"
 	"net/http"
 	"slices"
 
 	"github.com/go-json-experiment/json"
 	"github.com/go-json-experiment/json/jsontext"
-	"github.com/klauspost/compress/gzhttp"
 
 	"holadia/backend/internal/api"
 	"holadia/backend/internal/apperror"
@@ -65,14 +65,9 @@ func (h *Handler) PullChanges(w http.ResponseWriter, r *http.Request, params api
 	if params.Since != nil {
 		cursor = *params.Since
 	}
-	page, err := h.service.ListChangesSince(r.Context(), caller, cursor)
-	if err != nil {
-		httpjson.WriteError(w, r, err)
-		return
-	}
-	response := api.PullResponse{Changes: page.Changes, Cursor: page.Cursor, HasMore: page.HasMore, ServerTime: h.formatServerTime()}
-	writeResponse := func(w http.ResponseWriter, r *http.Request) { httpjson.Write(w, r, http.StatusOK, response) }
-	gzhttp.GzipHandler(http.HandlerFunc(writeResponse)).ServeHTTP(w, r)
+	httpjson.WriteCompressed(w, r, func(body io.Writer) error {
+		return h.encodePullResponse(r.Context(), body, caller, cursor)
+	})
 }
 
 func (h *Handler) formatServerTime() string {

@@ -58,9 +58,11 @@ func (s *Service) ApplyChanges(ctx context.Context, caller identity.Caller, enco
 	return results, nil
 }
 
-// ListChangesSince returns the page of changes that follows cursor, which is empty on a first pull.
-func (s *Service) ListChangesSince(ctx context.Context, caller identity.Caller, cursor string) (storage.Page, error) {
-	return s.store.ListChangesSince(ctx, caller, cursor)
+// ReadChangesSince calls handleChange for each change of the page that follows cursor, which is empty on a first pull.
+func (s *Service) ReadChangesSince(
+	ctx context.Context, caller identity.Caller, cursor string, handleChange storage.ChangeHandler,
+) (storage.Page, error) {
+	return s.store.ReadChangesSince(ctx, caller, cursor, handleChange)
 }
 
 // GetCursor returns the cursor of a device that has pulled every change of the business.

@@ -13,6 +13,8 @@ import (
 	"holadia/backend/internal/apperror"
 )
 
+const contentType = "application/json"
+
 var statusByCode = map[apperror.Code]int{
 	apperror.CodeInvalidRequest:     http.StatusBadRequest,
 	apperror.CodeInvalidEmail:       http.StatusBadRequest,
@@ -39,11 +41,15 @@ type errorBody struct {
 
 // Write sends body as JSON with the given status.
 func Write(w http.ResponseWriter, r *http.Request, status int, body any) {
-	w.Header().Set("Content-Type", "application/json")
+	w.Header().Set("Content-Type", contentType)
 	w.WriteHeader(status)
 	if err := json.NewEncoder(w).Encode(body); err != nil {
-		slog.WarnContext(r.Context(), "response write failed", "route", r.Pattern, "error", err)
+		logWriteFailure(r, err)
 	}
+}
+
+func logWriteFailure(r *http.Request, err error) {
+	slog.WarnContext(r.Context(), "response write failed", "route", r.Pattern, "error", err)
 }
 
 // WriteError sends the *apperror.Error in err's chain. Any other error is logged and sent as "internal".

@@ -20,33 +20,36 @@ const (
 	maxPagePayloadBytes = 4 << 20
 )
 
-// Page holds changes in revision order. It can be empty while HasMore is true, when all the
+// ChangeHandler receives the changes of a page in revision order. An error ends the pull.
+type ChangeHandler func(api.PulledChange) error
+
+// Page describes where a page ends. A page can be empty while HasMore is true, when all the
 // records of its range were written again later.
 type Page struct {
-	Changes []api.PulledChange
 	Cursor  string
 	HasMore bool
 }
 
 var snapshotOptions = pgx.TxOptions{BeginQuery: "BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY; " + useGenericPlans}
 
-// ListChangesSince returns the next page of the changes that caller may read. cursor is empty on a first pull.
-func (s *Store) ListChangesSince(ctx context.Context, caller identity.Caller, cursor string) (Page, error) {
+// ReadChangesSince calls handleChange for the next page of the changes that caller may read.
+// cursor is empty on a first pull.
+func (s *Store) ReadChangesSince(ctx context.Context, caller identity.Caller, cursor string, handleChange ChangeHandler) (Page, error) {
 	var page Page
 	err := pgx.BeginTxFunc(ctx, s.pool, snapshotOptions, func(tx pgx.Tx) (err error) {
-		page, err = s.readPage(ctx, tx, caller, cursor)
+		page, err = s.readPage(ctx, tx, caller, cursor, handleChange)
 		return err
 	})
 	return page, err
 }
 
-func (s *Store) readPage(ctx context.Context, tx pgx.Tx, caller identity.Caller, cursor string) (Page, error) {
+func (s *Store) readPage(ctx context.Context, tx pgx.Tx, caller identity.Caller, cursor string, handleChange ChangeHandler) (Page, error) {
 	latestRevision, latestCursor, err := scanLatestCursor(tx.QueryRow(ctx, selectLatestEpoch, caller.BusinessID))
 	if err != nil {
 		return Page{}, err
 	}
 	if cursor == latestCursor {
-		return Page{Changes: []api.PulledChange{}, Cursor: cursor}, nil
+		return Page{Cursor: cursor}, nil
 	}
 	startRevision, err := resolveCursor(ctx, tx, caller.BusinessID, cursor)
 	if err != nil {
@@ -57,7 +60,7 @@ func (s *Store) readPage(ctx context.Context, tx pgx.Tx, caller identity.Caller,
 	if err != nil {
 		return Page{}, fmt.Errorf("select changes: %w", err)
 	}
-	changes, endRevision, err := scanChanges(rows, maxRevision)
+	endRevision, err := scanChanges(rows, maxRevision, handleChange)
 	if err != nil {
 		return Page{}, fmt.Errorf("scan changes: %w", err)
 	}
@@ -65,14 +68,13 @@ func (s *Store) readPage(ctx context.Context, tx pgx.Tx, caller identity.Caller,
 	if err != nil {
 		return Page{}, err
 	}
-	return Page{Changes: changes, Cursor: endCursor, HasMore: endRevision < latestRevision}, nil
+	return Page{Cursor: endCursor, HasMore: endRevision < latestRevision}, nil
 }
 
-// scanChanges returns the changes up to endRevision, which is maxRevision unless the page reaches
-// maxPagePayloadBytes first.
-func scanChanges(rows pgx.Rows, maxRevision int64) (changes []api.PulledChange, endRevision int64, err error) {
+// scanChanges calls handleChange for the changes up to endRevision, which is maxRevision unless
+// the page reaches maxPagePayloadBytes first.
+func scanChanges(rows pgx.Rows, maxRevision int64, handleChange ChangeHandler) (endRevision int64, err error) {
 	defer rows.Close()
-	changes = []api.PulledChange{}
 	payloadBytes := 0
 	for rows.Next() {
 		var (
@@ -83,17 +85,19 @@ func scanChanges(rows pgx.Rows, maxRevision int64) (changes []api.PulledChange, 
 		)
 		err := rows.Scan(&revision, &change.Entity, &isDeleted, &editedAt, &change.EditedBy, (*[]byte)(&change.Payload))
 		if err != nil {
-			return nil, 0, err
+			return 0, err
 		}
 		if isDeleted {
 			change.Op = api.PulledChangeOpDelete
 		}
 		change.EditedAt = schema.FormatDateTime(editedAt)
-		changes = append(changes, change)
+		if err := handleChange(change); err != nil {
+			return 0, err
+		}
 		payloadBytes += len(change.Payload)
 		if payloadBytes >= maxPagePayloadBytes {
-			return changes, revision, nil
+			return revision, nil
 		}
 	}
-	return changes, maxRevision, rows.Err()
+	return maxRevision, rows.Err()
 }

@@ -31,7 +31,8 @@ func buildSelectByIDs(selectList, table, businessIDColumn string) string {
 }
 
 // buildSelectChanges returns a query for the records with $2 < revision <= $3 that the user $4 may read.
-// "revision > 0" is the predicate of the revision indexes.
+// "revision > 0" is the predicate of the revision indexes. Ordering each branch lets PostgreSQL merge
+// them and send rows at once, instead of sorting the whole page first.
 func buildSelectChanges() string {
 	branches := make([]string, len(schema.Entities))
 	for index, entity := range schema.Entities {
@@ -43,6 +44,7 @@ func buildSelectChanges() string {
 		if creatorField, hasCreator := entity.Fields.Find(entity.CreatorField); hasCreator && entity.IsPrivate {
 			branches[index] += " AND " + creatorField.Column + " = $4"
 		}
+		branches[index] = "(" + branches[index] + " ORDER BY revision)"
 	}
 	return strings.Join(branches, " UNION ALL ") + " ORDER BY revision"
 }
