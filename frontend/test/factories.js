@@ -37,16 +37,6 @@ export function buildBusiness(overrides) {
   });
 }
 
-export function buildMember(overrides) {
-  return buildRecord({
-    userId: generateTestId(),
-    email: OWNER_EMAIL,
-    role: 'owner',
-    status: 'active',
-    ...overrides,
-  });
-}
-
 export function buildContact(overrides) {
   return buildRecord({ name: 'Ana Robles', type: 'client', followUpDays: 30, ...overrides });
 }

@@ -34,7 +34,7 @@ export default function SheetPanel({ title, subtitle, footer, isFullHeight, onCl
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-bottom}
-        style={[styles.container, { paddingTop: top + spacing.xl }]}
+        style={[styles.container, { paddingTop: top + spacing.sm }]}
       >
         <Animated.View
           style={[

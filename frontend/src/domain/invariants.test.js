@@ -1,12 +1,12 @@
 import * as fc from 'fast-check';
 
+import { listMyDayCards } from '../../test/myDayCards';
 import { recordListsArbitrary, timeZoneArbitrary, TODAY } from '../../test/recordArbitraries';
 import { sumBy } from '../utils/collections';
 import { addDays, toInstant, toLocalDate } from '../utils/dates';
 import { getReceivables } from './balances';
 import { listInventory } from './inventory';
 import { buildMarkContactedEdits } from './markContacted';
-import { listMyDayCards } from './myDay';
 import { computeNotificationSchedule } from './notificationSchedule';
 import { createRecords, getRecord, updateRecords } from './records';
 import { listTeam } from './team';

@@ -57,12 +57,6 @@ function listReasonRows(records, today, { reason, periods, isExpanded }) {
   return [...listCards(records, firstPeriods, today), showAllRow];
 }
 
-/** @returns {MyDayCard[]} Every card of `today`, most urgent first. */
-export function listMyDayCards(records, today) {
-  const duePeriods = listDuePeriods(listFollowUpPlans(records), toEpochDay(today));
-  return listCards(records, duePeriods.sort(compareDuePeriods), today);
-}
-
 /**
  * Returns the content of the My Day list.
  *

@@ -7,7 +7,8 @@ import {
   buildRecords,
   buildReminder,
 } from '../../test/factories';
-import { getMyDay, listMyDayCards } from './myDay';
+import { listMyDayCards } from '../../test/myDayCards';
+import { getMyDay } from './myDay';
 import { updateRecords } from './records';
 
 const TODAY = '2027-03-10';

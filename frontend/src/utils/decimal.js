@@ -12,10 +12,6 @@ export function normalizeDecimal(value) {
   return new Big(value).toFixed();
 }
 
-export function addDecimals(left, right) {
-  return new Big(left).plus(right).toFixed();
-}
-
 export function subtractDecimals(left, right) {
   return new Big(left).minus(right).toFixed();
 }

@@ -22,7 +22,7 @@ export default function FakeDateTimePicker({ mode, value, minimumDate, maximumDa
 }
 
 /** Returns the open picker's element; its display value is the initial selection. */
-export function getDateTimePicker() {
+function getDateTimePicker() {
   return screen.getByLabelText(PICKER_LABEL);
 }
 

@@ -17,7 +17,7 @@ export default function ContactHeader({ contact, onOpenMenu, children }) {
 
   const actions = [
     {
-      icon: 'pencil-outline',
+      icon: 'create-outline',
       label: t('common:edit'),
       onPress: () => navigation.navigate('ContactForm', { id: contact.id }),
     },

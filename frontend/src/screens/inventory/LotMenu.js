@@ -32,7 +32,7 @@ export default function LotMenu({ isVisible, lotStatus, onClose }) {
     { ...buildCountAction(lotStatus), subtitle: t('count.hint') },
     ...(remainingCount > 0 ? [removalAction] : []),
     {
-      icon: 'pencil-outline',
+      icon: 'create-outline',
       label: t('lot.edit'),
       onPress: () => navigation.navigate('LotForm', { id: lot.id }),
     },

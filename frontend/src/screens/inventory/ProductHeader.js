@@ -23,7 +23,7 @@ export default function ProductHeader({ stock: { product, onHandCount, nextExpir
 
   const actions = [
     {
-      icon: 'pencil-outline',
+      icon: 'create-outline',
       label: t('productForm.editTitle'),
       onPress: () => navigation.navigate('ProductForm', { id: product.id }),
     },

@@ -45,7 +45,7 @@ export default function SaleHeader({ sale }) {
 
   const actions = [
     {
-      icon: 'pencil-outline',
+      icon: 'create-outline',
       label: t('form.editTitle'),
       isDisabled: !hasProducts,
       onPress: () => navigation.navigate('SaleForm', { id: sale.id }),
