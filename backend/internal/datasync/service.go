@@ -35,11 +35,10 @@ func (s *Service) ApplyChanges(ctx context.Context, caller identity.Caller, enco
 	results := make([]api.ChangeResult, len(encodedChanges))
 	var changes []merge.Change
 	var resultIndexes []int
-	for index, encodedChange := range encodedChanges {
-		sentID, change, rejection := merge.DecodeChange(encodedChange)
-		results[index] = newChangeResult(sentID, rejection)
-		if rejection == nil {
-			changes = append(changes, change)
+	for index, decoded := range decodeChanges(encodedChanges) {
+		results[index] = newChangeResult(decoded.sentID, decoded.rejection)
+		if decoded.rejection == nil {
+			changes = append(changes, decoded.change)
 			resultIndexes = append(resultIndexes, index)
 		}
 	}
