@@ -19,8 +19,8 @@ async function pullServerRecords(account) {
 }
 
 function assertConverged(device, serverRecords) {
-  assert.deepEqual(sortById(TRACKED_ENTITIES.flatMap(device.listRecords)), sortById(serverRecords));
   assert.deepEqual(device.getBusinessStore().listQueuedChanges(), []);
+  assert.deepEqual(sortById(TRACKED_ENTITIES.flatMap(device.listRecords)), sortById(serverRecords));
 }
 
 /** Creates a business with three phones: two of its owner and one of a co-owner. */

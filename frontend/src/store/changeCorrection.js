@@ -1,7 +1,11 @@
+import isEqual from 'fast-deep-equal';
+
 import { pickChangedFields } from '../domain/edits';
 
 // The server validates each of these fields against another, so an edit of either one can correct it.
 const RELATED_FIELDS = { expiresOn: 'receivedOn', receivedOn: 'expiresOn', qty: 'reason', reason: 'qty' };
+
+const DELETED_CONTACT_FIELDS = { name: '-', type: 'client', followUpDays: 1 };
 
 function filterFields(fields, shouldKeep) {
   return Object.fromEntries(Object.entries(fields).filter(([field]) => shouldKeep(field)));
@@ -27,12 +31,24 @@ function correctUpdatePayload(payload, laterFields) {
 }
 
 /**
+ * Sales and other records outlive their deleted contact, and the server accepts them only once it has that
+ * contact's tombstone. A rejected create of a contact is therefore sent once more, with minimal valid fields.
+ */
+function correctDeletedPayload({ entity, op, payload }) {
+  if (entity !== 'contact' || op !== 'create') {
+    return null;
+  }
+  const minimalPayload = { id: payload.id, ...DELETED_CONTACT_FIELDS };
+  return isEqual(payload, minimalPayload) ? null : minimalPayload;
+}
+
+/**
  * Returns what to send in place of the payload of `change`, which was rejected with `error`, given the
  * `laterChanges` of its record: the same object when they do not affect it, or null when nothing remains.
  */
 export function correctPayload({ change, error }, laterChanges) {
   if (laterChanges.some(({ op }) => op === 'delete')) {
-    return null;
+    return correctDeletedPayload(change);
   }
   if (error.code === 'not_found') {
     // The change is valid and waits for its record, so a delayed duplicate of it can still be applied.

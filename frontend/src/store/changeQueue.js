@@ -47,7 +47,9 @@ export async function openChangeQueue({ keyValueStorage, generateId }, { namespa
 
   /** The changes that wait for the record of `entry` become pending with it, so that they keep their order. */
   function buildRequeuedEntries(entry) {
-    const waitingEntries = listLaterEntries(entry).filter(({ error }) => error?.code === 'not_found');
+    const waitingEntries = listLaterEntries(entry).filter(
+      ({ change, error }) => error?.code === 'not_found' || change.op === 'delete',
+    );
     return [entry, ...waitingEntries].map(clearError);
   }
 
