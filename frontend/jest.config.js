@@ -11,6 +11,8 @@ function buildPlatformProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testEnvironmentOptions: { customExportConditions: ['require', 'react-native'] },
+    // fflate keeps the queueMicrotask that it finds on import. A fake one would belong to an earlier test.
+    fakeTimers: { doNotFake: ['queueMicrotask'] },
     testMatch: ['<rootDir>/**/*.test.js'],
     testPathIgnorePatterns: ['/node_modules/', `<rootDir>/src/${UNIT_TEST_DIRECTORIES}/`],
     setupFilesAfterEnv: [
