@@ -3,12 +3,15 @@ package assistant
 import (
 	"context"
 	"fmt"
+	"strings"
 
 	"github.com/google/uuid"
 	"golang.org/x/sync/errgroup"
 
 	"holadia/backend/internal/assistant/catalog"
 )
+
+const uuidByteCount = len(uuid.UUID{})
 
 // loadCatalog runs its two queries concurrently, because they take half of a large business's request.
 func (s *Service) loadCatalog(ctx context.Context, businessID uuid.UUID) (catalog.Catalog, error) {
@@ -31,9 +34,10 @@ func (s *Service) loadContacts(ctx context.Context, businessID uuid.UUID) ([]cat
 	if err != nil {
 		return nil, fmt.Errorf("get contact names of business %s: %w", businessID, err)
 	}
-	entries := make([]catalog.Entry, len(contacts.Ids))
-	for index, id := range contacts.Ids {
-		entries[index] = catalog.Entry{ID: uuid.UUID(id), Name: contacts.Names[index]}
+	names := strings.Split(string(contacts.Names), "\x00")
+	entries := make([]catalog.Entry, len(contacts.Ids)/uuidByteCount)
+	for index := range entries {
+		entries[index] = catalog.Entry{ID: uuid.UUID(contacts.Ids[index*uuidByteCount:]), Name: names[index]}
 	}
 	return entries, nil
 }

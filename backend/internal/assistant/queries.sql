@@ -2,8 +2,9 @@
 SELECT time_zone FROM businesses WHERE id = $1;
 
 -- name: GetContactNames :one
--- Two parallel arrays decode faster than thousands of rows. Each id is the 16 bytes of a UUID.
-SELECT array_agg(uuid_send(id))::bytea[] AS ids, array_agg(name)::text[] AS names
+-- Two values decode faster than thousands of rows. ids has the 16 bytes of each UUID, and names has
+-- the names in the same order, separated by NUL, which text cannot contain.
+SELECT string_agg(uuid_send(id), '')::bytea AS ids, string_agg(convert_to(name, 'UTF8'), '\x00')::bytea AS names
 FROM contacts
 WHERE business_id = $1 AND deleted_at IS NULL;
 
