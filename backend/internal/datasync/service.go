@@ -35,10 +35,11 @@ func (s *Service) ApplyChanges(ctx context.Context, caller identity.Caller, enco
 	results := make([]api.ChangeResult, len(encodedChanges))
 	var changes []merge.Change
 	var resultIndexes []int
-	for index, decoded := range decodeChanges(encodedChanges) {
-		results[index] = newChangeResult(decoded.sentID, decoded.rejection)
-		if decoded.rejection == nil {
-			changes = append(changes, decoded.change)
+	for index, encodedChange := range encodedChanges {
+		sentID, change, rejection := merge.DecodeChange(encodedChange)
+		results[index] = newChangeResult(sentID, rejection)
+		if rejection == nil {
+			changes = append(changes, change)
 			resultIndexes = append(resultIndexes, index)
 		}
 	}
