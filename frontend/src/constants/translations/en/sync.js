@@ -90,7 +90,8 @@ export default {
   },
   reasons: {
     invalid_field: 'There’s a problem with {{detail}}.',
-    missing_reference: 'It needs a contact, product or lot that hasn’t synced. Fix that one first.',
+    missing_reference:
+      'It needs a contact, product or lot that hasn’t synced. Fix that one, or choose another.',
     not_found: 'It changes something that hasn’t synced. Fix that first.',
     forbidden: 'You don’t have permission for this change.',
     unknown: 'This change wasn’t accepted.',

@@ -99,7 +99,8 @@ export default {
   },
   reasons: {
     invalid_field: 'Hay un problema con {{detail}}.',
-    missing_reference: 'Necesita un contacto, producto o lote que no se ha sincronizado. Corrígelo primero.',
+    missing_reference:
+      'Necesita un contacto, producto o lote que no se ha sincronizado. Corrígelo o elige otro.',
     not_found: 'Modifica algo que no se ha sincronizado. Corrige eso primero.',
     forbidden: 'No tienes permiso para este cambio.',
     unknown: 'Este cambio no se aceptó.',
