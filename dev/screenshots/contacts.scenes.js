@@ -30,6 +30,8 @@ test('list', async ({ demoPage: page, t, captureScreen }) => {
   await captureScreen(page, 'list-no-results');
 
   await page.context().setOffline(true);
+  // netinfo listens for this event, which Chromium's offline emulation does not send.
+  await page.evaluate(() => navigator.connection.dispatchEvent(new Event('change')));
   await page.getByRole('searchbox').fill('maria');
   await captureScreen(page, 'list-search-offline');
 });
