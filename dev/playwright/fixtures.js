@@ -8,12 +8,23 @@ import { takeSignInCode } from '../lib/signInCodes';
 
 export { expect };
 
+const TEXT_SCALE = Number(process.env.TEXT_SCALE ?? 1);
+
 /** Gives the page its own rate-limit address, as a reverse proxy would. */
 function forwardCodeRequests(page) {
   const forwardedHeaders = buildForwardedHeaders();
   return page.route('**/auth/request-code', (route, request) =>
     route.continue({ headers: { ...request.headers(), ...forwardedHeaders } }),
   );
+}
+
+/** Approximates the system's text size. Chromium applies text-size-adjust only with `isMobile`. */
+function scaleText(page, textScale) {
+  return page.addInitScript((percentage) => {
+    window.addEventListener('DOMContentLoaded', () => {
+      document.body.style.textSizeAdjust = `${percentage}%`;
+    });
+  }, textScale * 100);
 }
 
 function buildAppPath(account) {
@@ -45,12 +56,13 @@ export const test = baseTest.extend({
     const pageErrors = [];
 
     await provide(async (account) => {
-      const context = await browser.newContext();
+      const context = await browser.newContext({ isMobile: TEXT_SCALE !== 1 });
       contexts.push(context);
       const page = await context.newPage();
       page.on('pageerror', (error) => pageErrors.push(error.stack));
       await page.addInitScript((apiUrl) => Object.assign(window, { testApiUrl: apiUrl }), backend.apiUrl);
       await forwardCodeRequests(page);
+      await scaleText(page, TEXT_SCALE);
       const devToolsSession = await context.newCDPSession(page);
       await devToolsSession.send('Emulation.setSafeAreaInsetsOverride', { insets: safeAreaInsets });
 

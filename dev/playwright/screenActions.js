@@ -14,5 +14,11 @@ export function createScreenActions(page, t) {
       await page.mouse.move(8, 400);
       await page.mouse.wheel(0, distance);
     },
+
+    async setOffline(isOffline) {
+      await page.context().setOffline(isOffline);
+      // netinfo listens for this event, which Chromium's offline emulation does not send.
+      await page.evaluate(() => navigator.connection.dispatchEvent(new Event('change')));
+    },
   };
 }
