@@ -4,6 +4,7 @@ import isEqual from 'fast-deep-equal';
 import { lruMemoize } from 'reselect';
 import { createStore } from 'zustand/vanilla';
 
+import { buildDelete } from '../domain/edits';
 import { createRecords, ENTITIES, getRecord, updateRecords } from '../domain/records';
 import { buildRecordKey, openRecordStorage } from '../services/recordStorage';
 import { buildNamespace } from '../services/sessionStorage';
@@ -121,6 +122,17 @@ export async function openBusinessStore(services, { user, business }) {
     publishRecords(nextRecords);
   }
 
+  /** A new contact with sales or other records is deleted instead, so that they sync under its tombstone. */
+  async function discardChange(changeId) {
+    const change = queue.findFailedChange(changeId);
+    const isNewContact = change?.entity === 'contact' && change.op === 'create';
+    if (isNewContact && queue.hasDependents(change.payload.id)) {
+      await saveEdits([buildDelete('contact', change.payload.id)]);
+    } else {
+      await queue.discardChange(changeId);
+    }
+  }
+
   async function discardUnreadableChanges() {
     await queue.removeUnreadable();
     store.setState({ hasUnreadableChanges: false });
@@ -186,7 +198,7 @@ export async function openBusinessStore(services, { user, business }) {
     /** Resolves once all of `edits` are stored. Stores none and rejects on failure. */
     saveEdits: serializeWrite(saveEdits),
     retryChange: serializeWrite(queue.retryChange),
-    discardChange: serializeWrite(queue.discardChange),
+    discardChange: serializeWrite(discardChange),
     discardUnreadableChanges: serializeWrite(discardUnreadableChanges),
     getNextBatch: queue.getNextBatch,
     settleBatch: serializeWrite(queue.settleBatch),

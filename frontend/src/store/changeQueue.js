@@ -84,6 +84,15 @@ export async function openChangeQueue({ keyValueStorage, generateId }, { namespa
     countFailed: index.countFailed,
     listEntries: index.listEntries,
     listRecordChanges: (entity, id) => index.listRecordEntries(entity, id).map(({ change }) => change),
+    findFailedChange: (changeId) => findFailedEntry(changeId)?.change,
+
+    /** Returns true when a change of another record refers to `recordId`. */
+    hasDependents(recordId) {
+      const recordIds = new Set([recordId]);
+      return index
+        .listEntries()
+        .some(({ change }) => change.payload.id !== recordId && refersToAny(change, recordIds));
+    },
 
     /** Returns the oldest pending entries that fit in one push. */
     getNextBatch() {
