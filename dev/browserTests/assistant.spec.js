@@ -1,6 +1,6 @@
 import { buildContact, buildProduct, buildStockLot } from 'frontend/test/factories';
 
-import { pushRecords } from '../lib/accounts';
+import { pullRecords, pushRecords } from '../lib/accounts';
 import { createChatActions } from '../playwright/chatActions';
 import { expect, test } from '../playwright/fixtures';
 
@@ -11,11 +11,6 @@ const records = {
   product: [shake],
   stockLot: [buildStockLot({ productId: shake.id, receivedOn: '2020-01-01', expiresOn: null })],
 };
-
-async function listServerRecords(account, entity) {
-  const { changes } = await account.api.pullChanges();
-  return changes.filter((change) => change.entity === entity).map((change) => change.payload);
-}
 
 async function openChat(page, t) {
   const chat = createChatActions(page, t);
@@ -38,7 +33,7 @@ test('check 7: Confirm on the card of "sold two shakes to Ana today" creates the
   await chat.pressButton('assistant:action.confirm');
 
   await expect
-    .poll(() => listServerRecords(emptyAccount, 'sale'))
+    .poll(() => pullRecords(emptyAccount, 'sale'))
     .toMatchObject([{ source: 'assistant', contactId: ana.id, lines: [{ productId: shake.id, qty: 2 }] }]);
 });
 
@@ -49,9 +44,9 @@ test('check 7: Discard creates nothing', async ({ emptyAccount, emptyPage: page,
   await chat.pressButton('assistant:action.discard');
 
   await expect
-    .poll(() => listServerRecords(emptyAccount, 'chatMessage'))
+    .poll(() => pullRecords(emptyAccount, 'chatMessage'))
     .toContainEqual(expect.objectContaining({ actionStatus: 'discarded' }));
-  expect(await listServerRecords(emptyAccount, 'sale')).toEqual([]);
+  expect(await pullRecords(emptyAccount, 'sale')).toEqual([]);
 });
 
 test('a request without a response times out, and Retry gets the card', async ({ emptyPage: page, t }) => {
@@ -105,6 +100,6 @@ test.describe('in Mexico City', () => {
 
     await chat.pressButton('assistant:action.confirm');
 
-    await expect.poll(() => listServerRecords(emptyAccount, 'sale')).toMatchObject([{ date: '2027-01-31' }]);
+    await expect.poll(() => pullRecords(emptyAccount, 'sale')).toMatchObject([{ date: '2027-01-31' }]);
   });
 });

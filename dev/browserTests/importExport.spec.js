@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
-import { addCoOwner } from '../lib/accounts';
+import { addCoOwner, pullRecords } from '../lib/accounts';
 import { expect, test } from '../playwright/fixtures';
 import { createImportActions } from '../playwright/importActions';
 
@@ -12,19 +12,12 @@ async function importFile(actions, kind, fileName, content) {
   await actions.pressButton('Done');
 }
 
-async function listServerRecords(account, entity) {
-  const { changes } = await account.api.pullChanges();
-  return changes
-    .filter((change) => change.entity === entity && change.op === 'upsert')
-    .map(({ payload }) => payload);
-}
-
 async function listContactNames(account) {
-  return (await listServerRecords(account, 'contact')).map(({ name }) => name).sort();
+  return (await pullRecords(account, 'contact')).map(({ name }) => name).sort();
 }
 
 async function listSaleLines(account) {
-  const sales = await listServerRecords(account, 'sale');
+  const sales = await pullRecords(account, 'sale');
   return sales
     .flatMap(({ date, lines }) => lines.map(({ qty, unitPrice }) => `${date} ${qty} ${Number(unitPrice)}`))
     .sort();

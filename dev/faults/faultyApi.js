@@ -5,7 +5,7 @@ const DROPPED_RESPONSE_PERCENT = 15;
 const DUPLICATE_PUSH_PERCENT = 25;
 
 /** Wraps the sync calls of `api` with network faults, until `stopFaults` is called. */
-export function createFaultyApi(api, { random, ledger, countEvent, observePush }) {
+export function createFaultyApi(api, { random, oracle, countEvent, observePush }) {
   const sentPushes = [];
   let hasFaults = true;
 
@@ -31,7 +31,7 @@ export function createFaultyApi(api, { random, ledger, countEvent, observePush }
   async function deliverPush(token, request) {
     const response = await observePush(api.pushChanges(token, request));
     const appliedIds = response.results.filter(({ status }) => status === 'applied').map(({ id }) => id);
-    request.changes.filter(({ id }) => appliedIds.includes(id)).forEach(ledger.recordAppliedChange);
+    request.changes.filter(({ id }) => appliedIds.includes(id)).forEach(oracle.recordAppliedChange);
     return response;
   }
 

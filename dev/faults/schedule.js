@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 
 import { createRandom } from 'frontend/test/random';
 
-import { addCoOwner, createOwner } from '../lib/accounts';
-import { createLedger, TRACKED_ENTITIES } from './ledger';
+import { addCoOwner, createOwner, pullRecords } from '../lib/accounts';
+import { createOracle, TRACKED_ENTITIES } from './oracle';
 import { startSimulatedPhone } from './simulatedPhone';
 
 const STEP_COUNT = 30;
@@ -12,10 +12,8 @@ const sortById = (records) => records.toSorted((left, right) => left.id.localeCo
 
 /** Reads the server's records without any of the app's code. */
 async function pullServerRecords(account) {
-  const { changes } = await account.api.pullChanges();
-  return changes
-    .filter(({ entity, op }) => TRACKED_ENTITIES.includes(entity) && op === 'upsert')
-    .map(({ payload, editedAt, editedBy }) => ({ ...payload, editedAt, editedBy }));
+  const recordLists = await Promise.all(TRACKED_ENTITIES.map((entity) => pullRecords(account, entity)));
+  return recordLists.flat();
 }
 
 function assertConverged(device, serverRecords) {
@@ -26,13 +24,13 @@ function assertConverged(device, serverRecords) {
 /** Creates a business with three phones: two of its owner and one of a co-owner. */
 export async function prepareSchedule({ backend, seed, countEvent, observePush }) {
   const random = createRandom(seed);
-  const ledger = createLedger();
+  const oracle = createOracle();
   const owner = await createOwner(backend);
   const coOwner = await addCoOwner(backend, owner);
   const phones = [];
   for (const account of [owner, owner, coOwner]) {
     phones.push(
-      await startSimulatedPhone({ apiUrl: backend.apiUrl, account, random, ledger, countEvent, observePush }),
+      await startSimulatedPhone({ apiUrl: backend.apiUrl, account, random, oracle, countEvent, observePush }),
     );
   }
 
@@ -51,7 +49,7 @@ export async function prepareSchedule({ backend, seed, countEvent, observePush }
       await Promise.all(phones.map((phone) => phone.getDevice().syncNow()));
       const serverRecords = await pullServerRecords(owner);
       phones.forEach((phone) => assertConverged(phone.getDevice(), serverRecords));
-      ledger.assertRecords(serverRecords);
+      oracle.assertRecords(serverRecords);
     },
 
     stop: () => Promise.all(phones.map((phone) => phone.getDevice().stop())),

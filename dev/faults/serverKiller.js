@@ -3,7 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 const MAX_PUSHES_BEFORE_KILL = 100;
 const MAX_KILL_DELAY_MS = 10;
 
-/** Once armed, kills the server with SIGKILL a few milliseconds into a random push, and starts it again. */
+/** After `scheduleKill`, kills the server with SIGKILL a few milliseconds into a random push, and starts it again. */
 export function createServerKiller({ backend, random, countEvent }) {
   let remainingPushCount = Infinity;
   let activePushCount = 0;
@@ -17,12 +17,12 @@ export function createServerKiller({ backend, random, countEvent }) {
   }
 
   return {
-    arm() {
+    scheduleKill() {
       remainingPushCount = random.pickInteger(1, MAX_PUSHES_BEFORE_KILL);
     },
 
     /** Resolves when the server is running. */
-    async disarm() {
+    async cancelKill() {
       remainingPushCount = Infinity;
       await restartPromise;
     },

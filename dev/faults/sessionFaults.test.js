@@ -6,7 +6,7 @@ import { after, before, test } from 'node:test';
 import { buildCreate } from 'frontend/src/domain/edits';
 import { startTestDevice } from 'frontend/test/testDevice';
 
-import { addCoOwner, createOwner, generateEmail } from '../lib/accounts';
+import { addCoOwner, createOwner, generateEmail, pullRecords } from '../lib/accounts';
 import { takeSignInCode } from '../lib/signInCodes';
 import { startTestBackend } from '../lib/testBackend';
 import { waitUntil } from '../lib/waitUntil';
@@ -87,11 +87,7 @@ test('does not push a queue to the business that its user joined later', async (
   device.services.network.setConnected(true);
   await device.syncNow();
 
-  const { changes } = await otherAccount.api.pullChanges();
-  assert.deepEqual(
-    changes.filter(({ entity }) => entity === 'contact'),
-    [],
-  );
+  assert.deepEqual(await pullRecords(otherAccount, 'contact'), []);
   assert.equal(device.getSession().isRemoved, true);
 });
 

@@ -14,17 +14,17 @@ const MAX_WRITES_BEFORE_CRASH = 12;
 export const isInjectedStorageError = (error) => error.message.startsWith('write of key');
 
 /** Starts the app's real store and sync engine for `account`. Each function in `steps` is one schedule step. */
-export async function startSimulatedPhone({ apiUrl, account, random, ledger, countEvent, observePush }) {
+export async function startSimulatedPhone({ apiUrl, account, random, oracle, countEvent, observePush }) {
   const nodeServices = createNodeServices(apiUrl);
   // Requests depend on I/O timing, so their faults draw from a generator that the steps do not share.
   const networkRandom = createRandom(random.pickInteger(0, 2 ** 30));
-  const api = createFaultyApi(nodeServices.api, { random: networkRandom, ledger, countEvent, observePush });
+  const api = createFaultyApi(nodeServices.api, { random: networkRandom, oracle, countEvent, observePush });
   let clockSkewMs = random.pickItem(CLOCK_SKEWS_MS);
   const services = { ...nodeServices, api, clock: { getTime: () => Date.now() + clockSkewMs } };
   await signInDevice(services, getSession(account));
   let device = await startTestDevice(services);
 
-  /** A save that storage refuses is reported to the user, so the ledger expects none of its edits. */
+  /** A save that storage refuses is reported to the user, so the oracle expects none of its edits. */
   async function saveEdits(edits) {
     const visibleRecords = edits.map(({ entity, payload }) => device.getRecord(entity, payload.id));
     try {
@@ -36,7 +36,7 @@ export async function startSimulatedPhone({ apiUrl, account, random, ledger, cou
       countEvent('interrupted saves');
       return;
     }
-    edits.forEach((edit, index) => ledger.recordSavedEdit(edit, visibleRecords[index]));
+    edits.forEach((edit, index) => oracle.recordSavedEdit(edit, visibleRecords[index]));
     countEvent('saved edits', edits.length);
   }
 

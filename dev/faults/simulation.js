@@ -44,10 +44,10 @@ export async function runSimulation({ backend, seeds, shouldKillServer, countEve
   try {
     await runWithoutUnexpectedWarnings(async () => {
       if (shouldKillServer) {
-        serverKiller.arm();
+        serverKiller.scheduleKill();
       }
       await Promise.all(schedules.map((schedule) => schedule.runSteps()));
-      await serverKiller.disarm();
+      await serverKiller.cancelKill();
       await Promise.all(schedules.map(verifySchedule));
     });
   } finally {

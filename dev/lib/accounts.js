@@ -58,3 +58,11 @@ export async function pushRecords(account, recordsByEntity) {
     await account.api.pushChanges(changes.slice(startIndex, startIndex + MAX_CHANGES_PER_PUSH));
   }
 }
+
+/** Returns the records of `entity` in the first page of a full pull, in the app's in-memory shape. */
+export async function pullRecords(account, entity) {
+  const { changes } = await account.api.pullChanges();
+  return changes
+    .filter((change) => change.entity === entity && change.op === 'upsert')
+    .map(({ payload, editedAt, editedBy }) => ({ ...payload, editedAt, editedBy }));
+}

@@ -44,7 +44,7 @@ export async function openTestStore(keyValueStorage = createFakeKeyValueStorage(
 
     acknowledgeBatch() {
       const batch = store.getNextBatch();
-      return store.settleBatch(
+      return store.recordPushResults(
         batch,
         batch.map(({ change }) => ({ id: change.id, status: 'applied' })),
       );

@@ -1,4 +1,5 @@
 import { toLocalEpochDay } from '../utils/dates';
+import { readStoredJson, writeStoredJson } from './storedJson';
 
 const STORAGE_KEY = 'holadia:expiryAlerts';
 
@@ -12,7 +13,7 @@ export function createExpiryAlertStorage(keyValueStorage) {
   return {
     /** @returns {Promise<AlertBatch[]>} The batches whose instant has passed at the ISO string `now`. */
     async readPastBatches(now) {
-      const batches = JSON.parse((await keyValueStorage.getItem(STORAGE_KEY)) ?? '[]');
+      const batches = (await readStoredJson(keyValueStorage, STORAGE_KEY)).value ?? [];
       return batches.filter(
         ({ at }) => at <= now && toLocalEpochDay(now) - toLocalEpochDay(at) <= RETENTION_DAYS,
       );
@@ -20,7 +21,7 @@ export function createExpiryAlertStorage(keyValueStorage) {
 
     /** @param {AlertBatch[]} batches Both the past and the pending ones. */
     writeBatches(batches) {
-      return keyValueStorage.setItem(STORAGE_KEY, JSON.stringify(batches));
+      return writeStoredJson(keyValueStorage, STORAGE_KEY, batches);
     },
   };
 }

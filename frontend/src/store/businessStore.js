@@ -201,7 +201,7 @@ export async function openBusinessStore(services, { user, business }) {
     discardChange: serializeWrite(discardChange),
     discardUnreadableChanges: serializeWrite(discardUnreadableChanges),
     getNextBatch: queue.getNextBatch,
-    settleBatch: serializeWrite(queue.settleBatch),
+    recordPushResults: serializeWrite(queue.recordPushResults),
     requeueCorrected: serializeWrite(queue.requeueCorrected),
     discardObsolete: serializeWrite(() =>
       queue.discardObsolete((change) => !computeRecord(getTarget(change))),

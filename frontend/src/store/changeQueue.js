@@ -119,7 +119,7 @@ export async function openChangeQueue({ keyValueStorage, generateId }, { namespa
     requeueCorrected,
 
     /** Records the push `results` of `batch`. Removal comes last, so after a crash the next push repeats all steps. */
-    async settleBatch(batch, results) {
+    async recordPushResults(batch, results) {
       const resultsByChangeId = new Map(results.map((result) => [result.id, result]));
       const acknowledgedEntries = [];
       const rejectedEntries = [];

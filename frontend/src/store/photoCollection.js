@@ -75,8 +75,8 @@ export async function openPhotoCollection(services, { user, business, onUpdate }
     },
 
     async deleteUnreferenced(records, { shouldKeepDrafts }) {
-      const keptIds = new Set([...listReferencedIds(records), ...(shouldKeepDrafts ? draftIds : [])]);
-      await deleteFiles((photoId) => !keptIds.has(photoId));
+      const retainedIds = new Set([...listReferencedIds(records), ...(shouldKeepDrafts ? draftIds : [])]);
+      await deleteFiles((photoId) => !retainedIds.has(photoId));
     },
 
     erase: ({ shouldKeepUnsent }) => deleteFiles((photoId) => !shouldKeepUnsent || !unsentIds.has(photoId)),

@@ -1,6 +1,6 @@
 /**
- * Pushes one batch, pulls to the end, and only then settles the batch. An acknowledged change thus leaves the
- * queue after the record that contains it is stored. Once `isCancelled` returns true, responses are ignored.
+ * Pushes one batch, pulls to the end, and only then records the push results. An acknowledged change thus leaves
+ * the queue after the record that contains it is stored. Once `isCancelled` returns true, responses are ignored.
  */
 export async function runSyncCycle({ api, clock, token, businessStore, isCancelled }) {
   const { businessId } = businessStore;
@@ -19,7 +19,7 @@ export async function runSyncCycle({ api, clock, token, businessStore, isCancell
   }
 
   if (pushResponse && !isCancelled()) {
-    await businessStore.settleBatch(batch, pushResponse.results);
+    await businessStore.recordPushResults(batch, pushResponse.results);
   }
   await businessStore.discardObsolete();
 }

@@ -47,11 +47,11 @@ export function startSyncEngine(services, { token, businessStore, onAccessError 
       // Not awaited, so that a slow photo transfer never delays the next cycle.
       photoSync.syncPhotos();
     } catch (error) {
-      await recoverFromRefusal(error);
+      await handleCycleError(error);
     }
   }
 
-  async function recoverFromRefusal(error) {
+  async function handleCycleError(error) {
     if (error.code === 'stale_cursor' && !isStopped) {
       await businessStore.resetCursor();
       isCycleRequested = true;

@@ -7,10 +7,10 @@ const listTrackedFields = (payload) => TRACKED_FIELDS.filter((field) => field in
 
 /**
  * Records what users saved and what the server applied, and checks the final records against both. Every saved
- * value of a tracked field is unique, so a value identifies its edit. The ledger reads no clock: a value is
+ * value of a tracked field is unique, so a value identifies its edit. The oracle reads no clock: a value is
  * replaced when a user saves over it, and of concurrent values any one may remain.
  */
-export function createLedger() {
+export function createOracle() {
   const savedValuesByRecordId = new Map();
   const deletedIds = new Set();
   const replacedValues = new Set();
