@@ -10,6 +10,7 @@ import (
 	"net/netip"
 	"net/url"
 	"reflect"
+	"slices"
 	"strings"
 
 	"github.com/caarlos0/env/v11"
@@ -17,11 +18,15 @@ import (
 
 // The values of SMTP_TLS_POLICY.
 const (
-	TLSPolicyMandatory = "mandatory"
+	TLSPolicyMandatory = "mandatory" // STARTTLS is required.
+	TLSPolicyImplicit  = "implicit"  // The connection starts with the TLS handshake.
 	TLSPolicyNone      = "none"
 )
 
-const minSecretBytes = 32
+const (
+	minSecretBytes  = 32
+	implicitTLSPort = 465
+)
 
 // Config holds the settings that docs/server.md describes.
 type Config struct {
@@ -74,16 +79,28 @@ func (c Config) validate() error {
 			return fmt.Errorf("ALLOWED_ORIGINS must list origins such as https://example.com, got %q", origin)
 		}
 	}
-	if c.SMTPPort == 0 {
-		return errors.New("SMTP_PORT must be at least 1, got 0")
-	}
-	if c.SMTPTLSPolicy != TLSPolicyMandatory && c.SMTPTLSPolicy != TLSPolicyNone {
-		return fmt.Errorf("SMTP_TLS_POLICY must be %q or %q, got %q", TLSPolicyMandatory, TLSPolicyNone, c.SMTPTLSPolicy)
-	}
 	if _, err := mail.ParseAddress(c.MailFrom); err != nil {
 		return fmt.Errorf("MAIL_FROM is invalid: %w", err)
 	}
-	return nil
+	return c.validateSMTP()
+}
+
+func (c Config) validateSMTP() error {
+	policies := []string{TLSPolicyMandatory, TLSPolicyImplicit, TLSPolicyNone}
+	switch {
+	case c.SMTPPort == 0:
+		return errors.New("SMTP_PORT must be at least 1, got 0")
+	case !slices.Contains(policies, c.SMTPTLSPolicy):
+		return fmt.Errorf("SMTP_TLS_POLICY must be one of %q, got %q", policies, c.SMTPTLSPolicy)
+	case c.SMTPPort == implicitTLSPort && c.SMTPTLSPolicy != TLSPolicyImplicit:
+		return fmt.Errorf("SMTP_TLS_POLICY must be %q when SMTP_PORT is %d, got %q", TLSPolicyImplicit, c.SMTPPort, c.SMTPTLSPolicy)
+	case (c.SMTPUsername == "") != (c.SMTPPassword == ""):
+		return errors.New("SMTP_USERNAME and SMTP_PASSWORD must both be set or both be empty")
+	case c.SMTPUsername != "" && c.SMTPTLSPolicy == TLSPolicyNone:
+		return fmt.Errorf("SMTP_USERNAME must be empty when SMTP_TLS_POLICY is %q, because credentials require TLS", TLSPolicyNone)
+	default:
+		return nil
+	}
 }
 
 func isOrigin(origin string) bool {

@@ -65,6 +65,8 @@ func TestParseErrorNamesVariable(t *testing.T) {
 		{"SMTP_PORT", "0"},
 		{"SMTP_PORT", "70000"},
 		{"SMTP_TLS_POLICY", "opportunistic"},
+		{"SMTP_USERNAME", "user-without-password"},
+		{"SMTP_PASSWORD", "password-without-user"},
 		{"MAIL_FROM", "HolaDía"},
 		{"LOG_LEVEL", "verbose"},
 	}
@@ -78,4 +80,20 @@ func TestParseErrorNamesVariable(t *testing.T) {
 			require.ErrorContains(t, err, test.variable)
 		})
 	}
+}
+
+func TestParseRefusesSMTPCredentialsWithoutTLS(t *testing.T) {
+	t.Parallel()
+
+	_, err := config.Parse(buildEnvironment("SMTP_TLS_POLICY=none", "SMTP_USERNAME=holadia", "SMTP_PASSWORD=test-password"))
+
+	require.ErrorContains(t, err, "credentials require TLS")
+}
+
+func TestParseRefusesSTARTTLSOnImplicitTLSPort(t *testing.T) {
+	t.Parallel()
+
+	_, err := config.Parse(buildEnvironment("SMTP_PORT=465"))
+
+	require.EqualError(t, err, `SMTP_TLS_POLICY must be "implicit" when SMTP_PORT is 465, got "mandatory"`)
 }

@@ -23,37 +23,27 @@ var (
 
 // Sender sends each message over a new SMTP connection. It is safe for concurrent use.
 type Sender struct {
-	client      *gomail.Client
-	fromAddress string
+	settings config.Config
 }
 
 // NewSender returns a Sender for the SMTP server in settings.
-func NewSender(settings config.Config) (*Sender, error) {
-	options := []gomail.Option{gomail.WithPort(int(settings.SMTPPort))}
-	if settings.SMTPTLSPolicy == config.TLSPolicyNone {
-		options = append(options, gomail.WithTLSPolicy(gomail.NoTLS))
-	}
-	if settings.SMTPUsername != "" {
-		options = append(options,
-			gomail.WithSMTPAuth(gomail.SMTPAuthAutoDiscover),
-			gomail.WithUsername(settings.SMTPUsername),
-			gomail.WithPassword(settings.SMTPPassword),
-		)
-	}
-	client, err := gomail.NewClient(settings.SMTPHost, options...)
-	if err != nil {
-		return nil, fmt.Errorf("create SMTP client: %w", err)
-	}
-	return &Sender{client: client, fromAddress: settings.MailFrom}, nil
+func NewSender(settings config.Config) *Sender {
+	return &Sender{settings: settings}
 }
 
-// SendMessage delivers message to recipient.
+// SendMessage returns nil once the SMTP server has accepted message for recipient.
 func (s *Sender) SendMessage(ctx context.Context, recipient string, message Message) error {
 	email, err := s.buildEmail(recipient, message)
 	if err != nil {
 		return fmt.Errorf("build email: %s", redactRecipient(err, recipient))
 	}
-	if err := s.client.DialAndSendWithContext(ctx, email); err != nil {
+	// A client is not shared, because it can change its own settings while it authenticates.
+	client, err := newClient(s.settings)
+	if err != nil {
+		return fmt.Errorf("create SMTP client: %w", err)
+	}
+	// RSET or QUIT can fail after delivery. A retry would then replace the sign-in code that the user just received.
+	if err := client.DialAndSendWithContext(ctx, email); err != nil && !email.IsDelivered() {
 		return fmt.Errorf("send email: %s", redactRecipient(err, recipient))
 	}
 	return nil
@@ -62,7 +52,7 @@ func (s *Sender) SendMessage(ctx context.Context, recipient string, message Mess
 func (s *Sender) buildEmail(recipient string, message Message) (*gomail.Msg, error) {
 	email := gomail.NewMsg(gomail.WithNoDefaultUserAgent())
 	email.Subject(message.Subject)
-	if err := email.From(s.fromAddress); err != nil {
+	if err := email.From(s.settings.MailFrom); err != nil {
 		return nil, err
 	}
 	if err := email.To(recipient); err != nil {

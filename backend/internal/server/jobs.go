@@ -37,10 +37,7 @@ type PurgeArgs struct{}
 func (PurgeArgs) Kind() string { return "purge_expired_data" }
 
 func newJobClient(settings config.Config, pool *pgxpool.Pool, photoStorage *photo.Storage, getTime func() time.Time) (*river.Client[pgx.Tx], error) {
-	sender, err := mail.NewSender(settings)
-	if err != nil {
-		return nil, err
-	}
+	sender := mail.NewSender(settings)
 	workers := river.NewWorkers()
 	river.AddWorker(workers, auth.NewCodeEmailWorker(pool, sender, []byte(settings.JWTSecret), getTime))
 	river.AddWorker(workers, business.NewInvitationEmailWorker(pool, sender))

@@ -18,6 +18,7 @@ import (
 	"holadia/backend/internal/config"
 	"holadia/backend/internal/database"
 	"holadia/backend/internal/database/databasetest"
+	"holadia/backend/internal/mail/mailtest"
 	"holadia/backend/internal/server"
 )
 
@@ -33,7 +34,7 @@ type Server struct {
 	Settings config.Config
 	Pool     *pgxpool.Pool
 	Clock    *Clock
-	Mailbox  *Mailbox
+	Mailbox  *mailtest.Mailbox
 
 	httpClient *http.Client
 	stop       func() error
@@ -46,13 +47,13 @@ type Option func(*config.Config)
 func New(t testing.TB, options ...Option) *Server {
 	t.Helper()
 	slog.SetLogLoggerLevel(slog.LevelWarn)
-	mailbox := startMailbox(t)
+	mailbox := mailtest.StartMailbox(t, mailtest.Options{})
 	settings := config.Config{
 		DatabaseURL:      databasetest.CreateDatabase(t),
 		DatabasePoolSize: databasetest.PoolSize,
 		JWTSecret:        rand.Text() + rand.Text(),
-		SMTPHost:         mailbox.address.Addr().String(),
-		SMTPPort:         mailbox.address.Port(),
+		SMTPHost:         mailbox.Address.Addr().String(),
+		SMTPPort:         mailbox.Address.Port(),
 		SMTPTLSPolicy:    config.TLSPolicyNone,
 		MailFrom:         "HolaDía <hello@example.com>",
 		UploadDirectory:  t.TempDir(),
@@ -82,14 +83,15 @@ func (s *Server) CountRows(t testing.TB, table string) int {
 	return rowCount
 }
 
-func startServer(t testing.TB, settings config.Config, clock *Clock, mailbox *Mailbox) *Server {
+func startServer(t testing.TB, settings config.Config, clock *Clock, mailbox *mailtest.Mailbox) *Server {
 	t.Helper()
 	pool, err := database.Connect(t.Context(), settings.DatabaseURL, settings.DatabasePoolSize)
 	require.NoError(t, err)
 	t.Cleanup(pool.Close)
 	instance, err := server.New(settings, pool, clock.Now)
 	require.NoError(t, err)
-	listener := listenOnLoopback(t)
+	listener, err := net.Listen("tcp", "127.0.0.1:0")
+	require.NoError(t, err)
 	httpClient := &http.Client{Transport: &http.Transport{MaxIdleConnsPerHost: 64}, Timeout: waitTimeout}
 
 	ctx, cancel := context.WithCancel(context.Background())
@@ -111,13 +113,6 @@ func startServer(t testing.TB, settings config.Config, clock *Clock, mailbox *Ma
 		httpClient: httpClient,
 		stop:       stop,
 	}
-}
-
-func listenOnLoopback(t testing.TB) net.Listener {
-	t.Helper()
-	listener, err := net.Listen("tcp", "127.0.0.1:0")
-	require.NoError(t, err)
-	return listener
 }
 
 // WaitUntil polls isDone on the test's goroutine, and fails the test if it stays false.

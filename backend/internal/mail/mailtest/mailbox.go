@@ -1,7 +1,8 @@
-package servertest
+// Package mailtest runs an SMTP server on the loopback interface for a test.
+package mailtest
 
 import (
-	"io"
+	"crypto/tls"
 	"mime"
 	"net"
 	"net/netip"
@@ -9,6 +10,7 @@ import (
 	"sync"
 	"sync/atomic"
 	"testing"
+	"time"
 
 	"github.com/emersion/go-smtp"
 	"github.com/stretchr/testify/require"
@@ -16,12 +18,33 @@ import (
 	"golang.org/x/sync/errgroup"
 )
 
+// The timeout only ends a test that would otherwise hang.
+const (
+	receiveTimeout = time.Minute
+	pollInterval   = 5 * time.Millisecond
+)
+
 var codePattern = regexp.MustCompile(`\b\d{6}\b`)
+
+// Options configures a Mailbox. The zero value is a relay without TLS or authentication.
+type Options struct {
+	// Certificate, if set, enables STARTTLS, or implicit TLS when HasImplicitTLS is true.
+	Certificate    *tls.Certificate
+	HasImplicitTLS bool
+	// AuthMechanisms, if set, are advertised with or without TLS, and make authentication required.
+	// Only PLAIN and LOGIN can succeed.
+	AuthMechanisms []string
+	// ShouldDisconnectAfterData closes each connection as soon as its message is accepted.
+	ShouldDisconnectAfterData bool
+}
 
 // Mailbox is an SMTP server that keeps the messages it receives.
 type Mailbox struct {
-	address       netip.AddrPort
-	isUnavailable atomic.Bool
+	Address netip.AddrPort
+
+	options          Options
+	isUnavailable    atomic.Bool
+	authCommandCount atomic.Int64
 
 	mutex             sync.Mutex
 	unreadByRecipient map[string][]*gomail.Msg
@@ -34,13 +57,27 @@ type Email struct {
 	HTML    string
 }
 
-func startMailbox(t testing.TB) *Mailbox {
+// StartMailbox starts a Mailbox that stops when the test ends.
+func StartMailbox(t testing.TB, options Options) *Mailbox {
 	t.Helper()
-	listener := listenOnLoopback(t)
-	mailbox := &Mailbox{address: netip.MustParseAddrPort(listener.Addr().String()), unreadByRecipient: map[string][]*gomail.Msg{}}
-	smtpServer := smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) {
-		return &smtpSession{mailbox: mailbox}, nil
+	listener, err := net.Listen("tcp", "127.0.0.1:0")
+	require.NoError(t, err)
+	mailbox := &Mailbox{
+		Address:           netip.MustParseAddrPort(listener.Addr().String()),
+		options:           options,
+		unreadByRecipient: map[string][]*gomail.Msg{},
+	}
+	smtpServer := smtp.NewServer(smtp.BackendFunc(func(connection *smtp.Conn) (smtp.Session, error) {
+		return &session{mailbox: mailbox, connection: connection.Conn()}, nil
 	}))
+	smtpServer.AllowInsecureAuth = true
+	if options.Certificate != nil {
+		smtpServer.TLSConfig = &tls.Config{Certificates: []tls.Certificate{*options.Certificate}}
+	}
+	if options.HasImplicitTLS {
+		listener = tls.NewListener(listener, smtpServer.TLSConfig)
+	}
+
 	var group errgroup.Group
 	group.Go(func() error { return smtpServer.Serve(listener) })
 	t.Cleanup(func() {
@@ -55,6 +92,11 @@ func (m *Mailbox) SetAvailable(isAvailable bool) {
 	m.isUnavailable.Store(!isAvailable)
 }
 
+// CountAuthCommands returns the number of AUTH commands received, successful or not.
+func (m *Mailbox) CountAuthCommands() int64 {
+	return m.authCommandCount.Load()
+}
+
 // CountUnread returns the number of messages to recipient that ReceiveEmail has not returned.
 func (m *Mailbox) CountUnread(recipient string) int {
 	m.mutex.Lock()
@@ -65,7 +107,8 @@ func (m *Mailbox) CountUnread(recipient string) int {
 // ReceiveEmail waits for and returns the oldest unread message to recipient.
 func (m *Mailbox) ReceiveEmail(t testing.TB, recipient string) Email {
 	t.Helper()
-	WaitUntil(t, recipient+" has an email", func() bool { return m.CountUnread(recipient) > 0 })
+	hasEmail := func() bool { return m.CountUnread(recipient) > 0 }
+	require.Eventually(t, hasEmail, receiveTimeout, pollInterval, "%s received no email", recipient)
 	m.mutex.Lock()
 	defer m.mutex.Unlock()
 	unread := m.unreadByRecipient[recipient]
@@ -83,6 +126,12 @@ func (m *Mailbox) ReceiveCode(t testing.TB, recipient string) string {
 	}
 }
 
+func (m *Mailbox) addMessage(recipient string, message *gomail.Msg) {
+	m.mutex.Lock()
+	defer m.mutex.Unlock()
+	m.unreadByRecipient[recipient] = append(m.unreadByRecipient[recipient], message)
+}
+
 func decodeEmail(t testing.TB, message *gomail.Msg) Email {
 	t.Helper()
 	subject, err := new(mime.WordDecoder).DecodeHeader(message.GetGenHeader(gomail.HeaderSubject)[0])
@@ -94,33 +143,4 @@ func decodeEmail(t testing.TB, message *gomail.Msg) Email {
 		contentByType[part.GetContentType()] = string(content)
 	}
 	return Email{Subject: subject, Text: contentByType[gomail.TypeTextPlain], HTML: contentByType[gomail.TypeTextHTML]}
-}
-
-// smtpSession implements smtp.Session.
-type smtpSession struct {
-	mailbox   *Mailbox
-	recipient string
-}
-
-func (s *smtpSession) Mail(string, *smtp.MailOptions) error { return nil }
-func (s *smtpSession) Reset()                               {}
-func (s *smtpSession) Logout() error                        { return nil }
-
-func (s *smtpSession) Rcpt(recipient string, _ *smtp.RcptOptions) error {
-	if s.mailbox.isUnavailable.Load() {
-		return &smtp.SMTPError{Code: 451, Message: "cannot deliver to " + recipient + ", try again later"}
-	}
-	s.recipient = recipient
-	return nil
-}
-
-func (s *smtpSession) Data(content io.Reader) error {
-	message, err := gomail.EMLToMsgFromReader(content)
-	if err != nil {
-		return err
-	}
-	s.mailbox.mutex.Lock()
-	defer s.mailbox.mutex.Unlock()
-	s.mailbox.unreadByRecipient[s.recipient] = append(s.mailbox.unreadByRecipient[s.recipient], message)
-	return nil
 }
