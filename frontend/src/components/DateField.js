@@ -5,11 +5,20 @@ import { useFormatters } from '../hooks/useFormatters';
 import SelectField from './SelectField';
 
 /**
- * Opens the system date picker. Other props go to SelectField.
+ * Opens the system date picker. Other props go to the control.
+ * @param {ElementType} [props.as] The control, which takes the props of SelectField.
  * @param {?string} props.value 'YYYY-MM-DD', like `minimumDate` and `maximumDate`.
  * @param {(date: string) => void} props.onChange
  */
-export default function DateField({ label, value, onChange, minimumDate, maximumDate, ...selectProps }) {
+export default function DateField({
+  as: Select = SelectField,
+  label,
+  value,
+  onChange,
+  minimumDate,
+  maximumDate,
+  ...selectProps
+}) {
   const { t } = useTranslation('components');
   const { formatDay } = useFormatters();
   const { openPicker, picker } = useDateTimePicker({
@@ -23,7 +32,7 @@ export default function DateField({ label, value, onChange, minimumDate, maximum
 
   return (
     <>
-      <SelectField
+      <Select
         icon="calendar-outline"
         placeholder={t('chooseDate')}
         {...selectProps}

@@ -4,12 +4,14 @@ import { SelectField } from '../../components';
 import { useRecord } from '../../hooks/useRecord';
 
 /**
- * An input whose `value` is the id of a record of `entity`, or null. Other props go to SelectField.
+ * An input whose `value` is the id of a record of `entity`, or null. Other props go to the control.
+ * @param {ElementType} [props.as] The control, which takes the props of SelectField.
  * @param {(pickerProps: object) => ReactNode} props.renderPicker
  * @param {string} [props.deletedName] Shown when the record was deleted.
  * @param {boolean} [props.isOptional] Shows a button that clears the value.
  */
 export default function RecordField({
+  as: Select = SelectField,
   entity,
   label,
   value,
@@ -24,7 +26,7 @@ export default function RecordField({
 
   return (
     <>
-      <SelectField
+      <Select
         {...selectProps}
         label={label}
         value={value && (record?.name ?? deletedName)}
