@@ -25,9 +25,16 @@ function listControlViolations(node, isInsideGroup) {
   ].filter(Boolean);
 }
 
+function listTextViolations(text, parent) {
+  return [
+    parent?.type !== 'Text' && `"${text}" is outside a Text, which is an error on a phone`,
+    /\{\{\w+\}\}/.test(text) && `"${text}" has a translation placeholder without a value`,
+  ].filter(Boolean);
+}
+
 function listNodeViolations(node, parent, isInsideGroup) {
   if (isTextNode(node)) {
-    return parent?.type === 'Text' ? [] : [`"${node}" is outside a Text, which is an error on a phone`];
+    return listTextViolations(node, parent);
   }
   if (isHidden(node)) {
     return [];

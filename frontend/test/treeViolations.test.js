@@ -48,3 +48,9 @@ test('reports a control inside an accessible parent', () => {
 test('reports a number outside a Text', () => {
   expect(listViolations(<View>{0}</View>)).toEqual(['"0" is outside a Text, which is an error on a phone']);
 });
+
+test('reports a translation placeholder without a value', () => {
+  expect(listViolations(<Text>{'Saved for {{dateTime}}'}</Text>)).toEqual([
+    '"Saved for {{dateTime}}" has a translation placeholder without a value',
+  ]);
+});
