@@ -8,6 +8,8 @@ const DEFAULT_PREFERENCES = {
   appearance: 'system',
   /** 'whatsapp', 'sms', or null until the first message */
   messageChannel: null,
+  /** Whether the user hid Get started above My Day's cards */
+  hasHiddenFirstSteps: false,
 };
 
 /**
