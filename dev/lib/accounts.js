@@ -59,6 +59,11 @@ export async function pushRecords(account, recordsByEntity) {
   }
 }
 
+export function deleteRecord(account, entity, id) {
+  const editedAt = new Date().toISOString();
+  return account.api.pushChanges([{ id: randomUUID(), entity, op: 'delete', payload: { id }, editedAt }]);
+}
+
 /** Returns the records of `entity` in the first page of a full pull, in the app's in-memory shape. */
 export async function pullRecords(account, entity) {
   const { changes } = await account.api.pullChanges();
