@@ -16,7 +16,8 @@ var subjectTags = []vocabulary.Tag{
 // ClassifyQuery returns the question that sentence asks, or false when it is not one that the app
 // can answer. The subjects are tried from the most specific to the least.
 func ClassifyQuery(sentence *token.Sentence, facts Facts) (api.AssistantQueryType, bool) {
-	if !isQuestion(sentence) && !isSearchPhrase(sentence) || sentence.Contains(vocabulary.Cancellation) {
+	isSearch := isSearchPhrase(sentence) && (!facts.HasPerson || !facts.HasQuantity) // "Ana sold 10 shakes" is a statement.
+	if !isQuestion(sentence) && !isSearch || sentence.Contains(vocabulary.Cancellation) {
 		return "", false
 	}
 	switch {

@@ -12,7 +12,7 @@ func isReminderCue(sentence *token.Sentence, cue token.Phrase, facts Facts) bool
 		hasContent := cue.End < len(sentence.Tokens) && !sentence.At(cue.End).Has(vocabulary.Cancellation, vocabulary.LookupVerb)
 		isRequested := followsCreateVerb(sentence, cue.Start) || hasContent && isAtOpening(sentence, cue.Start) ||
 			sentence.At(cue.Start-1).Has(vocabulary.IndefiniteArticle, vocabulary.Cardinal)
-		return isRequested && !isDenied(sentence, cue.Start) && !isQuestioned(sentence, cue.Start)
+		return isRequested && isAsserted(sentence, cue.Start)
 	}
 	isRecall := sentence.NewCursor(cue.Start).IsAt(vocabulary.LookupVerb) && !facts.hasMoment()
 	// "When I get home remind me" is a command, and "when did you remind me" is a question.

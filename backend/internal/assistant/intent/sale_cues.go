@@ -6,6 +6,13 @@ import (
 	"holadia/backend/internal/assistant/vocabulary"
 )
 
+// ReportsFutureSale matches "sold Ana 2 shakes tomorrow", which only its date keeps from being a Sale.
+func ReportsFutureSale(sentence *token.Sentence, facts Facts) bool {
+	factsWithoutFuture := facts
+	factsWithoutFuture.IsFuture = false
+	return facts.IsFuture && ClassifyAction(sentence, factsWithoutFuture) == Sale
+}
+
 func isSaleCue(sentence *token.Sentence, index int, facts Facts) bool {
 	cue, ok := sentence.GetPhrase(index, vocabulary.SellVerb, vocabulary.BuyVerb, vocabulary.TransferVerb,
 		vocabulary.ReceiptVerb, vocabulary.InstallmentVerb, vocabulary.SaleNoun)

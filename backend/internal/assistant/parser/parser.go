@@ -53,14 +53,21 @@ func Parse(request Request) api.AssistantResponse {
 	case intent.Reminder:
 		return message.proposeReminder()
 	default:
-		if intent.ReportsPayment(message.sentence, facts) {
-			return api.AssistantResponse{Reply: fmt.Sprintf(message.messages.PaymentHint, message.person.Name)}
-		}
-		if queryType, ok := intent.ClassifyQuery(message.sentence, facts); ok {
-			return message.answerQuery(queryType)
-		}
-		return api.AssistantResponse{Reply: message.buildFallbackReply()}
+		return message.answerWithoutAction(facts)
 	}
+}
+
+func (message analysis) answerWithoutAction(facts intent.Facts) api.AssistantResponse {
+	if intent.ReportsFutureSale(message.sentence, facts) {
+		return api.AssistantResponse{Reply: message.messages.FutureSale}
+	}
+	if intent.ReportsPayment(message.sentence, facts) {
+		return api.AssistantResponse{Reply: fmt.Sprintf(message.messages.PaymentHint, message.person.Name)}
+	}
+	if queryType, ok := intent.ClassifyQuery(message.sentence, facts); ok {
+		return message.answerQuery(queryType)
+	}
+	return api.AssistantResponse{Reply: message.buildFallbackReply()}
 }
 
 // analyzeRequest runs the stages in order. Each one skips the tokens that earlier ones assigned.

@@ -1,6 +1,7 @@
 package parser_test
 
 import (
+	"strings"
 	"testing"
 	"time"
 
@@ -78,6 +79,27 @@ func TestAStatementAboutANameThatIsAlsoAVerbIsNotATask(t *testing.T) {
 	assert.Nil(t, parse(t, "en-US", "chase works tomorrow").ProposedAction)
 }
 
+func TestAStatementWithAQuantityIsNotAQuery(t *testing.T) {
+	t.Parallel()
+	for _, text := range []string{"ana sold 10 shakes", "I bought 2 shakes for ana"} {
+		assert.Nil(t, parse(t, "en-US", text).Query, text)
+	}
+}
+
+func TestTheReplyMentionsARepeatedProductOnce(t *testing.T) {
+	t.Parallel()
+	response := parse(t, "en-US", "sold ana 2 candles at 5 and 3 candles at 4")
+
+	assert.Equal(t, "Here’s the sale to Ana Robles. I couldn’t find “candles” in your products, so pick it on the card.", response.Reply)
+}
+
+func TestTheReplyMentionsAtMostThreeProducts(t *testing.T) {
+	t.Parallel()
+	response := parse(t, "en-US", "sold ana 2 candles, 2 soaps, 2 scarves and 2 mugs")
+
+	assert.Equal(t, 3, strings.Count(response.Reply, "I couldn’t find"))
+}
+
 func TestTheReplyNamesWhatTheUserMustCheck(t *testing.T) {
 	t.Parallel()
 	for text, expected := range map[string]string{
@@ -117,6 +139,7 @@ func TestAMessageWithoutACardGetsAnExplanation(t *testing.T) {
 		"I opened a shake for myself":   "log your own use",
 		"sold 2.5 shakes to ana":        "Quantities are whole numbers",
 		"sold a shake to ana on feb 30": "That date isn’t on the calendar",
+		"sold a shake to ana tomorrow":  "I can’t record a sale with a future date",
 		"what did Harriet buy":          "I couldn’t find Harriet",
 		"how many candles are left":     "I didn’t recognize a product",
 		"my agenda next week":           "one day at a time",

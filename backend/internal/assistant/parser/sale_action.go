@@ -2,6 +2,7 @@ package parser
 
 import (
 	"cmp"
+	"slices"
 	"strings"
 
 	"holadia/backend/internal/api"
@@ -9,6 +10,9 @@ import (
 	"holadia/backend/internal/assistant/reply"
 	"holadia/backend/internal/assistant/vocabulary"
 )
+
+// maxProductNoteCount keeps a reply within the length of a chat message. The card shows every line.
+const maxProductNoteCount = 3
 
 func (message analysis) proposeSale() api.AssistantResponse {
 	if message.sale.HasInvalidAmount {
@@ -47,16 +51,7 @@ func (message analysis) describeSale() string {
 		notes.Add(messages.MissingClient)
 	}
 	message.addPersonNote(&notes, messages.OneClientAtOnce)
-	if len(message.sale.Lines) == 0 {
-		notes.Add(messages.MissingProduct)
-	}
-	for _, line := range message.sale.Lines {
-		if len(line.Products) == 0 {
-			notes.Addf(messages.UnknownProduct, line.Name)
-		} else if len(line.Products) > 1 {
-			notes.Addf(messages.PickProduct, line.Name)
-		}
-	}
+	message.addProductNotes(&notes)
 	if message.sentence.Contains(vocabulary.DebtSubject) {
 		notes.Add(messages.UnpaidHint)
 	} else if len(message.sale.IgnoredNumbers) > 0 {
@@ -66,4 +61,23 @@ func (message analysis) describeSale() string {
 		notes.Add(messages.VagueSaleDate)
 	}
 	return message.composeReply(message.chooseIntroduction(messages.SaleFor, messages.Sale), notes)
+}
+
+// addProductNotes mentions the first few distinct names that match no product or several.
+func (message analysis) addProductNotes(notes *reply.Builder) {
+	if len(message.sale.Lines) == 0 {
+		notes.Add(message.messages.MissingProduct)
+	}
+	var mentionedNames []string
+	for _, line := range message.sale.Lines {
+		if len(line.Products) == 1 || len(mentionedNames) == maxProductNoteCount || slices.Contains(mentionedNames, line.Name) {
+			continue
+		}
+		mentionedNames = append(mentionedNames, line.Name)
+		if len(line.Products) == 0 {
+			notes.Addf(message.messages.UnknownProduct, line.Name)
+		} else {
+			notes.Addf(message.messages.PickProduct, line.Name)
+		}
+	}
 }

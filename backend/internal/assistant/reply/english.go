@@ -32,6 +32,7 @@ var English = &Messages{
 	UnusualMealHour: "You didn’t say a.m. or p.m., so check the time.",
 	InvalidDate:     "That date isn’t on the calendar.",
 	InvalidAmount:   "I can’t record those amounts. Quantities are whole numbers from 1 to 999,999.",
+	FutureSale:      "I can’t record a sale with a future date. Tell me when it happens, or ask me for a reminder.",
 
 	MyDay:           "Here’s who to contact today.",
 	MonthTotals:     "Here are your points and profit.",

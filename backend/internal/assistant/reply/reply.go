@@ -39,6 +39,7 @@ type Messages struct {
 	UnusualMealHour string
 	InvalidDate     string
 	InvalidAmount   string
+	FutureSale      string
 
 	MyDay           string
 	MonthTotals     string

@@ -32,6 +32,7 @@ var Spanish = &Messages{
 	UnusualMealHour: "No dijiste si es de la mañana o de la noche, así que revisa la hora.",
 	InvalidDate:     "Esa fecha no existe en el calendario.",
 	InvalidAmount:   "No puedo registrar esas cifras. Las cantidades son números enteros de 1 a 999999.",
+	FutureSale:      "No puedo registrar una venta con fecha futura. Avísame cuando la hagas o pídeme un recordatorio.",
 
 	MyDay:           "Estas son las personas para contactar hoy.",
 	MonthTotals:     "Estos son tus puntos y tu ganancia.",

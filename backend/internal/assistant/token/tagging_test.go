@@ -32,6 +32,16 @@ func TestTokenizeExpandsAnAbbreviation(t *testing.T) {
 	assert.True(t, tokenize("tmrw").At(0).Has(vocabulary.RelativeDay))
 }
 
+func TestTokenizeDoesNotReadAWordAsAnAbbreviationOfTheOtherLanguage(t *testing.T) {
+	t.Parallel()
+	for text, abbreviationTag := range map[string]vocabulary.Tag{
+		"ella se tomó uno":       vocabulary.RelativeDay,
+		"bought her boy a shake": vocabulary.Future,
+	} {
+		assert.False(t, tokenize(text).Contains(abbreviationTag), text)
+	}
+}
+
 func TestTokenizeCorrectsATypoInAKeyword(t *testing.T) {
 	t.Parallel()
 	assert.True(t, tokenize("bendi").At(0).Has(vocabulary.SellVerb))

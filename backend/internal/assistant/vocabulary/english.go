@@ -63,7 +63,7 @@ var englishGrammar = phraseTable{
 		professor, prof, reverend, rev, sir, madam`,
 	Relation: `client, customer, prospect, partner, friend, neighbor, neighbour, coworker, cousin,
 		sister, brother, mom, mum, mother, dad, father, wife, husband, son, daughter, boss, lady, guy,
-		girl, woman, man, grandma, grandpa, niece, nephew, named`,
+		boy, girl, woman, man, grandma, grandpa, niece, nephew, named`,
 	Relatives: `kid, kids, children, sons, daughters, parents, grandkids, family, baby, boyfriend,
 		girlfriend`,
 	PersonalVerb: `turns, arrives, leaves, returns, travels, graduates, pays, picks up,
