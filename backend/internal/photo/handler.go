@@ -3,6 +3,7 @@ package photo
 import (
 	"errors"
 	"net/http"
+	"time"
 
 	"github.com/google/uuid"
 
@@ -65,11 +66,12 @@ func (h *Handler) saveUpload(w http.ResponseWriter, r *http.Request, photoID uui
 
 // GetPhoto serves GET /photos/{id}.
 func (h *Handler) GetPhoto(w http.ResponseWriter, r *http.Request, photoID uuid.UUID) {
-	file, err := h.service.GetFile(r.Context(), identity.FromContext(r.Context()).BusinessID, photoID)
+	file, err := h.service.OpenFile(r.Context(), identity.FromContext(r.Context()).BusinessID, photoID)
 	if err != nil {
 		httpjson.WriteError(w, r, err)
 		return
 	}
+	defer file.Content.Close() //nolint:errcheck // The file is only read.
 	w.Header().Set("Content-Type", file.ContentType)
-	http.ServeFile(w, r, file.Path)
+	http.ServeContent(w, r, "", time.Time{}, file.Content)
 }

@@ -6,6 +6,7 @@ import (
 	"image/jpeg"
 	"image/png"
 	"net/http"
+	"os"
 	"path/filepath"
 	"testing"
 
@@ -79,6 +80,16 @@ func TestDownloadIsNotCacheable(t *testing.T) {
 
 	response.RequireStatus(t, http.StatusOK)
 	require.Equal(t, "no-store", response.Header.Get("Cache-Control"))
+}
+
+func TestDownloadOfMissingFileIsInternalError(t *testing.T) {
+	t.Parallel()
+	server, owner := createBusinessWithPhoto(t)
+	require.NoError(t, os.Remove(listFiles(t, server)[0]))
+
+	response := owner.Get(t, photoPath)
+
+	response.RequireError(t, http.StatusInternalServerError, "internal")
 }
 
 func TestUploadChecksExpectedBusiness(t *testing.T) {

@@ -33,9 +33,9 @@ type Service struct {
 	getTime func() time.Time
 }
 
-// File is a stored photo.
+// File is an open photo. The caller closes Content.
 type File struct {
-	Path        string
+	Content     io.ReadSeekCloser
 	ContentType string
 }
 
@@ -76,8 +76,8 @@ func (s *Service) SavePhoto(ctx context.Context, businessID, photoID uuid.UUID, 
 	return nil
 }
 
-// GetFile returns the file of one of the business's photos.
-func (s *Service) GetFile(ctx context.Context, businessID, photoID uuid.UUID) (File, error) {
+// OpenFile opens the file of one of the business's photos.
+func (s *Service) OpenFile(ctx context.Context, businessID, photoID uuid.UUID) (File, error) {
 	row, err := s.queries.GetPhoto(ctx, businessID, photoID)
 	if errors.Is(err, pgx.ErrNoRows) {
 		return File{}, apperror.New(apperror.CodeNotFound, "the business has no photo with id %s", photoID)
@@ -85,7 +85,11 @@ func (s *Service) GetFile(ctx context.Context, businessID, photoID uuid.UUID) (F
 	if err != nil {
 		return File{}, fmt.Errorf("get photo: %w", err)
 	}
-	return File{Path: s.storage.resolvePath(row.FilePath), ContentType: row.ContentType}, nil
+	content, err := s.storage.openFile(row.FilePath)
+	if err != nil {
+		return File{}, fmt.Errorf("open photo file: %w", err)
+	}
+	return File{Content: content, ContentType: row.ContentType}, nil
 }
 
 // EnqueueFileRemoval queues the removal of all the business's files, to run after tx commits.

@@ -46,6 +46,10 @@ func (s *Storage) saveFile(businessID uuid.UUID, content io.Reader) (string, err
 	return filePath, nil
 }
 
+func (s *Storage) openFile(filePath string) (*os.File, error) {
+	return os.Open(s.resolvePath(filePath))
+}
+
 // removeFile succeeds if the file is already gone.
 func (s *Storage) removeFile(filePath string) error {
 	return os.RemoveAll(s.resolvePath(filePath))
