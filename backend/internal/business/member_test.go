@@ -4,6 +4,7 @@ import (
 	"net/http"
 	"testing"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 
 	"holadia/backend/internal/api"
@@ -103,6 +104,16 @@ func TestDeleteUserKeepsCoownerRecords(t *testing.T) {
 	coowner.Delete(t, "/user").RequireStatus(t, http.StatusNoContent)
 
 	require.Equal(t, 1, server.CountRows(t, "sales"))
+}
+
+func TestDeleteUserErasesCoownerChat(t *testing.T) {
+	t.Parallel()
+	server, _, coowner := createSharedBusiness(t)
+	coowner.PushChange(t, "chatMessage", "create", map[string]any{"id": uuid.New(), "role": "user", "text": "hello", "at": server.Clock.Now()})
+
+	coowner.Delete(t, "/user").RequireStatus(t, http.StatusNoContent)
+
+	require.Zero(t, server.CountRows(t, "chat_messages"))
 }
 
 func TestDeleteUserDeletesUserWithoutBusiness(t *testing.T) {

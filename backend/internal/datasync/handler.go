@@ -20,7 +20,7 @@ const (
 	maxPushBytes       = 4 << 20
 )
 
-// Handler implements the sync operations of api.ServerInterface.
+// Handler serves the /sync/push and /sync/pull routes.
 type Handler struct {
 	service *Service
 }
@@ -30,7 +30,7 @@ func NewHandler(service *Service) *Handler {
 	return &Handler{service: service}
 }
 
-// PushChanges handles POST /sync/push.
+// PushChanges serves POST /sync/push.
 func (h *Handler) PushChanges(w http.ResponseWriter, r *http.Request, params api.PushChangesParams) {
 	caller, err := identity.RequireBusiness(r.Context(), params.BusinessID)
 	if err != nil {
@@ -54,7 +54,7 @@ func (h *Handler) PushChanges(w http.ResponseWriter, r *http.Request, params api
 	httpjson.Write(w, r, status, api.PushResponse{Results: results, ServerTime: h.formatServerTime()})
 }
 
-// PullChanges handles GET /sync/pull.
+// PullChanges serves GET /sync/pull.
 func (h *Handler) PullChanges(w http.ResponseWriter, r *http.Request, params api.PullChangesParams) {
 	caller, err := identity.RequireBusiness(r.Context(), params.BusinessID)
 	if err != nil {

@@ -82,12 +82,22 @@ func TestPushForUnexpectedBusinessAppliesNothing(t *testing.T) {
 	require.Empty(t, owner.PullAll(t, "").ListRecordIDs("contact"))
 }
 
-func TestPullChecksExpectedBusiness(t *testing.T) {
+func TestPullAcceptsExpectedBusiness(t *testing.T) {
 	t.Parallel()
 	owner := newFixture(t).owner
 
-	require.Equal(t, http.StatusOK, owner.Get(t, "/sync/pull?businessId="+owner.BusinessID.String()).StatusCode)
-	require.Equal(t, http.StatusForbidden, owner.Get(t, "/sync/pull?businessId="+unknownID).StatusCode)
+	response := owner.Get(t, "/sync/pull?businessId="+owner.BusinessID.String())
+
+	response.RequireStatus(t, http.StatusOK)
+}
+
+func TestPullRefusesUnexpectedBusiness(t *testing.T) {
+	t.Parallel()
+	owner := newFixture(t).owner
+
+	response := owner.Get(t, "/sync/pull?businessId="+unknownID)
+
+	response.RequireError(t, http.StatusForbidden, "not_a_member")
 }
 
 func TestEachUserPullsOnlyOwnChatMessages(t *testing.T) {

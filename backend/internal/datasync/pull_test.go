@@ -89,17 +89,6 @@ func TestPullIncludesNewMember(t *testing.T) {
 	require.Subset(t, fixture.owner.PullPage(t, cursor).Changes[0].Payload, expected)
 }
 
-func TestPullIncludesTombstoneOfRemovedMember(t *testing.T) {
-	t.Parallel()
-	fixture := newFixture(t)
-	fixture.addCoowner(t)
-	memberID := fixture.owner.PullAll(t, "").ListRecordIDs("member")[1]
-
-	fixture.owner.Delete(t, "/members/"+memberID)
-
-	require.Equal(t, "delete", fixture.owner.PullRecord(t, memberID).Op)
-}
-
 func TestGetCursorEqualsCursorOfCompletePull(t *testing.T) {
 	t.Parallel()
 	fixture := newFixture(t)

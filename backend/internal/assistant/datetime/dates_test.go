@@ -14,12 +14,12 @@ import (
 // wednesday is 2027-03-10 at 09:30.
 var wednesday = time.Date(2027, time.March, 10, 9, 30, 0, 0, time.UTC)
 
-func tokenize(text string) *token.Sentence {
+func tokenizeText(text string) *token.Sentence {
 	return token.Tokenize(text, vocabulary.English, func(string) bool { return false })
 }
 
-func resolve(text string, direction datetime.Direction) datetime.Moment {
-	return datetime.Recognize(tokenize(text), true).Resolve(wednesday, direction)
+func resolveMoment(text string, direction datetime.Direction) datetime.Moment {
+	return datetime.Recognize(tokenizeText(text), true).Resolve(wednesday, direction)
 }
 
 func TestResolveFindsTheNextOccurrenceOfAPartialDate(t *testing.T) {
@@ -31,7 +31,7 @@ func TestResolveFindsTheNextOccurrenceOfAPartialDate(t *testing.T) {
 		"jan 5":     "2028-01-05",
 		"feb 29":    "2028-02-29",
 	} {
-		assert.Equal(t, expected, resolve(text, datetime.Future).Date, text)
+		assert.Equal(t, expected, resolveMoment(text, datetime.Future).Date, text)
 	}
 }
 
@@ -43,7 +43,7 @@ func TestResolveFindsTheLastOccurrenceOfAPartialDate(t *testing.T) {
 		"on the 30th":     "2027-01-30",
 		"28 de diciembre": "2026-12-28",
 	} {
-		assert.Equal(t, expected, resolve(text, datetime.Past).Date, text)
+		assert.Equal(t, expected, resolveMoment(text, datetime.Past).Date, text)
 	}
 }
 
@@ -60,7 +60,7 @@ func TestResolveReadsRelativeDates(t *testing.T) {
 		"first friday of may":               "2027-05-07",
 		"friday the 13th":                   "2027-08-13",
 	} {
-		assert.Equal(t, expected, resolve(text, datetime.Future).Date, text)
+		assert.Equal(t, expected, resolveMoment(text, datetime.Future).Date, text)
 	}
 }
 
@@ -72,13 +72,13 @@ func TestResolveReadsDatesWithAYear(t *testing.T) {
 		"25.12.2027":    "2027-12-25",
 		"March 3, 2029": "2029-03-03",
 	} {
-		assert.Equal(t, expected, resolve(text, datetime.Future).Date, text)
+		assert.Equal(t, expected, resolveMoment(text, datetime.Future).Date, text)
 	}
 }
 
 func TestResolveReadsTheDayFirstWhenTheLocaleDoes(t *testing.T) {
 	t.Parallel()
-	moment := datetime.Recognize(tokenize("4/5"), false).Resolve(wednesday, datetime.Future)
+	moment := datetime.Recognize(tokenizeText("4/5"), false).Resolve(wednesday, datetime.Future)
 
 	assert.Equal(t, "2027-05-04", moment.Date)
 }
@@ -87,7 +87,7 @@ func TestResolveClampsAMonthOffsetToTheLengthOfTheMonth(t *testing.T) {
 	t.Parallel()
 	now := time.Date(2027, time.January, 31, 9, 0, 0, 0, time.UTC)
 
-	moment := datetime.Recognize(tokenize("in a month"), true).Resolve(now, datetime.Future)
+	moment := datetime.Recognize(tokenizeText("in a month"), true).Resolve(now, datetime.Future)
 
 	assert.Equal(t, "2027-02-28", moment.Date)
 }
@@ -100,7 +100,7 @@ func TestResolveReportsADateThatDoesNotExist(t *testing.T) {
 		"2027-13-01",
 		"feb 29 2027",
 	} {
-		assert.True(t, resolve(text, datetime.Future).HasInvalidDate, text)
+		assert.True(t, resolveMoment(text, datetime.Future).HasInvalidDate, text)
 	}
 }
 
@@ -113,7 +113,7 @@ func TestResolveFindsNoDateInOtherNumbers(t *testing.T) {
 		"por la mañana",
 		"next week",
 	} {
-		assert.Empty(t, resolve(text, datetime.Future).Date, text)
+		assert.Empty(t, resolveMoment(text, datetime.Future).Date, text)
 	}
 }
 
@@ -123,13 +123,13 @@ func TestResolveChoosesTheDateOfTheRequest(t *testing.T) {
 		"about friday's demo, remind me tomorrow": "2027-03-11",
 		"no answer today remind me monday":        "2027-03-15",
 	} {
-		assert.Equal(t, expected, resolve(text, datetime.Future).Date, text)
+		assert.Equal(t, expected, resolveMoment(text, datetime.Future).Date, text)
 	}
 }
 
 func TestResolveIgnoresTheDateOfALaterPayment(t *testing.T) {
 	t.Parallel()
-	assert.Empty(t, resolve("sold 2, she will pay friday", datetime.Past).Date)
+	assert.Empty(t, resolveMoment("sold 2, she will pay friday", datetime.Past).Date)
 }
 
 func TestResolveMonthFindsTheLatestMatchingMonth(t *testing.T) {
@@ -140,6 +140,6 @@ func TestResolveMonthFindsTheLatestMatchingMonth(t *testing.T) {
 		"in december":   "2026-12",
 		"mayo de 2025":  "2025-05",
 	} {
-		assert.Equal(t, expected, datetime.Recognize(tokenize(text), true).ResolveMonth(wednesday), text)
+		assert.Equal(t, expected, datetime.Recognize(tokenizeText(text), true).ResolveMonth(wednesday), text)
 	}
 }

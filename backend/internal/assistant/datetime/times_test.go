@@ -19,7 +19,7 @@ func TestResolveReadsABareHourAsDaytime(t *testing.T) {
 		"07:00":        "07:00",
 		"cena a las 9": "09:00",
 	} {
-		assert.Equal(t, expected, resolve(text, datetime.Future).Time, text)
+		assert.Equal(t, expected, resolveMoment(text, datetime.Future).Time, text)
 	}
 }
 
@@ -33,7 +33,7 @@ func TestResolveReadsSpokenMinutes(t *testing.T) {
 		"a las cinco menos diez": "16:50",
 		"al cuarto para las 5":   "16:45",
 	} {
-		assert.Equal(t, expected, resolve(text, datetime.Future).Time, text)
+		assert.Equal(t, expected, resolveMoment(text, datetime.Future).Time, text)
 	}
 }
 
@@ -45,7 +45,7 @@ func TestResolveGivesEachDayPeriodADefaultHour(t *testing.T) {
 		"en la tarde":      "15:00",
 		"tonight":          "19:00",
 	} {
-		assert.Equal(t, expected, resolve(text, datetime.Future).Time, text)
+		assert.Equal(t, expected, resolveMoment(text, datetime.Future).Time, text)
 	}
 }
 
@@ -56,7 +56,7 @@ func TestResolveTakesTheMeridiemFromTheDayPeriod(t *testing.T) {
 		"7 de la mañana": "07:00",
 		"12am":           "00:00",
 	} {
-		assert.Equal(t, expected, resolve(text, datetime.Future).Time, text)
+		assert.Equal(t, expected, resolveMoment(text, datetime.Future).Time, text)
 	}
 }
 
@@ -68,7 +68,7 @@ func TestResolveTakesTheStartOfARange(t *testing.T) {
 		"de 4 a 6":      "16:00",
 		"from 10 to 11": "10:00",
 	} {
-		assert.Equal(t, expected, resolve(text, datetime.Future).Time, text)
+		assert.Equal(t, expected, resolveMoment(text, datetime.Future).Time, text)
 	}
 }
 
@@ -80,13 +80,13 @@ func TestResolveFindsNoTimeInOtherNumbers(t *testing.T) {
 		"at 20 dollars",
 		"at 555-1234",
 	} {
-		assert.Empty(t, resolve(text, datetime.Future).Time, text)
+		assert.Empty(t, resolveMoment(text, datetime.Future).Time, text)
 	}
 }
 
 func TestResolveMovesTheEarlyHoursOfTonightToTheNextDay(t *testing.T) {
 	t.Parallel()
-	assert.Equal(t, "2027-03-11", resolve("tonight at 1", datetime.Future).Date)
+	assert.Equal(t, "2027-03-11", resolveMoment("tonight at 1", datetime.Future).Date)
 }
 
 func TestResolveCountsElapsedHoursAcrossADaylightSavingChange(t *testing.T) {
@@ -95,7 +95,7 @@ func TestResolveCountsElapsedHoursAcrossADaylightSavingChange(t *testing.T) {
 	require.NoError(t, err)
 	now := time.Date(2027, time.March, 27, 23, 30, 0, 0, madrid)
 
-	moment := datetime.Recognize(tokenize("en 3 horas"), false).Resolve(now, datetime.Future)
+	moment := datetime.Recognize(tokenizeText("en 3 horas"), false).Resolve(now, datetime.Future)
 
 	assert.Equal(t, "2027-03-28", moment.Date)
 	assert.Equal(t, "03:30", moment.Time)

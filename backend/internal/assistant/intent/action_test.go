@@ -15,7 +15,7 @@ var (
 	calendarFacts = intent.Facts{HasPerson: true, HasContact: true, HasDate: true}
 )
 
-func tokenize(text string) *token.Sentence {
+func tokenizeText(text string) *token.Sentence {
 	return token.Tokenize(text, vocabulary.English, func(string) bool { return false })
 }
 
@@ -26,7 +26,7 @@ func TestACompletedPurchaseIsASale(t *testing.T) {
 		"Ana se llevó 2 tés",
 		"can you log that Ana bought 2 teas?",
 	} {
-		assert.Equal(t, intent.Sale, intent.ClassifyAction(tokenize(text), saleFacts), text)
+		assert.Equal(t, intent.Sale, intent.ClassifyAction(tokenizeText(text), saleFacts), text)
 	}
 }
 
@@ -39,7 +39,7 @@ func TestASaleThatDidNotHappenIsNoAction(t *testing.T) {
 		"Ana compró 2 tés pero los devolvió",
 		"I bought 2 teas for Ana",
 	} {
-		assert.Equal(t, intent.NoAction, intent.ClassifyAction(tokenize(text), saleFacts), text)
+		assert.Equal(t, intent.NoAction, intent.ClassifyAction(tokenizeText(text), saleFacts), text)
 	}
 }
 
@@ -51,7 +51,7 @@ func TestAPlannedMeetingIsAnAppointment(t *testing.T) {
 		"voy a ver a Ana",
 		"need to schedule a demo with Ana",
 	} {
-		assert.Equal(t, intent.Appointment, intent.ClassifyAction(tokenize(text), calendarFacts), text)
+		assert.Equal(t, intent.Appointment, intent.ClassifyAction(tokenizeText(text), calendarFacts), text)
 	}
 }
 
@@ -63,7 +63,7 @@ func TestAMeetingThatIsNotPlannedIsNoAction(t *testing.T) {
 		"the demo with Ana is off",
 		"when is my meeting with Ana",
 	} {
-		assert.Equal(t, intent.NoAction, intent.ClassifyAction(tokenize(text), calendarFacts), text)
+		assert.Equal(t, intent.NoAction, intent.ClassifyAction(tokenizeText(text), calendarFacts), text)
 	}
 }
 
@@ -74,7 +74,7 @@ func TestATaskIsAReminder(t *testing.T) {
 		"tengo que cobrarle a Ana",
 		"no answer, text Ana",
 	} {
-		assert.Equal(t, intent.Reminder, intent.ClassifyAction(tokenize(text), calendarFacts), text)
+		assert.Equal(t, intent.Reminder, intent.ClassifyAction(tokenizeText(text), calendarFacts), text)
 	}
 }
 
@@ -85,7 +85,7 @@ func TestAReminderPhraseOverridesTheWordsAroundIt(t *testing.T) {
 		"recuérdame que Ana compró",
 		"she didn't answer remind me to call",
 	} {
-		assert.Equal(t, intent.Reminder, intent.ClassifyAction(tokenize(text), calendarFacts), text)
+		assert.Equal(t, intent.Reminder, intent.ClassifyAction(tokenizeText(text), calendarFacts), text)
 	}
 }
 
@@ -96,7 +96,7 @@ func TestANegatedOrQuestionedReminderIsNoAction(t *testing.T) {
 		"did I set a reminder",
 		"delete the reminder to call Ana",
 	} {
-		assert.Equal(t, intent.NoAction, intent.ClassifyAction(tokenize(text), calendarFacts), text)
+		assert.Equal(t, intent.NoAction, intent.ClassifyAction(tokenizeText(text), calendarFacts), text)
 	}
 }
 
@@ -105,7 +105,7 @@ func TestASaleDatedInTheFutureIsNoAction(t *testing.T) {
 	facts := saleFacts
 	facts.IsFuture = true
 
-	assert.Equal(t, intent.NoAction, intent.ClassifyAction(tokenize("sale to Ana of 2 teas"), facts))
+	assert.Equal(t, intent.NoAction, intent.ClassifyAction(tokenizeText("sale to Ana of 2 teas"), facts))
 }
 
 func TestAListOfItemsForAContactIsASale(t *testing.T) {
@@ -113,5 +113,5 @@ func TestAListOfItemsForAContactIsASale(t *testing.T) {
 	facts := saleFacts
 	facts.IsListOnly = true
 
-	assert.Equal(t, intent.Sale, intent.ClassifyAction(tokenize("2 teas to Ana"), facts))
+	assert.Equal(t, intent.Sale, intent.ClassifyAction(tokenizeText("2 teas to Ana"), facts))
 }

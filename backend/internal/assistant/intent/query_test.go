@@ -10,7 +10,7 @@ import (
 
 // classifyQuery returns an empty string when text is not a query.
 func classifyQuery(text string, facts intent.Facts) string {
-	queryType, ok := intent.ClassifyQuery(tokenize(text), facts)
+	queryType, ok := intent.ClassifyQuery(tokenizeText(text), facts)
 	if !ok {
 		return ""
 	}

@@ -39,7 +39,7 @@ func (message analysis) proposeReminder() api.AssistantResponse {
 func (message analysis) collectCalendarNotes() reply.Builder {
 	messages, moment := message.messages, message.futureMoment
 	var notes reply.Builder
-	message.addPersonNote(&notes, messages.PickCompanion)
+	message.addPersonNote(&notes, messages.SeveralPeople)
 	if moment.HasInvalidDate {
 		notes.Add(messages.InvalidDate)
 	}

@@ -19,7 +19,7 @@ const (
 
 var sentAt = time.Date(2027, time.March, 10, 9, 30, 0, 0, time.UTC)
 
-func parse(t *testing.T, locale, text string) api.AssistantResponse {
+func parseText(t *testing.T, locale, text string) api.AssistantResponse {
 	t.Helper()
 	entries := readBusiness(t, businessPath).catalog
 	return parser.Parse(parser.Request{Text: text, Locale: language.Make(locale), SentAt: sentAt, Catalog: entries})
@@ -33,7 +33,7 @@ func TestTheLocaleDecidesTheLanguageOfTheReply(t *testing.T) {
 		"pt-BR": "Here’s the sale to Ana Robles. Confirm it and I’ll save it.",
 		"":      "Here’s the sale to Ana Robles. Confirm it and I’ll save it.",
 	} {
-		assert.Equal(t, expected, parse(t, locale, "sold 2 shakes to Ana").Reply, locale)
+		assert.Equal(t, expected, parseText(t, locale, "sold 2 shakes to Ana").Reply, locale)
 	}
 }
 
@@ -43,13 +43,13 @@ func TestTheRegionDecidesTheOrderOfNumericDates(t *testing.T) {
 		"en-US": "2027-04-05", "es-US": "2027-04-05", "en": "2027-04-05",
 		"en-GB": "2027-05-04", "es-MX": "2027-05-04", "es": "2027-05-04",
 	} {
-		assert.Contains(t, encodeJSON(t, parse(t, locale, "call Ana 4/5").ProposedAction), expected, locale)
+		assert.Contains(t, encodeJSON(t, parseText(t, locale, "call Ana 4/5").ProposedAction), expected, locale)
 	}
 }
 
 func TestAnUnknownProductKeepsItsName(t *testing.T) {
 	t.Parallel()
-	response := parse(t, "en-US", "sold 2 candles to Harriet")
+	response := parseText(t, "en-US", "sold 2 candles to Harriet")
 
 	assert.JSONEq(t, `{
 		"type": "sale", "contactIds": [], "contactName": "Harriet", "date": "2027-03-10",
@@ -59,43 +59,43 @@ func TestAnUnknownProductKeepsItsName(t *testing.T) {
 
 func TestAPartialPaymentIsNotASale(t *testing.T) {
 	t.Parallel()
-	assert.Nil(t, parse(t, "es-MX", "ana me abonó 200 del batido").ProposedAction)
+	assert.Nil(t, parseText(t, "es-MX", "ana me abonó 200 del batido").ProposedAction)
 }
 
 func TestAQuestionOrDenialIsNotAReportedPayment(t *testing.T) {
 	t.Parallel()
 	for _, text := range []string{"has ana paid?", "ana hasn't paid", "ana no me pagó"} {
-		assert.NotContains(t, parse(t, "en-US", text).Reply, "Record payment", text)
+		assert.NotContains(t, parseText(t, "en-US", text).Reply, "Record payment", text)
 	}
 }
 
 func TestConsumingAProductIsNotASale(t *testing.T) {
 	t.Parallel()
-	assert.Nil(t, parse(t, "en-US", "ana had 2 shakes yesterday").ProposedAction)
+	assert.Nil(t, parseText(t, "en-US", "ana had 2 shakes yesterday").ProposedAction)
 }
 
 func TestAStatementAboutANameThatIsAlsoAVerbIsNotATask(t *testing.T) {
 	t.Parallel()
-	assert.Nil(t, parse(t, "en-US", "chase works tomorrow").ProposedAction)
+	assert.Nil(t, parseText(t, "en-US", "chase works tomorrow").ProposedAction)
 }
 
 func TestAStatementWithAQuantityIsNotAQuery(t *testing.T) {
 	t.Parallel()
 	for _, text := range []string{"ana sold 10 shakes", "I bought 2 shakes for ana"} {
-		assert.Nil(t, parse(t, "en-US", text).Query, text)
+		assert.Nil(t, parseText(t, "en-US", text).Query, text)
 	}
 }
 
 func TestTheReplyMentionsARepeatedProductOnce(t *testing.T) {
 	t.Parallel()
-	response := parse(t, "en-US", "sold ana 2 candles at 5 and 3 candles at 4")
+	response := parseText(t, "en-US", "sold ana 2 candles at 5 and 3 candles at 4")
 
 	assert.Equal(t, "Here’s the sale to Ana Robles. I couldn’t find “candles” in your products, so pick it on the card.", response.Reply)
 }
 
 func TestTheReplyMentionsAtMostThreeProducts(t *testing.T) {
 	t.Parallel()
-	response := parse(t, "en-US", "sold ana 2 candles, 2 soaps, 2 scarves and 2 mugs")
+	response := parseText(t, "en-US", "sold ana 2 candles, 2 soaps, 2 scarves and 2 mugs")
 
 	assert.Equal(t, 3, strings.Count(response.Reply, "I couldn’t find"))
 }
@@ -120,7 +120,7 @@ func TestTheReplyNamesWhatTheUserMustCheck(t *testing.T) {
 		"sold a shake to Harriet and a tea to ana": "A sale has one client",
 		"call ana on feb 30":                       "That date isn’t on the calendar",
 	} {
-		assert.Contains(t, parse(t, "en-US", text).Reply, expected, text)
+		assert.Contains(t, parseText(t, "en-US", text).Reply, expected, text)
 	}
 }
 
@@ -144,7 +144,7 @@ func TestAMessageWithoutACardGetsAnExplanation(t *testing.T) {
 		"how many candles are left":     "I didn’t recognize a product",
 		"my agenda next week":           "one day at a time",
 	} {
-		response := parse(t, "en-US", text)
+		response := parseText(t, "en-US", text)
 
 		assert.Contains(t, response.Reply, expected, text)
 		assert.Equal(t, api.AssistantResponse{Reply: response.Reply}, response, text)

@@ -32,10 +32,10 @@ func (message analysis) chooseIntroduction(namedFormat, anonymous string) string
 	return fmt.Sprintf(namedFormat, message.person.Contacts[0].Name)
 }
 
-func (message analysis) addPersonNote(notes *reply.Builder, companionNote string) {
+func (message analysis) addPersonNote(notes *reply.Builder, severalPeopleNote string) {
 	switch subject := message.person; {
-	case subject.HasCompanions:
-		notes.Add(companionNote)
+	case subject.HasOtherPeople:
+		notes.Add(severalPeopleNote)
 	case len(subject.Contacts) > 1:
 		notes.Addf(message.messages.PickContact, subject.Name)
 	case len(subject.Contacts) == 0 && subject.Name != "":

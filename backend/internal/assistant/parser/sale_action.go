@@ -50,7 +50,7 @@ func (message analysis) describeSale() string {
 	if message.person.Name == "" {
 		notes.Add(messages.MissingClient)
 	}
-	message.addPersonNote(&notes, messages.OneClientAtOnce)
+	message.addPersonNote(&notes, messages.SeveralClients)
 	message.addProductNotes(&notes)
 	if message.sentence.Contains(vocabulary.DebtSubject) {
 		notes.Add(messages.UnpaidHint)

@@ -15,8 +15,8 @@ type Person struct {
 	Name string
 	// Contacts are the contacts that the user may mean. It is empty for a new person.
 	Contacts []catalog.Entry
-	// HasCompanions reports that the sentence names more people in the same position.
-	HasCompanions bool
+	// HasOtherPeople reports that the sentence names more people in the same position.
+	HasOtherPeople bool
 	// IsIndirect reports that the name only identifies someone else: "Ana's sister".
 	IsIndirect bool
 }
@@ -48,12 +48,12 @@ func Resolve(sentence *token.Sentence, matches []catalog.Match) Person {
 
 	result := Person{Contacts: subject.contacts, IsIndirect: identifiesRelative(sentence, subject.Span)}
 	for _, current := range mentions {
-		isCompanion := current.Span != subject.Span && areCoordinated(sentence, subject, current)
-		if isCompanion {
-			result.HasCompanions = true
+		isCoordinated := current.Span != subject.Span && areCoordinated(sentence, subject, current)
+		if isCoordinated {
+			result.HasOtherPeople = true
 			result.Contacts = catalog.MergeEntries(result.Contacts, current.contacts)
 		}
-		if isCompanion || current.Span == subject.Span || current.confidence > possible {
+		if isCoordinated || current.Span == subject.Span || current.confidence > possible {
 			sentence.AssignRole(current.Span, token.PersonRole)
 			correctSpelling(sentence, current)
 		}

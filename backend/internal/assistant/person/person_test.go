@@ -19,7 +19,7 @@ var (
 	will = catalog.Entry{ID: uuid.New(), Name: "Will Dorsey"}
 )
 
-func resolve(text string) person.Person {
+func resolvePerson(text string) person.Person {
 	matcher := catalog.NewMatcher(catalog.Catalog{Contacts: []catalog.Entry{ana, ines, luz, will}}, text)
 	sentence := token.Tokenize(text, vocabulary.English, matcher.IsName)
 	return person.Resolve(sentence, matcher.FindMatches(sentence).Contacts)
@@ -32,7 +32,7 @@ func TestResolveAcceptsAWordInThePositionOfAPerson(t *testing.T) {
 		"luz me compró":             {luz},
 		"llamar a la señora flores": {ines},
 	} {
-		assert.Equal(t, expected, resolve(text).Contacts, text)
+		assert.Equal(t, expected, resolvePerson(text).Contacts, text)
 	}
 }
 
@@ -43,7 +43,7 @@ func TestResolveRejectsANameUsedAsAWord(t *testing.T) {
 		"pagar la luz",
 		"comprar flores",
 	} {
-		assert.Zero(t, resolve(text), text)
+		assert.Zero(t, resolvePerson(text), text)
 	}
 }
 
@@ -54,7 +54,7 @@ func TestResolveReadsTheNameOfANewPerson(t *testing.T) {
 		"cita con Eva de la Mora": "Eva de la Mora",
 		"about Harriet's order":   "Harriet",
 	} {
-		assert.Equal(t, expected, resolve(text).Name, text)
+		assert.Equal(t, expected, resolvePerson(text).Name, text)
 	}
 }
 
@@ -66,7 +66,7 @@ func TestResolveFindsNobodyInOrdinaryWords(t *testing.T) {
 		"ir a Costco",
 		"call mom",
 	} {
-		assert.Zero(t, resolve(text), text)
+		assert.Zero(t, resolvePerson(text), text)
 	}
 }
 
@@ -76,13 +76,13 @@ func TestResolveTreatsAnotherSurnameAsANewPerson(t *testing.T) {
 		"call Ana Lopez",
 		"call ana lopez",
 	} {
-		assert.Equal(t, person.Person{Name: "Ana Lopez"}, resolve(text), text)
+		assert.Equal(t, person.Person{Name: "Ana Lopez"}, resolvePerson(text), text)
 	}
 }
 
 func TestResolvePrefersTheObjectToTheTopic(t *testing.T) {
 	t.Parallel()
-	assert.Equal(t, person.Person{Name: "Nora"}, resolve("call Nora about Ana"))
+	assert.Equal(t, person.Person{Name: "Nora"}, resolvePerson("call Nora about Ana"))
 }
 
 func TestResolveListsEveryCoordinatedPerson(t *testing.T) {
@@ -91,7 +91,7 @@ func TestResolveListsEveryCoordinatedPerson(t *testing.T) {
 		"lunch with ana and ines",
 		"sold 2 to ana and 1 to ines",
 	} {
-		assert.Equal(t, []catalog.Entry{ana, ines}, resolve(text).Contacts, text)
+		assert.Equal(t, []catalog.Entry{ana, ines}, resolvePerson(text).Contacts, text)
 	}
 }
 
@@ -101,11 +101,11 @@ func TestResolveFlagsTheRelativeOfAContact(t *testing.T) {
 		"sold to Ana's sister",
 		"la hermana de ana compró",
 	} {
-		assert.True(t, resolve(text).IsIndirect, text)
+		assert.True(t, resolvePerson(text).IsIndirect, text)
 	}
 }
 
 func TestResolveRestoresTheStoredSpelling(t *testing.T) {
 	t.Parallel()
-	assert.Equal(t, "Inés", resolve("call ines").Name)
+	assert.Equal(t, "Inés", resolvePerson("call ines").Name)
 }

@@ -13,8 +13,8 @@ var English = &Messages{
 	ReminderText:       "Reminder",
 
 	PickContact:     "More than one contact matches “%s”. Pick one on the card.",
-	PickCompanion:   "I can link it to one person. Pick one on the card.",
-	OneClientAtOnce: "A sale has one client, and you named several. Pick one, or send me each sale separately.",
+	SeveralPeople:   "I can link it to one person. Pick one on the card.",
+	SeveralClients:  "A sale has one client, and you named several. Pick one, or send me each sale separately.",
 	UnknownContact:  "%s isn’t in your contacts yet, but you can create the contact from the card.",
 	MissingClient:   "Pick who bought it on the card.",
 	PickProduct:     "More than one product matches “%s”. Pick the right one.",

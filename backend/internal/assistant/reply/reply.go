@@ -20,8 +20,8 @@ type Messages struct {
 	ReminderText       string
 
 	PickContact     string // typed name
-	PickCompanion   string
-	OneClientAtOnce string
+	SeveralPeople   string
+	SeveralClients  string
 	UnknownContact  string // typed name
 	MissingClient   string
 	PickProduct     string // typed name

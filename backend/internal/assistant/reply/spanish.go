@@ -13,8 +13,8 @@ var Spanish = &Messages{
 	ReminderText:       "Recordatorio",
 
 	PickContact:     "Varios contactos coinciden con “%s”. Elige uno en la tarjeta.",
-	PickCompanion:   "Solo puedo vincular a una persona. Elígela en la tarjeta.",
-	OneClientAtOnce: "Cada venta es de un solo cliente y mencionaste a varios. Elige uno o mándame cada venta por separado.",
+	SeveralPeople:   "Solo puedo vincular a una persona. Elígela en la tarjeta.",
+	SeveralClients:  "Cada venta es de un solo cliente y mencionaste a varios. Elige uno o mándame cada venta por separado.",
 	UnknownContact:  "%s aún no está en tus contactos, pero puedes crear el contacto desde la tarjeta.",
 	MissingClient:   "Elige en la tarjeta quién te compró.",
 	PickProduct:     "Varios productos coinciden con “%s”. Elige el correcto.",

@@ -19,7 +19,7 @@ var products = []catalog.Entry{
 	{Name: "Batido de Fresa"}, {Name: "Batido de Coco"}, {Name: "Galletas de Coco"}, {Name: "Hair Do"},
 }
 
-func read(text string) sale.Reading {
+func readSale(text string) sale.Reading {
 	matcher := catalog.NewMatcher(catalog.Catalog{Products: products}, text)
 	sentence := token.Tokenize(text, vocabulary.English, matcher.IsName)
 	return sale.Read(sentence, matcher.FindMatches(sentence).Products, nil)
@@ -49,7 +49,7 @@ func TestReadFindsTheQuantityOnEitherSide(t *testing.T) {
 		"shake 2 tea":                "1 Vanilla Shake, 2 Green Tea",
 		"tried the tea and bought 2": "2 Green Tea",
 	} {
-		assert.Equal(t, expected, formatLines(read(text)), text)
+		assert.Equal(t, expected, formatLines(readSale(text)), text)
 	}
 }
 
@@ -60,7 +60,7 @@ func TestReadKeepsAUnitPrice(t *testing.T) {
 		"2 teas for $18.5 each":            "2 Green Tea 18.50",
 		"2 galletas a cinco con cincuenta": "2 Galletas de Coco 5.50",
 	} {
-		assert.Equal(t, expected, formatLines(read(text)), text)
+		assert.Equal(t, expected, formatLines(readSale(text)), text)
 	}
 }
 
@@ -71,13 +71,13 @@ func TestReadDividesALineTotal(t *testing.T) {
 		"paid 50 for 3 teas":        "3 Green Tea 16.6667",
 		"a shake and 2 teas for 36": "1 Vanilla Shake, 2 Green Tea 18.00",
 	} {
-		assert.Equal(t, expected, formatLines(read(text)), text)
+		assert.Equal(t, expected, formatLines(readSale(text)), text)
 	}
 }
 
 func TestReadReportsTheTotalOfSeveralLinesAsIgnored(t *testing.T) {
 	t.Parallel()
-	reading := read("a shake and 2 teas for 80")
+	reading := readSale("a shake and 2 teas for 80")
 
 	assert.Equal(t, "1 Vanilla Shake, 2 Green Tea", formatLines(reading))
 	assert.Equal(t, []string{"80"}, reading.IgnoredNumbers)
@@ -90,7 +90,7 @@ func TestReadTakesNoPriceFromOtherAmounts(t *testing.T) {
 		"2 teas, paid 20 and owes the rest",
 		"2 teas, owes me $10",
 	} {
-		assert.Equal(t, "2 Green Tea", formatLines(read(text)), text)
+		assert.Equal(t, "2 Green Tea", formatLines(readSale(text)), text)
 	}
 }
 
@@ -102,7 +102,7 @@ func TestReadKeepsAnUnknownProduct(t *testing.T) {
 		"sold day cream and 2 baby oils": "1 [day cream], 2 [baby oils]",
 		"sold tea, soap, and a shake":    "1 Green Tea, 1 [soap], 1 Vanilla Shake",
 	} {
-		assert.Equal(t, expected, formatLines(read(text)), text)
+		assert.Equal(t, expected, formatLines(readSale(text)), text)
 	}
 }
 
@@ -113,13 +113,13 @@ func TestReadDoesNotSubstituteAnotherVariant(t *testing.T) {
 		"a night tea":        "1 [night tea]",
 		"un batido de mango": "1 [batido de mango]",
 	} {
-		assert.Equal(t, expected, formatLines(read(text)), text)
+		assert.Equal(t, expected, formatLines(readSale(text)), text)
 	}
 }
 
 func TestReadEndsANameAtAVerbThatAnotherNameContains(t *testing.T) {
 	t.Parallel()
-	assert.Equal(t, "1 Green Tea", formatLines(read("how many teas do I have")))
+	assert.Equal(t, "1 Green Tea", formatLines(readSale("how many teas do I have")))
 }
 
 func TestReadSkipsAProductThatIsOnlyMentioned(t *testing.T) {
@@ -129,7 +129,7 @@ func TestReadSkipsAProductThatIsOnlyMentioned(t *testing.T) {
 		"loved the tea and bought a shake",
 		"bought a shake and wants a tea",
 	} {
-		assert.Equal(t, "1 Vanilla Shake", formatLines(read(text)), text)
+		assert.Equal(t, "1 Vanilla Shake", formatLines(readSale(text)), text)
 	}
 }
 
@@ -139,7 +139,7 @@ func TestReadSuppliesAnOmittedNoun(t *testing.T) {
 		"2 batidos de fresa y 1 de coco",
 		"3 batidos: 2 de fresa y 1 de coco",
 	} {
-		assert.Equal(t, "2 Batido de Fresa, 1 Batido de Coco", formatLines(read(text)), text)
+		assert.Equal(t, "2 Batido de Fresa, 1 Batido de Coco", formatLines(readSale(text)), text)
 	}
 }
 
@@ -151,6 +151,6 @@ func TestReadReportsAnAmountOutOfRange(t *testing.T) {
 		"1000000 teas",
 		"1 tea at 9999999999999",
 	} {
-		assert.True(t, read(text).HasInvalidAmount, text)
+		assert.True(t, readSale(text).HasInvalidAmount, text)
 	}
 }

@@ -15,7 +15,7 @@ import (
 	"holadia/backend/internal/assistant/vocabulary"
 )
 
-func analyze(text string) (*token.Sentence, []token.Span, *reply.Messages) {
+func analyzeText(text string) (*token.Sentence, []token.Span, *reply.Messages) {
 	matcher := catalog.NewMatcher(catalog.Catalog{Contacts: []catalog.Entry{{Name: "Inés Peña"}}}, text)
 	sentence := token.Tokenize(text, vocabulary.English, matcher.IsName)
 	matches := matcher.FindMatches(sentence)
@@ -32,7 +32,7 @@ func TestAppointmentTitleOmitsTheCommandAndTheDate(t *testing.T) {
 		"el sábado voy a visitar a ines":                  "Visitar a Inés",
 		"mañana tengo junta de equipo a las 6":            "Junta de equipo",
 	} {
-		assert.Equal(t, expected, title.BuildAppointmentTitle(analyze(text)), text)
+		assert.Equal(t, expected, title.BuildAppointmentTitle(analyzeText(text)), text)
 	}
 }
 
@@ -47,7 +47,7 @@ func TestAppointmentTitleSuppliesAMissingNoun(t *testing.T) {
 		"book me with ines":            "Appointment with Inés",
 		"book friday at 3":             "Appointment",
 	} {
-		assert.Equal(t, expected, title.BuildAppointmentTitle(analyze(text)), text)
+		assert.Equal(t, expected, title.BuildAppointmentTitle(analyzeText(text)), text)
 	}
 }
 
@@ -65,7 +65,7 @@ func TestReminderTextOmitsTheCommandAndTheDate(t *testing.T) {
 		"recuérdame que tengo que llamar a ines mañana":    "Llamar a Inés",
 		"avísame en una hora que le marque a ines":         "Marcarle a Inés",
 	} {
-		assert.Equal(t, expected, title.BuildReminderText(analyze(text)), text)
+		assert.Equal(t, expected, title.BuildReminderText(analyzeText(text)), text)
 	}
 }
 
@@ -78,11 +78,11 @@ func TestReminderTextKeepsTheWordsOfTheTask(t *testing.T) {
 		"remind me to tell ines thank you":       "Tell Inés thank you",
 		"remind me to say \"hello\"":             "Say \"hello\"",
 	} {
-		assert.Equal(t, expected, title.BuildReminderText(analyze(text)), text)
+		assert.Equal(t, expected, title.BuildReminderText(analyzeText(text)), text)
 	}
 }
 
 func TestReminderTextIsNeverEmpty(t *testing.T) {
 	t.Parallel()
-	assert.Equal(t, "Reminder", title.BuildReminderText(analyze("remind me tomorrow")))
+	assert.Equal(t, "Reminder", title.BuildReminderText(analyzeText("remind me tomorrow")))
 }

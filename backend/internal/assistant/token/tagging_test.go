@@ -10,26 +10,26 @@ import (
 	"holadia/backend/internal/assistant/vocabulary"
 )
 
-func tokenize(text string, names ...string) *token.Sentence {
+func tokenizeText(text string, names ...string) *token.Sentence {
 	return token.Tokenize(text, vocabulary.English, func(word string) bool { return slices.Contains(names, word) })
 }
 
 func TestTokenizeTagsEveryWordOfAPhrase(t *testing.T) {
 	t.Parallel()
-	sentence := tokenize("picked up")
+	sentence := tokenizeText("picked up")
 
 	assert.True(t, sentence.At(1).Has(vocabulary.TransferVerb))
 }
 
 func TestTokenizeReadsASharedWordInTheLanguageOfTheSentence(t *testing.T) {
 	t.Parallel()
-	assert.True(t, tokenize("once cajas de jabón").At(0).IsNumber())
-	assert.False(t, tokenize("once she pays").At(0).IsNumber())
+	assert.True(t, tokenizeText("once cajas de jabón").At(0).IsNumber())
+	assert.False(t, tokenizeText("once she pays").At(0).IsNumber())
 }
 
 func TestTokenizeExpandsAnAbbreviation(t *testing.T) {
 	t.Parallel()
-	assert.True(t, tokenize("tmrw").At(0).Has(vocabulary.RelativeDay))
+	assert.True(t, tokenizeText("tmrw").At(0).Has(vocabulary.RelativeDay))
 }
 
 func TestTokenizeDoesNotReadAWordAsAnAbbreviationOfTheOtherLanguage(t *testing.T) {
@@ -38,33 +38,33 @@ func TestTokenizeDoesNotReadAWordAsAnAbbreviationOfTheOtherLanguage(t *testing.T
 		"ella se tomó uno":       vocabulary.RelativeDay,
 		"bought her boy a shake": vocabulary.Future,
 	} {
-		assert.False(t, tokenize(text).Contains(abbreviationTag), text)
+		assert.False(t, tokenizeText(text).Contains(abbreviationTag), text)
 	}
 }
 
 func TestTokenizeCorrectsATypoInAKeyword(t *testing.T) {
 	t.Parallel()
-	assert.True(t, tokenize("bendi").At(0).Has(vocabulary.SellVerb))
+	assert.True(t, tokenizeText("bendi").At(0).Has(vocabulary.SellVerb))
 }
 
 func TestTokenizeDoesNotCorrectAName(t *testing.T) {
 	t.Parallel()
-	assert.True(t, tokenize("wendi", "wendi").At(0).IsUnknownWord())
+	assert.True(t, tokenizeText("wendi", "wendi").At(0).IsUnknownWord())
 }
 
 func TestTokenizeHidesTheWordsInsideAFixedExpression(t *testing.T) {
 	t.Parallel()
-	assert.False(t, tokenize("sold out").Contains(vocabulary.SellVerb))
+	assert.False(t, tokenizeText("sold out").Contains(vocabulary.SellVerb))
 }
 
 func TestTokenizeTagsAnUnlistedVerbByItsEnding(t *testing.T) {
 	t.Parallel()
-	assert.True(t, tokenize("ella renunció").At(1).Has(vocabulary.PastForm))
+	assert.True(t, tokenizeText("ella renunció").At(1).Has(vocabulary.PastForm))
 }
 
 func TestGetClauseStopsAtPunctuationAndConjunctions(t *testing.T) {
 	t.Parallel()
-	sentence := tokenize("no luck, she called but left")
+	sentence := tokenizeText("no luck, she called but left")
 
 	assert.Equal(t, "she called but", sentence.GetSource(sentence.GetClause(3)))
 }

@@ -30,11 +30,11 @@ func ensureTemplate(t testing.TB) string {
 	}
 
 	// Renaming last means that a failed migration leaves no template behind.
-	draftName := cloneDatabase(t, "template0")
-	pool := Connect(t, buildURL(t, draftName))
+	temporaryName := cloneDatabase(t, "template0")
+	pool := Connect(t, buildURL(t, temporaryName))
 	require.NoError(t, database.Migrate(t.Context(), pool))
 	pool.Close()
-	executeOnServer(t, "ALTER DATABASE "+draftName+" RENAME TO "+templateName)
+	executeOnServer(t, "ALTER DATABASE "+temporaryName+" RENAME TO "+templateName)
 	return templateName
 }
 
