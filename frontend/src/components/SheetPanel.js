@@ -98,6 +98,6 @@ const createStyles = ({ colors }) =>
       paddingEnd: spacing.xs,
       paddingVertical: spacing.xs,
     },
-    titles: { flex: 1, gap: 2 },
+    titles: { flex: 1, gap: 2, paddingVertical: spacing.sm },
     footer: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingTop: spacing.md },
   });
