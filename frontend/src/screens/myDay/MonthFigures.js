@@ -25,6 +25,7 @@ export default function MonthFigures() {
   const today = useToday();
   const month = getMonth(today);
   const { pointsGoal } = getBusiness(records);
+  const hasGoal = pointsGoal > 0;
   const { points, profit, saleCount } = getMonthTotals(records, month);
   const todayPoints = getDayPoints(records, today);
   const pointsText = formatNumber(points);
@@ -40,8 +41,9 @@ export default function MonthFigures() {
         labelDetail={!isZeroDecimal(todayPoints) && t('todayPoints', { points: formatNumber(todayPoints) })}
         value={pointsText}
         valueVariant={valueVariant}
-        valueSuffix={pointsGoal > 0 && t('ofGoal', { goal: formatNumber(pointsGoal) })}
-        progress={pointsGoal > 0 ? getGoalProgress(records, month, today).ratio : undefined}
+        valueSuffix={hasGoal && t('ofGoal', { goal: formatNumber(pointsGoal) })}
+        caption={!hasGoal && t('thisMonth')}
+        progress={hasGoal ? getGoalProgress(records, month, today).ratio : undefined}
         onPress={() => navigation.navigate('Dashboard')}
       />
       <HeaderTile

@@ -16,9 +16,11 @@ function MyDayCard({ card, guardTap }) {
   const { t } = useTranslation('myDay');
   const formatters = useFormatters();
   const navigation = useNavigation();
-  const { contact, reason, alsoRunningOut } = card;
+  const { contact, reason, appointment, alsoRunningOut } = card;
   const { icon, tone } = REASON_STYLES[reason];
   const otherProductNames = alsoRunningOut.map((supply) => supply.product.name).join(', ');
+  // A restock's detail ends in its date, so only an appointment's is truncated.
+  const maxDetailLineCount = appointment ? 2 : undefined;
 
   return (
     <Card isPadded={false}>
@@ -34,7 +36,7 @@ function MyDayCard({ card, guardTap }) {
             {t(`reasons.${reason}`)}
           </AppText>
         </View>
-        <AppText variant="label" color="textSecondary" numberOfLines={4}>
+        <AppText variant="label" color="textSecondary" numberOfLines={maxDetailLineCount}>
           {formatDueDetail(card, t, formatters)}
         </AppText>
         {otherProductNames !== '' && (

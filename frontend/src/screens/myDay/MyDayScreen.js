@@ -1,20 +1,17 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { Button, ListSkeleton, Screen, SectionHeader } from '../../components';
-import { spacing } from '../../constants/theme';
+import { Button, ListSkeleton, Screen } from '../../components';
 import { getMyDay } from '../../domain/myDay';
 import { useRecords } from '../../hooks/useRecords';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { useToday } from '../../hooks/useToday';
 import { joinDetails } from '../../utils/text';
-import NotificationBanner from '../shared/NotificationBanner';
 import SyncedList from '../shared/SyncedList';
-import AgendaSummaryRow from './AgendaSummaryRow';
 import MyDayCard from './MyDayCard';
 import MyDayEmptyState from './MyDayEmptyState';
 import MyDayHeader from './MyDayHeader';
+import MyDayListHeader from './MyDayListHeader';
 import { useTapGuard } from './useTapGuard';
 
 // Part of a business would rank people wrongly, so nothing is listed until the first sync completes.
@@ -59,25 +56,10 @@ export default function MyDayScreen() {
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.type}
         renderItem={renderRow}
-        header={
-          <View style={styles.header}>
-            <NotificationBanner />
-            {agendaItems.length > 0 && <AgendaSummaryRow items={agendaItems} />}
-            {cardCount > 0 && (
-              <SectionHeader
-                title={t('toContact', { cardCount })}
-                detail={doneCount > 0 && t('doneCount', { count: doneCount })}
-              />
-            )}
-          </View>
-        }
+        header={<MyDayListHeader cardCount={cardCount} doneCount={doneCount} agendaItems={agendaItems} />}
         skeleton={<ListSkeleton variant="cards" rowCount={5} />}
         emptyState={<MyDayEmptyState doneCount={doneCount} hasAgendaItems={agendaItems.length > 0} />}
       />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  header: { gap: spacing.cardGap, marginBottom: spacing.sm },
-});

@@ -4,6 +4,7 @@ export default {
   points: 'Points',
   todayPoints: '+{{points}} today',
   ofGoal: 'of {{goal}}',
+  thisMonth: 'This month',
   monthProfit: '{{month}} profit',
   saleCount_zero: 'No sales yet',
   saleCount_one: '{{count}} sale',
@@ -48,6 +49,7 @@ export default {
   allDoneMessage_one: 'Well done! You contacted {{count}} person today.',
   allDoneMessage_other: 'Well done! You contacted {{count}} people today.',
   getStarted: 'Get started',
+  hide: 'Hide',
   firstSteps: {
     contact: { title: 'Import contacts', hint: 'From your phone or a spreadsheet' },
     product: { title: 'Add your products', hint: 'Price, points and days of supply' },

@@ -4,6 +4,7 @@ export default {
   points: 'Puntos',
   todayPoints: '+{{points}} hoy',
   ofGoal: 'de {{goal}}',
+  thisMonth: 'Este mes',
   monthProfit: 'Ganancia de {{month}}',
   saleCount_zero: 'Aún sin ventas',
   saleCount_one: '{{count}} venta',
@@ -48,6 +49,7 @@ export default {
   allDoneMessage_one: '¡Bien hecho! Hoy contactaste a {{count}} persona.',
   allDoneMessage_other: '¡Bien hecho! Hoy contactaste a {{count}} personas.',
   getStarted: 'Para empezar',
+  hide: 'Ocultar',
   firstSteps: {
     contact: { title: 'Importa tus contactos', hint: 'De tu teléfono o una hoja de cálculo' },
     product: { title: 'Agrega tus productos', hint: 'Precio, puntos y días que rinden' },
