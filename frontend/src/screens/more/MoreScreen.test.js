@@ -13,6 +13,14 @@ import { openTab } from '../../../test/screenActions';
 const ana = buildContact();
 const shake = buildProduct({ points: '250', daysPerUnit: 9 });
 
+test('shows the sync state in the header', async () => {
+  await renderApp();
+
+  await openTab('More');
+
+  expect(screen.getByText(/Up to date · 1 member$/)).toBeOnTheScreen();
+});
+
 test('shows the share of the points goal on the Dashboard tile', async () => {
   await renderApp({ records: { product: [shake], sale: [buildProductSale(shake, { qty: 2 })] } });
 

@@ -20,13 +20,14 @@ export default function SyncStateAction({ state }) {
 
   async function handleSyncPress() {
     await syncNow();
-    if (businessStore.getState().isOffline) {
-      showSnackbar({ message: t('auth:errors.unreachable') });
+    const { isOffline, hasSyncError } = businessStore.getState();
+    if (isOffline || hasSyncError) {
+      showSnackbar({ message: t(isOffline ? 'auth:errors.unreachable' : 'syncFailed') });
     }
   }
 
   if (state === 'expired') {
-    return <Button label={t('auth:renewal.title')} onPress={() => navigation.navigate('SessionRenewal')} />;
+    return <Button label={t('signInAgain')} onPress={() => navigation.navigate('SessionRenewal')} />;
   }
   if (state === 'unreadable') {
     return <Button variant="secondary" label={t('dismiss')} onPress={dismissRequest.send} />;

@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { EmptyState, Screen, ScreenHeader, ScreenList } from '../../components';
-import { spacing } from '../../constants/theme';
+import { Screen, ScreenHeader, ScreenList } from '../../components';
 import { useQueuedChanges } from '../../hooks/useQueuedChanges';
 import { useSyncActions } from '../../hooks/useSyncActions';
 import ChangeFailure from './ChangeFailure';
 import ChangeListItem from './ChangeListItem';
+import QueueEmptyState from './QueueEmptyState';
 import SyncStateCard from './SyncStateCard';
 
 export default function SyncStatusScreen({ navigation }) {
@@ -49,20 +48,8 @@ export default function SyncStatusScreen({ navigation }) {
         renderItem={renderChange}
         onRefresh={syncNow}
         ListHeaderComponent={SyncStateCard}
-        ListEmptyComponent={
-          <EmptyState
-            icon="checkmark-done"
-            tone="teal"
-            title={t('emptyTitle')}
-            message={t('emptyMessage')}
-            style={styles.emptyState}
-          />
-        }
+        ListEmptyComponent={QueueEmptyState}
       />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  emptyState: { marginTop: spacing.lg },
-});

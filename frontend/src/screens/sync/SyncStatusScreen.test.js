@@ -21,13 +21,20 @@ import { createFakeServer } from '../../../test/fakes/server';
 import { openSetting, renderSignedOutApp, signIn } from '../../../test/flows/auth';
 import { addContact } from '../../../test/flows/contacts';
 import { createSignedInPhone, launchApp, renderApp } from '../../../test/renderApp';
-import { advanceTimers, openTab, pressButton } from '../../../test/screenActions';
+import { advanceTimers, pressButton } from '../../../test/screenActions';
 import { startTestDevice } from '../../../test/testDevice';
 import { buildCreate, buildDelete, buildUpdate } from '../../domain/edits';
 import { ApiError } from '../../services/api/ApiError';
 import { buildNamespace } from '../../services/sessionStorage';
 
 const UNANSWERED_REQUEST = new Promise(() => {});
+
+async function addContactWithServerError() {
+  const { services } = await renderApp();
+  jest.spyOn(services.api, 'pushChanges').mockRejectedValue(new ApiError({ code: 'internal' }));
+  jest.spyOn(console, 'warn').mockImplementation();
+  await addContact({ name: 'Nora Vidal' });
+}
 
 describe('banner', () => {
   async function addContactWithUnansweredPush() {
@@ -51,11 +58,7 @@ describe('banner', () => {
   });
 
   test('counts the pending changes after a server error', async () => {
-    const { services } = await renderApp();
-    jest.spyOn(services.api, 'pushChanges').mockRejectedValue(new ApiError({ code: 'internal' }));
-    jest.spyOn(console, 'warn').mockImplementation();
-
-    await addContact({ name: 'Nora Vidal' });
+    await addContactWithServerError();
 
     expect(screen.getByText('Can’t sync right now · 1 pending change')).toBeOnTheScreen();
   });
@@ -78,14 +81,6 @@ describe('banner', () => {
   });
 });
 
-test('shows the sync state in the More header', async () => {
-  await renderApp();
-
-  await openTab('More');
-
-  expect(screen.getByText(/Up to date · 1 member$/)).toBeOnTheScreen();
-});
-
 test('shows the time of the last sync', async () => {
   await renderApp({ now: '2027-03-10T09:00:00Z' });
 
@@ -102,6 +97,15 @@ test('says that Sync now cannot connect while offline', async () => {
   await pressButton('Sync now');
 
   expect(screen.getByText("Can't connect. Check your internet.")).toBeOnTheScreen();
+});
+
+test('says that Sync now failed after a server error', async () => {
+  await addContactWithServerError();
+  await pressButton('Can’t sync right now · 1 pending change');
+
+  await pressButton('Sync now');
+
+  expect(screen.getByText('That didn’t work. We’ll keep trying.')).toBeOnTheScreen();
 });
 
 describe('pending change', () => {
@@ -180,6 +184,14 @@ describe('unreadable changes', () => {
     await pressButton('Some changes were lost');
 
     expect(screen.getByText(/Check your latest work and add what’s missing/)).toBeOnTheScreen();
+  });
+
+  test('are not described as an empty queue', async () => {
+    await launchWithUnreadableQueue();
+
+    await pressButton('Some changes were lost');
+
+    expect(screen.queryByText('Nothing waiting')).not.toBeOnTheScreen();
   });
 
   test('are no longer reported once dismissed', async () => {

@@ -1,10 +1,12 @@
 export default {
   title: 'Sincronización',
-  lastSync: 'Última vez: {{dateTime}}',
+  lastSync: 'Sincronizado el {{dateTime}}',
   neverSynced: 'Aún sin sincronizar',
   syncNow: 'Sincronizar ahora',
+  syncFailed: 'No funcionó. Seguiremos intentando.',
   dismiss: 'Entendido',
   signIn: 'Entrar',
+  signInAgain: 'Volver a entrar',
   pendingCount_one: '{{count}} cambio pendiente',
   pendingCount_other: '{{count}} cambios pendientes',
   downloadedCount_one: '{{count}} registro',
