@@ -70,6 +70,13 @@ describe('Sign in', () => {
 });
 
 describe('Code', () => {
+  async function renderFinishedCountdown() {
+    const phone = await renderCodeScreen();
+    phone.clock.advanceTime(60_000);
+    await advanceTimers(1000);
+    return phone;
+  }
+
   test('says that a code is wrong', async () => {
     await renderCodeScreen();
 
@@ -97,14 +104,19 @@ describe('Code', () => {
   });
 
   test('sends a new code after the countdown', async () => {
-    const { clock, server } = await renderCodeScreen();
+    const { server } = await renderFinishedCountdown();
     const firstCode = server.getSignInCode('rosa@example.com');
-    clock.advanceTime(60_000);
-    await advanceTimers(1000);
 
     await pressButton('Send a new code');
 
     expect(server.getSignInCode('rosa@example.com')).not.toBe(firstCode);
+  });
+
+  test('restarts the countdown with a new code', async () => {
+    await renderFinishedCountdown();
+
+    await pressButton('Send a new code');
+
     expect(screen.getByText('You can ask for a new code in 60 s')).toBeOnTheScreen();
   });
 

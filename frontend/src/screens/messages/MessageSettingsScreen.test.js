@@ -46,6 +46,14 @@ test('previews an inserted placeholder', async () => {
   expect(screen.getByText('More Vanilla Shake')).toBeOnTheScreen();
 });
 
+test('shows no preview of an empty template', async () => {
+  await renderRestockCard();
+
+  await editRestockTemplate('');
+
+  expect(screen.queryByText('Preview')).not.toBeOnTheScreen();
+});
+
 test('drafts from a template that was saved offline', async () => {
   const phone = await renderRestockCard();
   await phone.setConnected(false);

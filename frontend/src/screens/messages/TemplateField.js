@@ -42,11 +42,13 @@ export default function TemplateField({ reason, value, onChange, ...textFieldPro
             ))}
         </ChipGroup>
       </Field>
-      <Field label={t('preview')}>
-        <Bubble isOwn>
-          <AppText color="onPrimary">{formatPreview(value)}</AppText>
-        </Bubble>
-      </Field>
+      {value.trim() !== '' && (
+        <Field label={t('preview')}>
+          <Bubble isOwn>
+            <AppText color="onPrimary">{formatPreview(value)}</AppText>
+          </Bubble>
+        </Field>
+      )}
     </>
   );
 }

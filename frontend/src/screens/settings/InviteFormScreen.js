@@ -10,23 +10,29 @@ import RequestErrorBanner from '../shared/RequestErrorBanner';
 import { useRequest } from '../shared/useRequest';
 import { useMemberActions } from './useMemberActions';
 
+const isEmailError = (error) => ['already_member', 'invalid_email'].includes(error?.code);
+
 export default function InviteFormScreen() {
   const { t } = useTranslation('settings', { keyPrefix: 'invite' });
   const { sendInvitation } = useMemberActions();
-  const inviteRequest = useRequest(sendInvitation);
+  const inviteRequest = useRequest(sendInvitation, { onError: handleInviteError });
   const form = useScreenForm({
     schema: emailSchema,
     defaultValues: { email: '' },
     onSubmit: inviteRequest.send,
   });
 
+  function handleInviteError(error) {
+    if (isEmailError(error)) {
+      form.setError('email', { message: `auth:errors.${error.code}` }, { shouldFocus: true });
+    }
+  }
+
+  const errorBanner = !isEmailError(inviteRequest.error) && (
+    <RequestErrorBanner error={inviteRequest.error} onRetry={form.submitForm} />
+  );
   return (
-    <FormScreen
-      form={form}
-      title={t('title')}
-      submitLabel={t('submit')}
-      summary={<RequestErrorBanner error={inviteRequest.error} onRetry={form.submitForm} />}
-    >
+    <FormScreen form={form} title={t('title')} submitLabel={t('submit')} summary={errorBanner}>
       <FormInput
         as={EmailField}
         control={form.control}

@@ -40,7 +40,11 @@ export default function PreferenceRow({ name, values, ...rowProps }) {
             aria-checked={value === selectedValue}
             title={t(value)}
             trailing={
-              value === selectedValue && <Icon name="checkmark-circle" size={24} color="primaryText" />
+              value === selectedValue ? (
+                <Icon name="checkmark-circle" size={24} color="primaryText" />
+              ) : (
+                <Icon name="ellipse-outline" size={24} color="inputBorder" />
+              )
             }
             onPress={() => selectValue(value)}
           />

@@ -100,6 +100,15 @@ describe('Members', () => {
     expect(screen.getByText('That person is already a member.')).toBeOnTheScreen();
   });
 
+  test('clears the refusal when the email changes', async () => {
+    await renderApp();
+    await inviteCoOwner('rosa@example.com');
+
+    await enterText('Email', 'luis@example.com');
+
+    expect(screen.queryByText('That person is already a member.')).not.toBeOnTheScreen();
+  });
+
   test('retries an invitation that failed offline', async () => {
     const phone = await renderApp();
     await phone.setConnected(false);

@@ -34,12 +34,19 @@ describe('expired session', () => {
     expect(screen.getByText('Session ended · 1 pending change')).toBeOnTheScreen();
   });
 
-  test('sends the queue and returns to the same screen after signing in again', async () => {
+  test('sends the queue after signing in again', async () => {
     const phone = await renderExpiredAppWithChange();
 
     await renewSession(phone, 'rosa@example.com');
 
     expect(phone.listServerRecords('contact')).toMatchObject([{ name: 'Nora Vidal' }]);
+  });
+
+  test('returns to the same screen after signing in again', async () => {
+    const phone = await renderExpiredAppWithChange();
+
+    await renewSession(phone, 'rosa@example.com');
+
     expect(screen.getByRole('button', { name: 'Nora Vidal' })).toBeOnTheScreen();
   });
 });
