@@ -16,7 +16,14 @@ export default function MainTabBar({ state, navigation }) {
     { key: 'More', label: t('tabs.more'), icon: 'grid' },
   ];
 
-  return (
-    <FloatingTabBar items={items} activeKey={state.routeNames[state.index]} onSelect={navigation.navigate} />
-  );
+  function handleSelect(routeName) {
+    const tabRoute = state.routes.find(({ name }) => name === routeName);
+    if (tabRoute) {
+      // useScrollToTop listens for this event.
+      navigation.emit({ type: 'tabPress', target: tabRoute.key });
+    }
+    navigation.navigate(routeName);
+  }
+
+  return <FloatingTabBar items={items} activeKey={state.routeNames[state.index]} onSelect={handleSelect} />;
 }
