@@ -34,10 +34,12 @@ export default function ListRow({
   ...pressableProps
 }) {
   const styles = useThemedStyles(createStyles);
-  const rowStyle = [styles.row, action && styles.rowBeforeAction, isDisabled && styles.disabled, style];
+  const rowStyle = [styles.row, action && styles.rowBeforeAction, style];
+  // The subtitle is not dimmed, because it says why the row is disabled.
+  const disabledStyle = isDisabled && styles.disabled;
   const content = (
     <>
-      {leading}
+      {leading && <View style={disabledStyle}>{leading}</View>}
       <View style={styles.body}>
         <View style={styles.texts}>
           {overline ? (
@@ -45,7 +47,12 @@ export default function ListRow({
               {overline}
             </AppText>
           ) : null}
-          <AppText variant="cardTitle" color={titleColor} numberOfLines={2} style={titleStyle}>
+          <AppText
+            variant="cardTitle"
+            color={titleColor}
+            numberOfLines={2}
+            style={[titleStyle, disabledStyle]}
+          >
             {title}
           </AppText>
           {subtitle ? (

@@ -77,7 +77,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: 14,
-    paddingVertical: spacing.xs,
+    paddingVertical: spacing.sm,
   },
   text: { flex: 1 },
 });

@@ -33,7 +33,11 @@ export default function ContactPickerSheet({ type, onSelect, ...sheetProps }) {
       getRowProps={getRowProps}
       onSelect={onSelect}
       searchPlaceholder={t('contactPicker.search')}
-      emptyState={{ icon: 'people-outline', title: t('contactPicker.empty') }}
+      emptyState={{
+        icon: 'people-outline',
+        title: t('contactPicker.emptyTitle'),
+        message: t('contactPicker.emptyMessage'),
+      }}
       createAction={{ label: t('contactPicker.create'), onPress: (name) => openContactForm({ name, type }) }}
     />
   );

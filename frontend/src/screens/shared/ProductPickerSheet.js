@@ -38,7 +38,11 @@ export default function ProductPickerSheet({ onSelect, ...sheetProps }) {
       getRowProps={getRowProps}
       onSelect={onSelect}
       searchPlaceholder={t('productPicker.search')}
-      emptyState={{ icon: 'cube-outline', title: t('productPicker.empty') }}
+      emptyState={{
+        icon: 'cube-outline',
+        title: t('productPicker.emptyTitle'),
+        message: t('productPicker.emptyMessage'),
+      }}
       createAction={{ label: t('productPicker.create'), onPress: (name) => openProductForm({ name }) }}
     />
   );

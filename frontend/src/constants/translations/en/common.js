@@ -34,10 +34,16 @@ export default {
   crashMessage: 'Everything you saved is still on this phone.',
   contactPicker: {
     search: 'Search name, phone or notes',
-    empty: 'No contacts yet',
+    emptyTitle: 'No contacts yet',
+    emptyMessage: 'Create one below, and it’s selected for you.',
     create: 'Create new contact',
   },
-  productPicker: { search: 'Search name or SKU', empty: 'No products yet', create: 'Create new product' },
+  productPicker: {
+    search: 'Search name or SKU',
+    emptyTitle: 'No products yet',
+    emptyMessage: 'Create one below, and it’s selected for you.',
+    create: 'Create new product',
+  },
   inStock: '{{unitCount}} in stock',
   tabs: { myDay: 'My Day', contacts: 'Contacts', sale: 'Sale', more: 'More' },
 };

@@ -34,12 +34,14 @@ export default {
   crashMessage: 'Todo lo que guardaste sigue en este teléfono.',
   contactPicker: {
     search: 'Busca nombre, teléfono o notas',
-    empty: 'Aún no hay contactos',
+    emptyTitle: 'Aún no hay contactos',
+    emptyMessage: 'Crea uno aquí abajo y quedará elegido.',
     create: 'Crear contacto nuevo',
   },
   productPicker: {
     search: 'Busca nombre o SKU',
-    empty: 'Aún no hay productos',
+    emptyTitle: 'Aún no hay productos',
+    emptyMessage: 'Crea uno aquí abajo y quedará elegido.',
     create: 'Crear producto nuevo',
   },
   inStock: '{{unitCount}} en existencia',
