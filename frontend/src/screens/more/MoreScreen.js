@@ -1,3 +1,5 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconTile, ListRow, RowGroup, Screen } from '../../components';
@@ -7,11 +9,13 @@ import MoreTiles from './MoreTiles';
 
 export default function MoreScreen({ navigation }) {
   const { t } = useTranslation('more');
+  const scrollViewRef = useRef(null);
+  useScrollToTop(scrollViewRef);
 
   return (
     <Screen>
       <MoreHeader />
-      <SyncedScrollView>
+      <SyncedScrollView ref={scrollViewRef}>
         <MoreTiles />
         <RowGroup>
           <ListRow

@@ -1,4 +1,5 @@
-import { useCallback, useState } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, ListSkeleton, Screen } from '../../components';
@@ -23,6 +24,8 @@ export default function MyDayScreen() {
   const today = useToday();
   const hasCompletedFirstSync = useSyncStatus((status) => status.hasCompletedFirstSync);
   const guardTap = useTapGuard();
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
   const [expandedReasons, setExpandedReasons] = useState([]);
   const { rows, cardCount, doneCount, agendaItems } = hasCompletedFirstSync
     ? getMyDay(records, today, expandedReasons)
@@ -51,6 +54,7 @@ export default function MyDayScreen() {
     <Screen>
       <MyDayHeader isLoading={!hasCompletedFirstSync} />
       <SyncedList
+        ref={listRef}
         hasCardGap
         data={rows}
         keyExtractor={(row) => row.key}
