@@ -4,6 +4,7 @@ import { Button, IconTile, ListRow, RowGroup } from '../../components';
 import { useBusiness } from '../../hooks/useBusiness';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useNotificationPermission } from '../../hooks/useNotificationPermission';
+import { preventLineBreaks } from '../../utils/text';
 import { useRequestWithSnackbar } from '../shared/useRequestWithSnackbar';
 import AuthLayout from './AuthLayout';
 
@@ -24,7 +25,7 @@ export default function NotificationStep({ onContinue }) {
       <RowGroup>
         <ListRow
           leading={<IconTile icon="sunny-outline" tone="orange" />}
-          title={t('notifications.schedule', { time: formatTime(notifyTime) })}
+          title={t('notifications.schedule', { time: preventLineBreaks(formatTime(notifyTime)) })}
           subtitle={t('notifications.scheduleHint')}
         />
       </RowGroup>

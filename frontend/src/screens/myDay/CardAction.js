@@ -5,7 +5,11 @@ import { spacing } from '../../constants/theme';
 
 export default function CardAction({ contact, icon, label, isPrimary = false, onPress }) {
   return (
-    <PressableOpacity aria-label={`${label}, ${contact.name}`} onPress={onPress} style={styles.action}>
+    <PressableOpacity
+      aria-label={`${label}, ${contact.name}`}
+      onPress={onPress}
+      style={[styles.action, isPrimary && styles.primary]}
+    >
       <Icon name={icon} color="primaryText" />
       <AppText
         variant={isPrimary ? 'captionStrong' : 'caption'}
@@ -22,11 +26,12 @@ export default function CardAction({ contact, icon, label, isPrimary = false, on
 const styles = StyleSheet.create({
   action: {
     flexGrow: 1,
-    flexShrink: 1,
     alignItems: 'center',
     justifyContent: 'flex-start',
     gap: 2,
     paddingVertical: spacing.sm,
     paddingHorizontal: 2,
   },
+  // Only the primary label has two words in every language. Shrinking another would break it inside a word.
+  primary: { flexShrink: 1 },
 });

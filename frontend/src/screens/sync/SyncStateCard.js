@@ -5,6 +5,7 @@ import { AppText, Card, IconTile, ListRow } from '../../components';
 import { spacing } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
+import { preventLineBreaks } from '../../utils/text';
 import SyncStateAction from './SyncStateAction';
 import { useSyncSummary } from './useSyncSummary';
 
@@ -14,15 +15,15 @@ export default function SyncStateCard() {
   const { formatDateTime } = useFormatters();
   const lastSyncAt = useSyncStatus((status) => status.lastSyncAt);
   const { state, icon, tone, title, detail } = useSyncSummary({ isImmediate: true });
+  const lastSyncText =
+    lastSyncAt && t('lastSync', { dateTime: preventLineBreaks(formatDateTime(lastSyncAt)) });
 
   return (
     <Card style={styles.card}>
       <ListRow
         leading={<IconTile icon={icon} tone={tone} />}
         title={title}
-        subtitle={
-          lastSyncAt ? t('lastSync', { dateTime: formatDateTime(lastSyncAt) }) : detail || t('neverSynced')
-        }
+        subtitle={lastSyncText || detail || t('neverSynced')}
         style={styles.heading}
       />
       <AppText color="textSecondary">{t(`states.${state}.message`)}</AppText>

@@ -6,7 +6,7 @@ export default {
   channelHint: 'Puedes cambiarlo en Ajustes.',
   neverAutomatic: 'HolaDía solo escribe el borrador. Tú siempre decides si lo envías.',
   templates: 'Borradores',
-  examples: 'Con datos de ejemplo',
+  examples: 'Con ejemplos',
   templateLabel: 'Tu mensaje',
   placeholdersLabel: 'Se completa para cada persona',
   placeholders: { name: '{nombre}', product: '{producto}', amount: '{monto}', time: '{hora}' },

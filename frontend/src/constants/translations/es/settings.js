@@ -5,7 +5,7 @@ export default {
   business: {
     title: 'Datos del negocio',
     name: 'Nombre del negocio',
-    namePlaceholder: 'También puede ser tu nombre',
+    namePlaceholder: 'Puede ser tu nombre',
     currency: 'Moneda',
     currencySearch: 'Busca nombre o código',
     currencyHint: 'Los montos que ya guardaste no se convierten.',
