@@ -1,20 +1,27 @@
-/** Steps of sign-in and Settings, shared by browser tests and screenshots. */
+import { createScreenActions } from './screenActions';
+
+/** The screen actions, with steps of sign-in, My Day and Settings. Each `key` is a translation key. */
 export function createAccountActions(page, t) {
-  const pressButton = (key, values) =>
-    page
-      .getByRole('button', { name: t(key, values) })
-      .last()
-      .click();
+  const screenActions = createScreenActions(page, t);
+  const pressButton = (key, values) => screenActions.pressButton(t(key, values));
+  const pressExactButton = (key) => screenActions.pressButton(new RegExp(`^${t(key)}$`));
   const fillField = (key, text) => page.getByRole('textbox', { name: t(key) }).fill(text);
+  const waitForText = (key, values) => page.getByText(t(key, values)).last().waitFor();
 
   return {
+    ...screenActions,
     pressButton,
     fillField,
+    waitForText,
     enterCode: (code) => fillField('auth:code.label', code),
-    goBack: () =>
+    goBack: () => pressExactButton('components:back'),
+    pressClose: () => pressExactButton('components:close'),
+
+    /** Presses an action of the first card of My Day. */
+    pressCardAction: (key) =>
       page
-        .getByRole('button', { name: t('components:back'), exact: true })
-        .last()
+        .getByRole('button', { name: t(key) })
+        .first()
         .click(),
 
     async requestCode(email) {
@@ -38,7 +45,16 @@ export function createAccountActions(page, t) {
       await pressButton('settings:invite.title');
       await fillField('auth:email', email);
       await pressButton('settings:invite.submit');
-      await page.getByText(t('settings:invite.sent')).waitFor();
+      await waitForText('settings:invite.sent');
+    },
+
+    async restartWithoutNotifications({ canAskAgain }) {
+      const permission = { isGranted: false, canAskAgain };
+      await page.addInitScript(
+        (testPushPermission) => Object.assign(window, { testPushPermission }),
+        permission,
+      );
+      await page.reload();
     },
   };
 }

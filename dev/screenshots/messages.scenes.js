@@ -1,16 +1,23 @@
-import { expect, test } from '../playwright/sceneFixtures';
+import { createAccountActions } from '../playwright/accountActions';
+import { test } from '../playwright/sceneFixtures';
 
 test('templates', async ({ emptyPage: page, t, captureScreen }) => {
-  await page.getByRole('tab', { name: t('tabs.more') }).click();
-  await page.getByRole('button', { name: t('more:settingsHint') }).click();
-  await page.getByRole('button', { name: t('messages:title') }).click();
-  await expect(page.getByText(t('messages:neverAutomatic'))).toBeVisible();
+  const { fillField, openSettings, pressButton, scrollBy, waitForText } = createAccountActions(page, t);
+  await waitForText('myDay:emptyTitle');
+  await openSettings();
+  await pressButton('messages:title');
   await captureScreen(page, 'settings');
 
-  await page.getByRole('button', { name: t('myDay:reasons.restockDue') }).click();
+  await scrollBy(2000);
+  await captureScreen(page, 'settings-end');
+
+  await pressButton('myDay:reasons.restockDue');
   await captureScreen(page, 'template-form');
 
-  await page.getByLabel(t('messages:templateLabel')).fill('{?}');
-  await page.getByRole('button', { name: t('messages:save') }).click();
+  await fillField('messages:templateLabel', '');
+  await captureScreen(page, 'template-empty');
+
+  await fillField('messages:templateLabel', '{?}');
+  await pressButton('messages:save');
   await captureScreen(page, 'template-error');
 });
