@@ -49,8 +49,8 @@ export function buildSelectionEdits({ id, proposedAction }, fieldName, value) {
 }
 
 /**
- * Returns what a sale `draft` amounts to so far. A line without a product is null in `lines`, and `totals` is
- * null while there is such a line.
+ * Returns the lines, totals and stock shortages of a sale `draft`. A line without a product is null in `lines`,
+ * and `totals` is null while there is such a line.
  */
 export function previewSaleDraft(records, draft, today) {
   const lines = draft.lines.map(

@@ -59,13 +59,13 @@ describe('parseAction', () => {
     });
   });
 
-  test('refuses a future sale date', () => {
+  test('rejects a future sale date', () => {
     expect(parseProposedAction(buildSaleAction(ana, shake, { date: '2027-03-11' }))).toEqual({
       errors: { date: 'futureDate' },
     });
   });
 
-  test('refuses a sale whose client was deleted after the proposal', () => {
+  test('rejects a sale whose client was deleted after the proposal', () => {
     expect(parseProposedAction(buildSaleAction(buildContact(), shake))).toEqual({
       errors: { contactId: 'sales:validation.clientRequired' },
     });
@@ -122,7 +122,7 @@ describe('getActionState', () => {
     expect(getActionState(records, message)).toBe('proposed');
   });
 
-  test('is deleted when the confirmed record is gone', () => {
+  test('is deleted when the confirmed record no longer exists', () => {
     const message = buildActionMessage(buildReminderAction(), { actionStatus: 'confirmed' });
 
     expect(getActionState(records, message)).toBe('deleted');

@@ -2,9 +2,10 @@ import { weakMapMemoize } from 'reselect';
 
 import { compareValues } from '../utils/collections';
 import { toIsoString, toLocalDate } from '../utils/dates';
-import { listRecords } from './records';
+import { getRecord, listRecords } from './records';
 
 const ROLE_ORDER = { user: 0, assistant: 1 };
+const UUID_VERSION_INDEX = 14;
 
 function compareMessages(left, right) {
   return (
@@ -41,8 +42,16 @@ export function isUnanswered(messages, index) {
   return messages[index].role === 'user' && messages[index + 1]?.role !== 'assistant';
 }
 
+/**
+ * Returns the version 4 UUID `userMessageId` as version 8 (custom), which no generated id has. Two devices that
+ * retry one message therefore write the same reply, and its action saves one record.
+ */
+function getReplyId(userMessageId) {
+  return `${userMessageId.slice(0, UUID_VERSION_INDEX)}8${userMessageId.slice(UUID_VERSION_INDEX + 1)}`;
+}
+
 export function hasReply(records, userMessage) {
-  return listChatMessages(records).some(({ role, at }) => role === 'assistant' && at === userMessage.at);
+  return Boolean(getRecord(records, 'chatMessage', getReplyId(userMessage.id)));
 }
 
 /** The message sorts last even when the previous one came from a device whose clock is ahead of `nowMs`. */
@@ -58,9 +67,9 @@ export function getSentAt(message, nowMs) {
 }
 
 /** A reply has the `at` of `userMessage`, so it sorts directly after it however late it arrives. */
-export function buildReplyMessage(userMessage, { reply, proposedAction, query }, id) {
+export function buildReplyMessage(userMessage, { reply, proposedAction, query }) {
   return {
-    id,
+    id: getReplyId(userMessage.id),
     role: 'assistant',
     text: reply,
     at: userMessage.at,

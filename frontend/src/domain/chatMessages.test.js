@@ -11,14 +11,21 @@ import {
 const NOW_MS = Date.parse('2027-03-10T09:00:00.000Z');
 
 test('a late reply sorts directly after its message', () => {
-  const replyId = generateTestId();
   const first = buildChatMessage({ text: 'first', at: '2027-03-10T09:00:00.000Z' });
   const second = buildChatMessage({ text: 'second', at: '2027-03-10T09:00:00.001Z' });
-  const reply = buildReplyMessage(first, { reply: 'reply' }, replyId);
+  const reply = buildReplyMessage(first, { reply: 'reply' });
 
   const messages = listChatMessages(buildRecords({ chatMessage: [second, reply, first] }));
 
   expect(messages.map(({ text }) => text)).toEqual(['first', 'reply', 'second']);
+});
+
+test('the id of a reply is the id of its message with UUID version 8', () => {
+  const message = buildChatMessage({ id: '3f2b8c1e-7d44-4a09-9b6e-5c0d1e2f3a4b' });
+
+  const reply = buildReplyMessage(message, { reply: 'reply' });
+
+  expect(reply.id).toBe('3f2b8c1e-7d44-8a09-9b6e-5c0d1e2f3a4b');
 });
 
 test('a new message sorts after one from a device whose clock is ahead', () => {

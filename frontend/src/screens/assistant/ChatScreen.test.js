@@ -1,6 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildActionMessage } from '../../../test/chatFactories';
+import { buildActionMessage, buildReminderAction } from '../../../test/chatFactories';
 import {
   buildBusiness,
   buildChatMessage,
@@ -111,6 +111,19 @@ describe('sending', () => {
     expect(phone.listServerRecords('chatMessage')).toHaveLength(1);
   });
 
+  test('a double tap on Send leaves the composer empty', async () => {
+    await renderChat();
+    await enterText('Message Lía', 'hello');
+    const sendButton = screen.getByRole('button', { name: 'Send' });
+
+    await runAndFlush(() => {
+      fireEvent.press(sendButton);
+      fireEvent.press(sendButton);
+    });
+
+    expect(screen.getByLabelText('Message Lía')).toHaveDisplayValue('');
+  });
+
   test('sends the same text again after its reply', async () => {
     await renderChat();
     await sendMessage('hello');
@@ -136,7 +149,7 @@ describe('sending', () => {
     expect(screen.getByText(REPLY)).toBeOnTheScreen();
   });
 
-  test('refuses 1,001 characters', async () => {
+  test('rejects 1,001 characters', async () => {
     const phone = await renderChat();
 
     await sendMessage('a'.repeat(1001));
@@ -147,7 +160,7 @@ describe('sending', () => {
 });
 
 describe('failure', () => {
-  test('a timeout keeps the message and says so', async () => {
+  test('a timeout keeps the message and shows the error', async () => {
     await renderFailedMessage('timeout');
 
     expect(screen.getByText('sold a shake today')).toBeOnTheScreen();
@@ -166,17 +179,19 @@ describe('failure', () => {
     expect(screen.queryByRole('button', { name: 'Retry' })).not.toBeOnTheScreen();
   });
 
-  test('Retry adds no second reply when another phone got one meanwhile', async () => {
+  test('a late response does not reset the card that another phone discarded', async () => {
     const phone = await renderFailedMessage('timeout');
     const [message] = phone.listServerRecords('chatMessage');
-    const remoteReply = buildReplyMessage(message, { reply: REPLY }, generateTestId());
+    const response = { reply: REPLY, proposedAction: buildReminderAction() };
+    const remoteReply = { ...buildReplyMessage(message, response), actionStatus: 'discarded' };
     let resolveRequest;
     phone.handleRequest.mockReturnValue(new Promise((resolve) => (resolveRequest = resolve)));
     await pressButton('Retry');
     await phone.saveRemoteEdits([buildCreate('chatMessage', remoteReply)]);
 
-    await runAndFlush(() => resolveRequest({ reply: REPLY }));
+    await runAndFlush(() => resolveRequest(response));
 
+    expect(screen.getByText('Discarded')).toBeOnTheScreen();
     expect(screen.getAllByText(REPLY)).toHaveLength(1);
   });
 

@@ -29,12 +29,12 @@ export default function Composer({ unavailableReason, onSend }) {
           {!isEnabled && <Icon name={ICONS_BY_UNAVAILABLE_REASON[unavailableReason]} color="placeholder" />}
           <AppTextInput
             multiline
-            blurOnSubmit
             aria-label={label}
             aria-disabled={!isEnabled}
             placeholder={label}
             editable={isEnabled}
             enterKeyHint="send"
+            submitBehavior="blurAndSubmit"
             value={isEnabled ? draft.text : ''}
             onChangeText={draft.setText}
             onSubmitEditing={draft.sendText}

@@ -16,8 +16,8 @@ import { ApiError, isUnreachableError } from '../../services/api/ApiError';
 /**
  * A user message is stored before its request starts, so a failure or a restart does not lose its text.
  *
- * - `sendMessage(text)` resolves to whether the message was stored, without waiting for the reply. It
- *   refuses a text whose reply is pending, so a double tap sends once.
+ * - `sendMessage(text)` resolves to false when storing the message fails, and does not wait for the reply. It
+ *   ignores a `text` whose reply is pending, so a double tap sends once.
  * - `requestReply(message)` sends a stored message again.
  * - `getRequestStatus(message)` is 'pending', 'timeout' or 'failed' for a message that has no reply.
  */
@@ -41,9 +41,9 @@ export function useChat() {
   }
 
   async function saveReply(message, response) {
-    // Another phone of the user can retry the same message. Two cards could be confirmed as two records.
+    // A second save would reset the `actionStatus` and selections of a reply that another device stored.
     if (!hasReply(businessStore.getState().records, message)) {
-      await saveMessage(buildReplyMessage(message, response, generateId()));
+      await saveMessage(buildReplyMessage(message, response));
       AccessibilityInfo.announceForAccessibility(response.reply);
     }
   }
@@ -73,7 +73,7 @@ export function useChat() {
   async function sendMessage(text) {
     const pendingTexts = pendingTextsRef.current;
     if (pendingTexts.has(text)) {
-      return false;
+      return true;
     }
     pendingTexts.add(text);
     const message = buildUserMessage(

@@ -6,7 +6,7 @@ import {
   buildReminderAction,
   buildSaleAction,
 } from '../../../../test/chatFactories';
-import { buildContact, buildProduct, buildStockLot } from '../../../../test/factories';
+import { buildChatMessage, buildContact, buildProduct, buildStockLot } from '../../../../test/factories';
 import { openChat } from '../../../../test/flows/assistant';
 import { addLot, saveProduct } from '../../../../test/flows/inventory';
 import { saveSale } from '../../../../test/flows/sales';
@@ -20,18 +20,19 @@ const shake = buildProduct({ name: 'Vanilla Shake', price: '20', cost: '12', poi
 const otherShake = buildProduct({ name: 'Berry Shake' });
 const lots = [shake, otherShake].map(({ id }) => buildStockLot({ productId: id, quantity: 5 }));
 
-async function renderAction(action, options) {
+async function renderChat(message, options) {
   const records = {
     contact: [ana, otherAna],
     product: [shake, otherShake],
     stockLot: lots,
-    chatMessage: [buildActionMessage(action)],
+    chatMessage: [message],
   };
   const phone = await renderApp({ records, ...options });
   await openChat();
   return phone;
 }
 
+const renderAction = (action, options) => renderChat(buildActionMessage(action), options);
 const renderSale = (overrides, options) => renderAction(buildSaleAction(ana, shake, overrides), options);
 
 describe('Confirm', () => {
@@ -53,24 +54,6 @@ describe('Confirm', () => {
     });
 
     expect(screen.getByText('Offline · 2 pending changes')).toBeOnTheScreen();
-  });
-
-  test('two phones that confirm one card save one sale', async () => {
-    const phone = await renderSale();
-    const otherPhone = createPhone({ server: phone.server, clock: phone.clock });
-    await signInDevice(otherPhone.services, phone.server.signIn('rosa@example.com'));
-    await phone.setConnected(false);
-    await pressButton('Confirm');
-    await closeApp();
-
-    await launchApp(otherPhone.services);
-    await openChat();
-    await pressButton('Confirm');
-    await closeApp();
-    await launchApp(phone.services);
-    await phone.setConnected(true);
-
-    expect(phone.listServerRecords('sale')).toMatchObject([{ lines: [{ qty: 2 }] }]);
   });
 
   test('a shortage blocks the sale', async () => {
@@ -103,6 +86,17 @@ describe('Confirm', () => {
     expect(phone.listServerRecords('sale')).toHaveLength(1);
   });
 
+  test.each([
+    { action: buildAppointmentAction(), expected: 'Appointment saved for Mar 12, 4:00 PM' },
+    { action: buildReminderAction(), expected: 'Reminder saved for Mar 11, 10:00 AM' },
+  ])('the snackbar names the date and time of the saved $action.type', async ({ action, expected }) => {
+    await renderAction(action);
+
+    await pressButton('Confirm');
+
+    expect(screen.getByText(expected)).toBeOnTheScreen();
+  });
+
   test('the confirmed card opens its sale', async () => {
     await renderSale();
     await pressButton('Confirm');
@@ -119,6 +113,68 @@ describe('Confirm', () => {
     await pressButton('Saved');
 
     expect(screen.getByText('Edit appointment')).toBeOnTheScreen();
+  });
+});
+
+describe('two phones of one user', () => {
+  async function signInOtherPhone({ server, clock }) {
+    const otherPhone = createPhone({ server, clock });
+    await signInDevice(otherPhone.services, server.signIn('rosa@example.com'));
+    return otherPhone;
+  }
+
+  async function switchToPhone(phone) {
+    await closeApp();
+    await launchApp(phone.services);
+    await openChat();
+  }
+
+  /** Returns an offline phone that received the sale card of a retried message and has not pushed it. */
+  async function renderUnsyncedRetry() {
+    const phone = await renderChat(buildChatMessage());
+    phone.server.setAssistantReply(() => {
+      phone.services.network.setConnected(false);
+      return { reply: 'Here it is.', proposedAction: buildSaleAction(ana, shake) };
+    });
+    await pressButton('Retry');
+    return phone;
+  }
+
+  test('confirming one card on both saves one sale', async () => {
+    const phone = await renderSale();
+    await phone.setConnected(false);
+    await pressButton('Confirm');
+    await switchToPhone(await signInOtherPhone(phone));
+    await pressButton('Confirm');
+    await switchToPhone(phone);
+
+    await phone.setConnected(true);
+
+    expect(phone.listServerRecords('sale')).toMatchObject([{ lines: [{ qty: 2 }] }]);
+  });
+
+  test('retrying one message on both shows one card', async () => {
+    const phone = await renderUnsyncedRetry();
+    await switchToPhone(await signInOtherPhone(phone));
+    await pressButton('Retry');
+    await switchToPhone(phone);
+
+    await phone.setConnected(true);
+
+    expect(screen.getAllByRole('button', { name: 'Confirm' })).toHaveLength(1);
+  });
+
+  test('retrying and confirming one message on both saves one sale', async () => {
+    const phone = await renderUnsyncedRetry();
+    await pressButton('Confirm');
+    await switchToPhone(await signInOtherPhone(phone));
+    await pressButton('Retry');
+    await pressButton('Confirm');
+    await switchToPhone(phone);
+
+    await phone.setConnected(true);
+
+    expect(phone.listServerRecords('sale')).toMatchObject([{ lines: [{ qty: 2 }] }]);
   });
 });
 
@@ -264,10 +320,15 @@ describe('a sale on the evening of January 31 in Mexico City', () => {
     return phone;
   }
 
-  test('has the local date and counts in January', async () => {
+  test('has the local date', async () => {
     const phone = await confirmEveningSale();
 
     expect(phone.listServerRecords('sale')).toMatchObject([{ date: '2027-01-31' }]);
+  });
+
+  test('counts in the January figures of My Day', async () => {
+    await confirmEveningSale();
+
     expect(screen.getByText('January profit')).toBeOnTheScreen();
     expect(screen.getByText(/\+10 today/)).toBeOnTheScreen();
   });

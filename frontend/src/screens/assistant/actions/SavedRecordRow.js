@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Badge, ListRow } from '../../../components';
+import { AGENDA_FIELDS_BY_ENTITY } from '../../../domain/agendaEdits';
 import { computeTotals } from '../../../domain/saleTotals';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useRecord } from '../../../hooks/useRecord';
@@ -32,11 +33,13 @@ export default function SavedRecordRow({ entity, record }) {
       />
     );
   }
+
+  const { textField, timeField } = AGENDA_FIELDS_BY_ENTITY[entity];
   return (
     <ListRow
       {...rowProps}
-      title={record.title ?? record.text}
-      subtitle={formatDateTime(record.startsAt ?? record.dueAt)}
+      title={record[textField]}
+      subtitle={formatDateTime(record[timeField])}
       onPress={() => navigation.navigate(AGENDA_ENTITIES[entity].routeName, { id: record.id })}
     />
   );

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Button } from '../../../components';
 import { spacing } from '../../../constants/theme';
 
-/** Says that a name matched no record, and offers to create one. */
+/** The notice for a name that matched no record, and the button that creates one. */
 export default function UnmatchedName({ text, createLabel, onCreate }) {
   return (
     <View style={styles.container}>

@@ -90,7 +90,7 @@ test.each([
   { query: { type: 'balances' }, expected: 'Nobody owes you' },
   { query: { type: 'lastPurchase', contactIds: [ana.id] }, expected: 'Hasn’t bought yet' },
   { query: { type: 'lastPurchase', contactIds: [generateTestId()] }, expected: 'This was deleted' },
-])('$query.type without results says "$expected"', async ({ query, expected }) => {
+])('$query.type without results shows "$expected"', async ({ query, expected }) => {
   await askQuery(query, { contact: [ana] });
 
   expect(screen.getByText(expected)).toBeOnTheScreen();
