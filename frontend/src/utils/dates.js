@@ -43,7 +43,8 @@ export function toLocalDate(instant) {
 }
 
 export function toLocalTime(instant) {
-  return moment(instant).format(TIME_FORMAT);
+  // Parsing the string is most of a moment's cost.
+  return moment(new Date(instant)).format(TIME_FORMAT);
 }
 
 /** Returns the UTC ISO string of a local `date` and `time`. A time skipped by daylight saving moves forward. */

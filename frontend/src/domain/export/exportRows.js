@@ -7,6 +7,7 @@ import { findPartnerPoints } from '../partnerPoints';
 import { getBusiness, getRecord, listRecords, listRecordsBy } from '../records';
 import { computeTotals } from '../saleTotals';
 import { getProductStock } from '../stock';
+import { INTERACTION_KINDS } from '../validation/interactionSchema';
 
 function listOldestFirst(records, entity) {
   return [...listRecords(records, entity)].sort(compareChronologically);
@@ -69,21 +70,27 @@ export function listProductRows({ records, today }) {
 /** One row for each line. The sale's unpaid amount is on its first line, so that the column can be summed. */
 export function listSaleRows(context) {
   const { currency } = getBusiness(context.records);
-  return listOldestFirst(context.records, 'sale').flatMap((sale) =>
-    sale.lines.map((line, lineIndex) => {
+  return listOldestFirst(context.records, 'sale').flatMap((sale) => {
+    const { contact, phone } = describeContact(context, sale.contactId);
+    return sale.lines.map((line, lineIndex) => {
+      const { product, sku } = describeProduct(context, line.productId);
       const { amount, profit } = computeTotals([line]);
       return {
-        ...line,
-        ...describeContact(context, sale.contactId),
-        ...describeProduct(context, line.productId),
         date: sale.date,
+        contact,
+        phone,
+        product,
+        sku,
+        qty: line.qty,
+        unitPrice: line.unitPrice,
+        unitCost: line.unitCost,
         unitPoints: line.points,
         total: amount,
         profit,
         unpaidAmount: lineIndex === 0 ? getUnpaidAmount(sale, currency) : null,
       };
-    }),
-  );
+    });
+  });
 }
 
 export function listPaymentRows(context) {
@@ -94,10 +101,11 @@ export function listPaymentRows(context) {
 }
 
 export function listInteractionRows(context) {
+  const labelsByKind = new Map(INTERACTION_KINDS.map((kind) => [kind, context.t(`workbook.values.${kind}`)]));
   const rows = listRecords(context.records, 'interaction').map(({ contactId, kind, at, text }) => ({
     ...describeContact(context, contactId),
     instant: at,
-    type: context.t(`workbook.values.${kind}`),
+    type: labelsByKind.get(kind),
     notes: text,
   }));
   return sortByInstant(rows);

@@ -54,7 +54,7 @@ describe('delimited text', () => {
     expect(rows[0].rowNumber).toBe(2);
   });
 
-  test('names the row of a quote that would swallow the rows after it', async () => {
+  test('reports the row number of an unbalanced quote', async () => {
     await expect(readImportFile('contacts', 'Name\nAna\n"Luz\nGreg')).rejects.toMatchObject({
       code: 'unbalancedQuote',
       rowNumber: 3,

@@ -1,3 +1,4 @@
+import { strToU8, unzipSync, zipSync } from 'fflate';
 // The other entry points need a Worker or Node streams, which Hermes lacks.
 import writeXlsxFile from 'write-excel-file/universal-single-thread';
 
@@ -22,12 +23,27 @@ function buildSheet({ name, columns, rows }) {
   };
 }
 
+/** Returns a write-excel-file feature that moves each worksheet from the library's archive to `filesByPath`. */
+function createWorksheetExtractor(filesByPath) {
+  function extractWorksheet(xml, _sheetOptions, { sheetId }) {
+    filesByPath[`xl/worksheets/sheet${sheetId}.xml`] = strToU8(xml);
+    return '';
+  }
+  return { files: { transform: { 'xl/worksheets/sheet{id}.xml': { transform: extractWorksheet } } } };
+}
+
 /**
- * Returns an .xlsx workbook with one worksheet for each of `sheets`.
+ * Returns an uncompressed .xlsx workbook with one worksheet for each of `sheets`.
+ *
+ * Without a JIT, deflating the worksheets takes twice as long as generating them. write-excel-file has no
+ * compression option, so they bypass its archive.
  *
  * @param {{name: string, columns: {header: string, type: 'text' | 'number' | 'date'}[], rows: Array[]}[]} sheets
  * @returns {Promise<Uint8Array>}
  */
 export async function writeXlsx(sheets) {
-  return new Uint8Array(await writeXlsxFile(sheets.map(buildSheet)).toArrayBuffer());
+  const worksheetsByPath = {};
+  const features = [createWorksheetExtractor(worksheetsByPath)];
+  const archive = await writeXlsxFile(sheets.map(buildSheet), { features }).toArrayBuffer();
+  return zipSync({ ...unzipSync(new Uint8Array(archive)), ...worksheetsByPath }, { level: 0 });
 }
