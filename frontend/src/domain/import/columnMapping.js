@@ -29,10 +29,10 @@ function findNameColumns(headers) {
   ];
 }
 
-function findPersonColumns({ lastResortHeaders = [] }, headers) {
-  const lastResortIndexes = findColumns(headers, lastResortHeaders);
+function findPersonColumns({ fallbackHeaders = [] }, headers) {
+  const fallbackIndexes = findColumns(headers, fallbackHeaders);
   const preferredIndexes = findNameColumns(
-    headers.map((header, index) => (lastResortIndexes.includes(index) ? '' : header)),
+    headers.map((header, index) => (fallbackIndexes.includes(index) ? '' : header)),
   );
   return preferredIndexes.length > 0 ? preferredIndexes : findNameColumns(headers);
 }

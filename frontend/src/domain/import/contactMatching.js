@@ -77,11 +77,11 @@ function createPrefixFinder(people) {
 /** Extends `matchedContacts`: a bare 'Greg' matches 'Greg Tanaka' when neither side has another Greg. */
 function addPrefixMatches(matchedContacts, people, findStoredByPrefix) {
   const findPeopleByPrefix = createPrefixFinder(people);
-  const takenContacts = new Set(matchedContacts.values());
+  const assignedContacts = new Set(matchedContacts.values());
   for (const person of people.filter(({ key, hasOnlyName }) => hasOnlyName && !matchedContacts.has(key))) {
     const contacts = findStoredByPrefix(person).map(({ contact }) => contact);
     const isUnique = contacts.length === 1 && findPeopleByPrefix(person).length === 1;
-    if (isUnique && !takenContacts.has(contacts[0])) {
+    if (isUnique && !assignedContacts.has(contacts[0])) {
       matchedContacts.set(person.key, contacts[0]);
     }
   }
@@ -91,15 +91,15 @@ function addPrefixMatches(matchedContacts, people, findStoredByPrefix) {
  * A file often gives a person's phone on only some of their rows. Maps the key of each unmatched person who
  * has only a name to the key of the one other person in the file with that name.
  */
-function findNamesakeKeys(people, matchedContacts) {
-  const namesakeKeys = new Map();
+function findKeyAliases(people, matchedContacts) {
+  const keyAliases = new Map();
   for (const group of groupBy(people, getName).values()) {
     const person = group.find(({ key, hasOnlyName }) => hasOnlyName && !matchedContacts.has(key));
     if (person && group.length === 2) {
-      namesakeKeys.set(person.key, group.find((other) => other !== person).key);
+      keyAliases.set(person.key, group.find((other) => other !== person).key);
     }
   }
-  return namesakeKeys;
+  return keyAliases;
 }
 
 function createCandidateFinder(people, storedPeople, findStoredByPrefix) {
@@ -140,8 +140,8 @@ export function matchContacts(rowPeople, { records, decisions = {}, generateId }
   const matchedContacts = applyMatchRules(people, storedPeople);
   const findStoredByPrefix = createPrefixFinder(storedPeople);
   addPrefixMatches(matchedContacts, people, findStoredByPrefix);
-  const namesakeKeys = findNamesakeKeys(people, matchedContacts);
-  const distinctPeople = people.filter(({ key }) => !namesakeKeys.has(key));
+  const keyAliases = findKeyAliases(people, matchedContacts);
+  const distinctPeople = people.filter(({ key }) => !keyAliases.has(key));
   const findCandidates = createCandidateFinder(distinctPeople, storedPeople, findStoredByPrefix);
   const contactIdsByKey = new Map();
   const questions = [];
@@ -156,6 +156,6 @@ export function matchContacts(rowPeople, { records, decisions = {}, generateId }
       questions.push({ key, name, phone, candidates, selectedId: contact?.id ?? null });
     }
   }
-  namesakeKeys.forEach((namesakeKey, key) => contactIdsByKey.set(key, contactIdsByKey.get(namesakeKey)));
+  keyAliases.forEach((targetKey, key) => contactIdsByKey.set(key, contactIdsByKey.get(targetKey)));
   return { contactIdsByKey, questions };
 }

@@ -64,7 +64,7 @@ test('asks about both people of a file who have the name of a contact without a 
   expect(questions).toMatchObject([{ phone: '+12025550111' }, { phone: '+12025550122' }]);
 });
 
-test('proposes a namesake with another phone as a new contact', async () => {
+test('proposes a stored name with another phone as a new contact', async () => {
   const { questions } = await importContacts([ana], 'Ana Robles,202 555 0111');
 
   expect(questions).toMatchObject([{ candidates: [ana], selectedId: null }]);

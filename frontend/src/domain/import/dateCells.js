@@ -3,6 +3,7 @@ import { weakMapMemoize } from 'reselect';
 import { countDaysInMonth, fromEpochDay, getMonth, parseDateText } from '../../utils/dates';
 import { normalizeSearchText } from '../../utils/searchText';
 import { getCellText } from './cellText';
+import { CELL_CACHE_OPTIONS } from './importLimits';
 
 // Excel counts days from 1899-12-30. The pattern covers 1982 to 2091, so other numbers are not read as dates.
 const EXCEL_SERIAL_PATTERN = /^([3-6]\d{4})([.,]\d+)?$/;
@@ -46,10 +47,12 @@ function parseInEitherLanguage(text, formats) {
 }
 
 // A column of timestamps has a different text in every row, but few different dates.
-const parseDateTokens = weakMapMemoize((tokens, order) =>
-  /[a-z]/.test(tokens)
-    ? parseInEitherLanguage(tokens, NAMED_MONTH_FORMATS)
-    : parseDateText(tokens, NUMERIC_FORMATS_BY_ORDER[order], 'en'),
+const parseDateTokens = weakMapMemoize(
+  (tokens, order) =>
+    /[a-z]/.test(tokens)
+      ? parseInEitherLanguage(tokens, NAMED_MONTH_FORMATS)
+      : parseDateText(tokens, NUMERIC_FORMATS_BY_ORDER[order], 'en'),
+  CELL_CACHE_OPTIONS,
 );
 
 /**

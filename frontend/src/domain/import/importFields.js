@@ -5,7 +5,7 @@ import { HEADER_PATTERNS } from './headerPatterns';
  * @property {string} name The key in a row's values.
  * @property {string} type Selects the reader in fieldReaders.js.
  * @property {RegExp[]} [headers] Absent for a personName, which columnMapping.js assembles from parts.
- * @property {RegExp[]} [lastResortHeaders] A personName takes these columns only when no other has a name.
+ * @property {RegExp[]} [fallbackHeaders] A personName takes these columns only when no other has a name.
  * @property {boolean} [isRequired] The file must have this column.
  * @property {boolean} [isRequiredWhenMapped] The column is optional, but a blank cell in it is invalid.
  */
@@ -24,7 +24,7 @@ const NETWORK_FIELDS = [
 /** @type {Record<string, ImportField[]>} An earlier field has the first choice of columns. */
 export const FIELDS_BY_KIND = {
   contacts: [
-    { ...NAME, lastResortHeaders: HEADER_PATTERNS.seller },
+    { ...NAME, fallbackHeaders: HEADER_PATTERNS.seller },
     PHONE,
     { name: 'type', type: 'contactType', headers: HEADER_PATTERNS.contactType },
     { name: 'notes', type: 'longText', headers: HEADER_PATTERNS.notes },
@@ -44,7 +44,7 @@ export const FIELDS_BY_KIND = {
   ],
   sales: [
     { name: 'date', type: 'pastDate', headers: HEADER_PATTERNS.saleDate, isRequired: true },
-    { name: 'contactName', type: 'personName', lastResortHeaders: HEADER_PATTERNS.seller, isRequired: true },
+    { name: 'contactName', type: 'personName', fallbackHeaders: HEADER_PATTERNS.seller, isRequired: true },
     { name: 'productName', type: 'productName', headers: HEADER_PATTERNS.productName, isRequired: true },
     { name: 'qty', type: 'quantity', headers: HEADER_PATTERNS.qty, isRequiredWhenMapped: true },
     { name: 'unitPrice', type: 'decimal', headers: HEADER_PATTERNS.price },

@@ -9,3 +9,5 @@ export const MAX_CELL_COUNT = 5_000_000;
 export const HEADER_SEARCH_ROW_COUNT = 25;
 /** Rows read, or edits saved, between two progress updates. */
 export const IMPORT_BATCH_SIZE = 1000;
+/** For weakMapMemoize, which otherwise retains every result whose arguments are primitive values. */
+export const CELL_CACHE_OPTIONS = { maxSize: 10_000 };

@@ -10,9 +10,9 @@ const SUMMARY_ITEMS = [
 /** Counts the records that `edits` leave added or changed. Returns `{name, count}` items with a count above 0. */
 export function summarizeEdits(edits) {
   const deletedIds = new Set(edits.filter(({ op }) => op === 'delete').map(({ payload }) => payload.id));
-  const lastingEdits = edits.filter(({ payload }) => !deletedIds.has(payload.id));
+  const retainedEdits = edits.filter(({ payload }) => !deletedIds.has(payload.id));
   return SUMMARY_ITEMS.map(({ name, entity, ops }) => ({
     name,
-    count: lastingEdits.filter((edit) => edit.entity === entity && ops.includes(edit.op)).length,
+    count: retainedEdits.filter((edit) => edit.entity === entity && ops.includes(edit.op)).length,
   })).filter(({ count }) => count > 0);
 }

@@ -51,7 +51,7 @@ function listSamples(items, fieldName) {
 const isNearTotal = ({ value, expectedTotal }) =>
   Number(value) >= Number(expectedTotal) * MIN_ROW_TOTAL_FRACTION;
 const isExactTotal = ({ value, expectedTotal }) => compareDecimals(value, expectedTotal) === 0;
-const isTrueOfMost = (samples, predicate) => samples.filter(predicate).length > samples.length / 2;
+const isTrueForMajority = (samples, predicate) => samples.filter(predicate).length > samples.length / 2;
 
 /**
  * Asks about each column whose values are mostly near the quantity times the product's value. Until the user
@@ -64,11 +64,11 @@ const isTrueOfMost = (samples, predicate) => samples.filter(predicate).length > 
 export function listRowTotalQuestions(items, { possibleTotalFields = [], rowTotalAnswers = {} }) {
   return possibleTotalFields
     .map((fieldName) => ({ fieldName, samples: listSamples(items, fieldName) }))
-    .filter(({ samples }) => isTrueOfMost(samples, isNearTotal))
+    .filter(({ samples }) => isTrueForMajority(samples, isNearTotal))
     .map(({ fieldName, samples }) => ({
       fieldName,
       example: samples.find(isNearTotal),
-      isRowTotal: rowTotalAnswers[fieldName] ?? isTrueOfMost(samples, isExactTotal),
+      isRowTotal: rowTotalAnswers[fieldName] ?? isTrueForMajority(samples, isExactTotal),
     }));
 }
 

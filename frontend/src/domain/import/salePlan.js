@@ -1,3 +1,5 @@
+import { weakMapMemoize } from 'reselect';
+
 import { MAX_SALE_LINE_COUNT } from '../../constants/limits';
 import englishCommon from '../../constants/translations/en/common';
 import spanishCommon from '../../constants/translations/es/common';
@@ -9,6 +11,7 @@ import { createSaleLine } from '../sales';
 import { DEFAULT_FOLLOW_UP_DAYS } from '../validation/contactSchema';
 import { splitIntoBatches } from './batches';
 import { buildPerson, matchContacts } from './contactMatching';
+import { CELL_CACHE_OPTIONS } from './importLimits';
 import { createOccurrenceCounter } from './occurrenceCounter';
 import { createProductCatalog } from './productCatalog';
 import { convertRowTotals, divideByQuantity, listRowTotalQuestions } from './rowTotalColumns';
@@ -38,11 +41,14 @@ function countStoredLines(records) {
 /** Splits `rows` into items `{row, product, buyer}` and the outcomes of rows without exactly one product. */
 function matchProducts(rows, records) {
   const catalog = createProductCatalog(listRecords(records, 'product'));
+  // A sales file repeats each product and buyer on many rows.
+  const findProducts = weakMapMemoize((name, sku) => catalog.findProducts({ name, sku }), CELL_CACHE_OPTIONS);
+  const getBuyer = weakMapMemoize((name, phone) => buildPerson({ name, phone }), CELL_CACHE_OPTIONS);
   const items = [];
   const invalidOutcomes = [];
   for (const row of rows) {
     const { productName, sku, contactName, phone } = row.values;
-    const products = catalog.findProducts({ name: productName, sku });
+    const products = findProducts(productName, sku);
     // No column could tell apart products that share both name and SKU, so the first of those is used.
     const isAmbiguous = new Set(products.map((product) => product.sku ?? null)).size > 1;
     if (products.length === 0 || isAmbiguous) {
@@ -53,7 +59,7 @@ function matchProducts(rows, records) {
         error: { field: 'productName', code, text: productName },
       });
     } else {
-      items.push({ row, product: products[0], buyer: buildPerson({ name: contactName, phone }) });
+      items.push({ row, product: products[0], buyer: getBuyer(contactName, phone) });
     }
   }
   return { items, invalidOutcomes };
@@ -101,20 +107,21 @@ function buildBuyerEdits(contactId, items, { records, generateId }) {
 
 /** Adds the lines that are not stored yet, as one sale per contact and date. The sales deduct no stock. */
 export function planSales(rows, options) {
-  const { items: writtenItems, invalidOutcomes } = matchProducts(rows, options.records);
-  const rowTotalQuestions = listRowTotalQuestions(writtenItems, options);
-  const items = writtenItems.map((item) => ({ ...item, row: convertRowTotals(item.row, rowTotalQuestions) }));
+  const { items: rawItems, invalidOutcomes } = matchProducts(rows, options.records);
+  const rowTotalQuestions = listRowTotalQuestions(rawItems, options);
+  const items = rawItems.map((item) => ({ ...item, row: convertRowTotals(item.row, rowTotalQuestions) }));
   const { contactIdsByKey, questions } = matchContacts(
     items.map(({ buyer }) => buyer),
     options,
   );
   const candidatesByKey = new Map(questions.map(({ key, candidates }) => [key, candidates]));
   const storedLines = countStoredLines(options.records);
+  const getPricePerUnit = weakMapMemoize(divideByQuantity, CELL_CACHE_OPTIONS);
 
   function listBuyerKeys(buyer) {
     // An earlier import may have given a buyer without a phone to any contact with that name.
-    const namesakes = buyer.phone ? [] : (candidatesByKey.get(buyer.key) ?? []);
-    const contactIds = [contactIdsByKey.get(buyer.key), ...namesakes.map(({ id }) => id)];
+    const candidates = buyer.phone ? [] : (candidatesByKey.get(buyer.key) ?? []);
+    const contactIds = [contactIdsByKey.get(buyer.key), ...candidates.map(({ id }) => id)];
     return isDeletedBuyer(buyer) ? [DELETED_CONTACT_KEY, ...contactIds] : contactIds;
   }
 
@@ -122,7 +129,7 @@ export function planSales(rows, options) {
     const { date, qty, unitPrice } = row.values;
     // An earlier import may have read this price as the row's total.
     const isPossibleTotal = unitPrice !== null && options.possibleTotalFields?.includes('unitPrice');
-    const prices = isPossibleTotal ? [unitPrice, divideByQuantity(unitPrice, qty)] : [unitPrice];
+    const prices = isPossibleTotal ? [unitPrice, getPricePerUnit(unitPrice, qty)] : [unitPrice];
     return listBuyerKeys(buyer).flatMap((buyerKey) =>
       prices.map((price) => buildLineKey(buyerKey, date, product.id, qty, price)),
     );
