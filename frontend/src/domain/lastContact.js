@@ -11,12 +11,8 @@ export function getLastContactAt(records, contactId) {
       lastContactAt = at;
     }
   }
-  for (const { status, startsAt, editedAt } of listRecordsBy(
-    records,
-    'appointment',
-    'contactId',
-    contactId,
-  )) {
+  const appointments = listRecordsBy(records, 'appointment', 'contactId', contactId);
+  for (const { status, startsAt, editedAt } of appointments) {
     // An appointment that was completed ahead of its start counts from that edit.
     const completedAt = editedAt < startsAt ? editedAt : startsAt;
     if (status === 'done' && completedAt > lastContactAt) {

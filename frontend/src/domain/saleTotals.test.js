@@ -21,9 +21,9 @@ test('stays exact at the largest price and quantity', () => {
   expect(computeTotals(lines).amount).toBe('999998999999999900.0001');
 });
 
-test('adds a sale to its month and removes it when deleted', () => {
+test('adds a sale to its month', () => {
   const records = buildRecords({
-    sale: [buildProductSale(shake, { id: 'sale', qty: 3, date: '2027-03-10' })],
+    sale: [buildProductSale(shake, { qty: 3, date: '2027-03-10' })],
   });
   expect(getMonthTotals(records, '2027-03')).toEqual({
     amount: '60',
@@ -31,6 +31,11 @@ test('adds a sale to its month and removes it when deleted', () => {
     profit: '24',
     saleCount: 1,
   });
+});
+
+test('removes a deleted sale from memoized totals', () => {
+  const records = buildRecords({ sale: [buildProductSale(shake, { id: 'sale', date: '2027-03-10' })] });
+  getMonthTotals(records, '2027-03');
 
   const nextRecords = updateRecords(records, [{ entity: 'sale', id: 'sale', record: null }]);
 

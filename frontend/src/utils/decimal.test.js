@@ -39,7 +39,7 @@ test.each([
 });
 
 test.each(['0', '18.75', '-0.5', '0.0001', '999999999999.9999'])(
-  '%s survives a fixed-point round trip',
+  '%s is unchanged by a fixed-point round trip',
   (value) => {
     expect(fromFixedPoint(toFixedPoint(value))).toBe(value);
   },

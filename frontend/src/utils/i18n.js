@@ -1,6 +1,7 @@
 // Hermes has no Intl.PluralRules.
 import 'intl-pluralrules';
 import { createInstance } from 'i18next';
+
 import en from '../constants/translations/en';
 import es from '../constants/translations/es';
 

@@ -1,3 +1,5 @@
+import { weakMapMemoize } from 'reselect';
+
 const SIGN_PATTERN = /^[-−+]\s*/;
 const SPACE_OR_APOSTROPHE_PATTERN = /[\s'’´]/g;
 
@@ -7,16 +9,10 @@ const NUMBER_PATTERNS = {
   ',': /^(\d*|[1-9]\d{0,2}(?:\.\d{3})+)(?:,(\d*))?$/,
 };
 
-const decimalSeparatorsByLocale = new Map();
-
 /** Returns '.' or ','. Formats a sample, because Hermes on iOS has no NumberFormat.formatToParts. */
-export function getDecimalSeparator(localeTag) {
-  if (!decimalSeparatorsByLocale.has(localeTag)) {
-    const sample = new Intl.NumberFormat(localeTag).format(1.5);
-    decimalSeparatorsByLocale.set(localeTag, sample.includes(',') ? ',' : '.');
-  }
-  return decimalSeparatorsByLocale.get(localeTag);
-}
+export const getDecimalSeparator = weakMapMemoize((localeTag) =>
+  new Intl.NumberFormat(localeTag).format(1.5).includes(',') ? ',' : '.',
+);
 
 function getOtherSeparator(separator) {
   return separator === '.' ? ',' : '.';

@@ -55,7 +55,7 @@ function buildSponsorField(records, original) {
  * @param {object} [options.original] The edited contact, as the form first showed it.
  */
 export function buildContactFormSchema(records, { localeTag, original }) {
-  const countryCode = getBusiness(records).countryCode ?? undefined;
+  const { countryCode } = getBusiness(records);
   const schema = buildContactSchema({ localeTag, countryCode }).extend({
     phone: makeOptional(buildEditedPhoneField(countryCode, original?.phone)),
     sponsorId: makeOptional(buildSponsorField(records, original)),

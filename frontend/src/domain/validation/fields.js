@@ -4,6 +4,7 @@
  * namespace is `validation`.
  */
 import { z } from 'zod';
+
 import {
   MAX_DATE,
   MAX_FRACTION_DIGITS,
@@ -55,7 +56,7 @@ export function buildPastDateField(today) {
 }
 
 export function buildPhoneField(countryCode) {
-  return buildParsedField((text) => normalizePhone(text, countryCode ?? undefined), 'invalidPhone');
+  return buildParsedField((text) => normalizePhone(text, countryCode), 'invalidPhone');
 }
 
 function buildNumberField(localeTag) {

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+
 import { MAX_DAY_COUNT } from '../../constants/limits';
 import { buildDecimalField, buildIntegerField, makeOptional, nameField } from './fields';
 import { buildFirstLotSchema } from './lotSchema';
