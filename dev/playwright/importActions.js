@@ -1,18 +1,35 @@
+import { createScreenActions } from './screenActions';
+
+const IMPORT_BUTTON_NAME = /^Import(ar)? \d/;
+
 /** Steps of the import screens, shared by browser tests and screenshots. */
 export function createImportActions(page, translate) {
   const t = (key, values) => translate(`importExport:${key}`, values);
-  const pressButton = (name) => page.getByRole('button', { name }).last().click();
+  const screenActions = createScreenActions(page, translate);
+  const { pressButton } = screenActions;
+
+  async function openFileChooser() {
+    const [fileChooser] = await Promise.all([
+      page.waitForEvent('filechooser'),
+      pressButton(t('file.choose')),
+    ]);
+    return fileChooser;
+  }
 
   return {
+    ...screenActions,
     t,
-    pressButton,
+    openFileChooser,
+    importButton: page.getByRole('button', { name: IMPORT_BUTTON_NAME }),
     goBack: () =>
       page
         .getByRole('button', { name: translate('components:back'), exact: true })
         .last()
         .click(),
     openKind: (kind) => pressButton(t(`kinds.${kind}.hint`)),
-    startImport: () => pressButton(/^Import(ar)? \d/),
+    startImport: () => pressButton(IMPORT_BUTTON_NAME),
+    selectStatus: (status) => page.getByRole('radio', { name: t(`statuses.${status}`) }).click(),
+    confirmUndo: () => page.getByRole('button', { name: translate('undo'), exact: true }).click(),
 
     async openHub() {
       await page.getByRole('tab', { name: translate('tabs.more') }).click();
@@ -21,10 +38,7 @@ export function createImportActions(page, translate) {
 
     /** `content` is text or a Buffer. */
     async pickFile(name, content) {
-      const [fileChooser] = await Promise.all([
-        page.waitForEvent('filechooser'),
-        pressButton(t('file.choose')),
-      ]);
+      const fileChooser = await openFileChooser();
       await fileChooser.setFiles({
         name,
         mimeType: 'application/octet-stream',

@@ -1,4 +1,5 @@
 const ACCESS_KEY = 'standIn.addressBookAccess';
+const RESULT_KEY = 'standIn.addressBookResult';
 const LIMITED_ENTRY_COUNT = 3;
 
 const ENTRIES = [
@@ -23,10 +24,20 @@ async function grantAccess() {
   return getAccess();
 }
 
-/** An invented address book. Set ACCESS_KEY in localStorage to 'limited' or 'blocked' to see those states. */
+const ENTRY_LOADERS_BY_RESULT = {
+  entries: async () => (getAccess() === 'limited' ? ENTRIES.slice(0, LIMITED_ENTRY_COUNT) : ENTRIES),
+  empty: async () => [],
+  loading: () => new Promise(() => {}),
+  failed: () => Promise.reject(new Error(`${RESULT_KEY} is 'failed'`)),
+};
+
+/**
+ * An invented address book. For its other states, set ACCESS_KEY in localStorage to 'limited' or 'blocked', or
+ * RESULT_KEY to 'empty', 'loading' or 'failed'.
+ */
 export const addressBook = {
   getAccess: async () => getAccess(),
   requestAccess: grantAccess,
   extendLimitedAccess: grantAccess,
-  listEntries: async () => (getAccess() === 'limited' ? ENTRIES.slice(0, LIMITED_ENTRY_COUNT) : ENTRIES),
+  listEntries: () => ENTRY_LOADERS_BY_RESULT[localStorage.getItem(RESULT_KEY) ?? 'entries'](),
 };

@@ -51,7 +51,7 @@ export default function AddressBookImportScreen({ navigation }) {
       fileAction={fileAction}
       contactType={contactType}
       onContactTypeChange={setContactType}
-      onContinue={() => setSelectedRows(rows.filter(({ entryId }) => selection.selectedKeys.has(entryId)))}
+      onContinue={setSelectedRows}
     />
   );
 }

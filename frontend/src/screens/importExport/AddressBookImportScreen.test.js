@@ -101,3 +101,13 @@ test('lets the user share more contacts when access is limited', async () => {
 
   expect(screen.getByRole('checkbox', { name: 'Greg Tanaka' })).toBeOnTheScreen();
 });
+
+test('does not count a selected person who has left the address book', async () => {
+  const phone = await openAddressBook();
+  await pressButton('Select all');
+
+  jest.spyOn(phone.addressBook, 'listEntries').mockResolvedValue([INES]);
+  await runAndFlush(phone.services.appState.enterForeground);
+
+  expect(screen.getByRole('button', { name: 'Continue with 1 contact' })).toBeOnTheScreen();
+});

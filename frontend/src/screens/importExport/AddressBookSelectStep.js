@@ -18,7 +18,7 @@ import AddressBookRow from './AddressBookRow';
 import ContactTypeField from './ContactTypeField';
 import StepScreen from './StepScreen';
 
-/** `addressBook` comes from useAddressBook, and `selection` from useSelection. */
+/** `addressBook` comes from useAddressBook, and `selection` from useSelection. `onContinue` gets the selected rows. */
 export default function AddressBookSelectStep({
   flow,
   addressBook,
@@ -38,7 +38,9 @@ export default function AddressBookSelectStep({
   }, [rows, query]);
   const visibleIds = visibleRows.map(({ entryId }) => entryId);
   const isEveryRowSelected = visibleIds.every((id) => selectedKeys.has(id));
-  const hasSelection = selectedKeys.size > 0;
+  const selectedRows = rows.filter(({ entryId }) => selectedKeys.has(entryId));
+  const hasRows = rows.length > 0;
+  const hasSelection = selectedRows.length > 0;
 
   const renderItem = ({ item, index }) => (
     <AddressBookRow
@@ -61,7 +63,7 @@ export default function AddressBookSelectStep({
           onPress={addressBook.extendLimitedAccess}
         />
       )}
-      {rows.length > 0 && query === '' && (
+      {hasRows && query === '' && (
         <ContactTypeField label={t('contactTypeLabel')} value={contactType} onChange={onContactTypeChange} />
       )}
       {visibleRows.length > 0 && (
@@ -75,13 +77,22 @@ export default function AddressBookSelectStep({
       )}
     </View>
   );
-  const emptyState = <EmptyState icon="people-outline" title={t('addressBook.empty')} action={fileAction} />;
+  const emptyState = (
+    <EmptyState
+      icon="people-outline"
+      title={t('addressBook.empty.title')}
+      message={t('addressBook.empty.message')}
+      action={fileAction}
+    />
+  );
 
   return (
     <StepScreen
       flow={flow}
       step="select"
-      headerContent={<SearchField value={query} onChange={setQuery} placeholder={t('addressBook.search')} />}
+      headerContent={
+        hasRows && <SearchField value={query} onChange={setQuery} placeholder={t('addressBook.search')} />
+      }
     >
       <ScreenList
         data={visibleRows}
@@ -89,15 +100,19 @@ export default function AddressBookSelectStep({
         keyExtractor={({ entryId }) => entryId}
         keyboardDismissMode="on-drag"
         ListHeaderComponent={header}
-        ListEmptyComponent={rows.length > 0 ? <NoResultsState /> : emptyState}
+        ListEmptyComponent={hasRows ? <NoResultsState /> : emptyState}
       />
-      <ScreenFooter>
-        <Button
-          label={hasSelection ? t('addressBook.continueWith', { count: selectedKeys.size }) : t('continue')}
-          isDisabled={!hasSelection}
-          onPress={onContinue}
-        />
-      </ScreenFooter>
+      {hasRows && (
+        <ScreenFooter>
+          <Button
+            label={
+              hasSelection ? t('addressBook.continueWith', { count: selectedRows.length }) : t('continue')
+            }
+            isDisabled={!hasSelection}
+            onPress={() => onContinue(selectedRows)}
+          />
+        </ScreenFooter>
+      )}
     </StepScreen>
   );
 }

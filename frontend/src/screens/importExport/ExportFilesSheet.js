@@ -1,9 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, IconTile, ListRow, Sheet } from '../../components';
-
-const OPENED_TILE = { icon: 'checkmark', tone: 'teal' };
-const UNOPENED_TILE = { icon: 'share-outline', tone: 'blue' };
+import { Button, Sheet } from '../../components';
+import ExportFileRow from './ExportFileRow';
 
 /**
  * Lists the files of a large export, because the system's share sheet takes one at a time.
@@ -23,16 +21,10 @@ export default function ExportFilesSheet({ isVisible, files, onShare, onClose })
       onClose={onClose}
     >
       {files.map((file, index) => (
-        <ListRow
+        <ExportFileRow
           key={file.fileName}
-          leading={<IconTile {...(file.status === 'opened' ? OPENED_TILE : UNOPENED_TILE)} />}
           title={t('export.files.name', { number: index + 1 })}
-          subtitle={
-            file.status === 'preparing'
-              ? t('export.preparing')
-              : file.sheets.map(({ name }) => name).join(', ')
-          }
-          chevron="forward"
+          file={file}
           isDisabled={isPreparing}
           onPress={() => onShare(file)}
         />

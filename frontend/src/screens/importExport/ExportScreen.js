@@ -1,8 +1,18 @@
 import { useTranslation } from 'react-i18next';
 
-import { AppText, EmptyState, FormLayout, IconTile, RowGroup, Screen, ScreenHeader } from '../../components';
+import {
+  AppText,
+  EmptyState,
+  FormLayout,
+  IconTile,
+  ListSkeleton,
+  RowGroup,
+  Screen,
+  ScreenHeader,
+} from '../../components';
 import { countTableRecords, EXPORT_TABLE_NAMES } from '../../domain/export/exportSheets';
 import { useRecords } from '../../hooks/useRecords';
+import { useSyncStatus } from '../../hooks/useSyncStatus';
 import SyncBanner from '../shared/SyncBanner';
 import SyncedScrollView from '../shared/SyncedScrollView';
 import CheckRow from './CheckRow';
@@ -15,11 +25,24 @@ import { useSelection } from './useSelection';
 export default function ExportScreen({ navigation }) {
   const { t } = useTranslation('importExport');
   const records = useRecords();
+  const hasCompletedFirstSync = useSyncStatus((status) => status.hasCompletedFirstSync);
   const { selectedKeys, setSelected } = useSelection(EXPORT_TABLE_NAMES);
   const { files, isExporting, isListVisible, exportTables, shareFile, closeList } = useExportFiles();
   const tableNames = EXPORT_TABLE_NAMES.filter((name) => countTableRecords(records, name) > 0);
   const selectedNames = tableNames.filter((name) => selectedKeys.has(name));
 
+  const emptyState = (
+    <EmptyState
+      icon="document-outline"
+      title={t('export.empty.title')}
+      message={t('export.empty.message')}
+      action={{
+        label: t('export.empty.action'),
+        icon: 'person-add-outline',
+        onPress: () => navigation.navigate('ContactForm'),
+      }}
+    />
+  );
   const footer = (
     <FirstSyncButton
       icon="share-outline"
@@ -38,18 +61,7 @@ export default function ExportScreen({ navigation }) {
         </AppText>
       </ScreenHeader>
       {tableNames.length === 0 ? (
-        <SyncedScrollView>
-          <EmptyState
-            icon="document-outline"
-            title={t('export.empty.title')}
-            message={t('export.empty.message')}
-            action={{
-              label: t('export.empty.action'),
-              icon: 'person-add-outline',
-              onPress: () => navigation.navigate('ContactForm'),
-            }}
-          />
-        </SyncedScrollView>
+        <SyncedScrollView>{hasCompletedFirstSync ? emptyState : <ListSkeleton />}</SyncedScrollView>
       ) : (
         <FormLayout footer={footer}>
           <SyncBanner />

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildContact, buildProduct, buildReminder } from '../../../test/factories';
-import { signOut } from '../../../test/flows/auth';
+import { renderSignedOutApp, signIn, signOut } from '../../../test/flows/auth';
 import { renderApp } from '../../../test/renderApp';
 import { openMoreScreen, pressButton, pressElement } from '../../../test/screenActions';
 import { readXlsx } from '../../services/spreadsheets/readXlsx';
@@ -15,6 +15,11 @@ async function openExport(records) {
   return phone;
 }
 
+function rejectSharing(phone) {
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
+  jest.spyOn(phone.services.fileSharing, 'shareWorkbook').mockRejectedValue(new Error('disk is full'));
+}
+
 test('shares a workbook with a sheet for each selected list', async () => {
   const phone = await openExport(RECORDS);
 
@@ -26,18 +31,34 @@ test('shares a workbook with a sheet for each selected list', async () => {
   expect(await readXlsx(bytes)).toMatchObject([{ name: 'Contacts' }, { name: 'Products and lots' }]);
 });
 
-test('shares the second file of an export that one file cannot hold', async () => {
-  const contact = Array.from({ length: 650 }, (_, index) =>
-    buildContact({ name: `Person ${index}`, notes: String(index).padEnd(5000, '.') }),
-  );
-  const phone = await openExport({ contact });
+describe('an export that one file cannot hold', () => {
+  async function openFileList() {
+    const contact = Array.from({ length: 650 }, (_, index) =>
+      buildContact({ name: `Person ${index}`, notes: String(index).padEnd(5000, '.') }),
+    );
+    const phone = await openExport({ contact });
+    await pressButton('Share Excel file');
+    return phone;
+  }
 
-  await pressButton('Share Excel file');
-  await pressButton('File 2');
+  test('shares the selected file', async () => {
+    const phone = await openFileList();
 
-  expect(phone.services.fileSharing.sharedWorkbooks).toMatchObject([
-    { fileName: 'holadia-2027-03-10_2.xlsx' },
-  ]);
+    await pressButton('File 2');
+
+    expect(phone.services.fileSharing.sharedWorkbooks).toMatchObject([
+      { fileName: 'holadia-2027-03-10_2.xlsx' },
+    ]);
+  });
+
+  test('shows a failure in the row of its file', async () => {
+    const phone = await openFileList();
+    rejectSharing(phone);
+
+    await pressButton('File 2');
+
+    expect(screen.getByRole('button', { name: 'File 2' })).toHaveTextContent(/Couldn’t create the file/);
+  });
 });
 
 test('deletes the phone’s copy of an export on sign-out', async () => {
@@ -52,8 +73,7 @@ test('deletes the phone’s copy of an export on sign-out', async () => {
 
 test('says when the file cannot be shared', async () => {
   const phone = await openExport(RECORDS);
-  jest.spyOn(console, 'warn').mockImplementation(() => {});
-  jest.spyOn(phone.services.fileSharing, 'shareWorkbook').mockRejectedValue(new Error('disk is full'));
+  rejectSharing(phone);
 
   await pressButton('Share Excel file');
 
@@ -64,4 +84,16 @@ test('has nothing to export in a new business', async () => {
   await openExport();
 
   expect(screen.getByText('Nothing to export yet')).toBeOnTheScreen();
+});
+
+test('does not call a business empty during its first sync', async () => {
+  const phone = await renderSignedOutApp();
+  phone.server.seedBusiness({ records: RECORDS });
+  jest.spyOn(phone.services.api, 'pullChanges').mockReturnValue(new Promise(() => {}));
+  await signIn(phone);
+
+  await openMoreScreen('Import and export');
+  await pressButton('Export my data');
+
+  expect(screen.queryByText('Nothing to export yet')).not.toBeOnTheScreen();
 });

@@ -134,6 +134,17 @@ test('adds a person with a shared phone when the user says it is someone else', 
   expect(phone.listServerRecords('contact')).toHaveLength(2);
 });
 
+test('keeps the answer about a person when the user switches the reading of a date', async () => {
+  const records = { ...TEA_RECORDS, contact: [buildContact({ name: 'Ana Robles' })] };
+  await previewFile(SALES, 'Date,Client,Product\n01/02/2027,Ana,Tea', { records });
+  await pressButton('Same as Ana Robles');
+  await selectChip('Someone else');
+
+  await selectChip('Feb 1');
+
+  expect(screen.getByText('Add as a new contact')).toBeOnTheScreen();
+});
+
 test('records a downline report’s points in the month of its title', async () => {
   const phone = await previewFile('Downline report', 'December 2026\nName,Rank,PPV\nWill,Bronze,215.5');
 

@@ -9,8 +9,8 @@ import { listRecords } from '../../domain/records';
 import { useRecords } from '../../hooks/useRecords';
 import ExampleSheet from './ExampleSheet';
 import HintRow from './HintRow';
-import { APPEARANCE_BY_KIND } from './tileAppearance';
 import StepScreen from './StepScreen';
+import { APPEARANCE_BY_KIND } from './tileAppearance';
 import { usePickSpreadsheet } from './usePickSpreadsheet';
 
 const LIMITS = { megabytes: MAX_FILE_MEGABYTES, rowCount: MAX_ROW_COUNT, columnCount: MAX_COLUMN_COUNT };

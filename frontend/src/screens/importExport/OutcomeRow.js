@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText, Avatar, IconTile, ListRow } from '../../components';
 import { useFormatters } from '../../hooks/useFormatters';
 import { formatPhone } from '../../utils/phone';
-import { joinDetails } from '../../utils/text';
+import { joinDetails, preventLineBreaks } from '../../utils/text';
 import { APPEARANCE_BY_STATUS } from './tileAppearance';
 
 const MAX_QUOTED_LENGTH = 30;
@@ -19,13 +19,14 @@ function listValueDetails(kind, values, t, { formatCurrency, formatMonth, format
         values.quantity && t('preview.stock', { quantity: values.quantity }),
         values.quantity &&
           values.expiresOn &&
-          t('preview.expiry', { date: formatShortDate(values.expiresOn) }),
+          preventLineBreaks(t('preview.expiry', { date: formatShortDate(values.expiresOn) })),
       ];
     case 'sales':
       return [
         formatShortDate(values.date),
         `${formatNumber(values.qty)} × ${values.productName}`,
-        values.unitPrice && t('assistant:action.unitPrice', { amount: formatCurrency(values.unitPrice) }),
+        values.unitPrice &&
+          preventLineBreaks(t('assistant:action.unitPrice', { amount: formatCurrency(values.unitPrice) })),
       ];
     case 'partners':
       return [

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 
 import ColumnsStep from './ColumnsStep';
 import FormatQuestion from './FormatQuestion';
-import ProgressStep from './ProgressStep';
 import ReviewSteps from './ReviewSteps';
 import { useFileSettings } from './useFileSettings';
 import { useRowReading } from './useRowReading';
@@ -27,10 +26,7 @@ export default function PickedFileSteps({ flow, file, onBack }) {
     onPress: openNextTable,
   };
 
-  if (isReading) {
-    return <ProgressStep flow={flow} step="preview" activity="reading" progress={progress} />;
-  }
-  if (!reading) {
+  if (!reading && !isReading) {
     return (
       <ColumnsStep flow={flow} file={file} settings={settings} onBack={onBack} onContinue={startReading} />
     );
@@ -38,12 +34,13 @@ export default function PickedFileSteps({ flow, file, onBack }) {
   return (
     <ReviewSteps
       flow={flow}
-      rows={reading.rows}
+      rows={reading?.rows}
+      readingProgress={isReading ? progress : null}
       planOptions={planOptions}
       nextAction={nextAction}
       onBack={clearReading}
     >
-      {reading.ambiguities.map((ambiguity) => (
+      {reading?.ambiguities.map((ambiguity) => (
         <FormatQuestion
           key={ambiguity.fieldName}
           ambiguity={ambiguity}

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Banner, GroupedRow, GroupLabel, ScreenList } from '../../components';
+import { AppText, Banner, EmptyState, GroupedRow, GroupLabel, ScreenList } from '../../components';
 import { spacing } from '../../constants/theme';
 import MatchQuestionRow from './MatchQuestionRow';
 import OutcomeRow from './OutcomeRow';
@@ -45,12 +45,14 @@ export default function PreviewList({ flow, plan, onQuestionPress, children }) {
           onPress={() => setSection('questions')}
         />
       )}
-      <View>
-        <GroupLabel label={t(`sections.${section}.title`)} />
-        <AppText variant="caption" color="textSecondary" style={styles.hint}>
-          {t(items.length > 0 ? `sections.${section}.hint` : 'preview.emptySection')}
-        </AppText>
-      </View>
+      {items.length > 0 && (
+        <View>
+          <GroupLabel label={t(`sections.${section}.title`)} />
+          <AppText variant="caption" color="textSecondary" style={styles.hint}>
+            {t(`sections.${section}.hint`)}
+          </AppText>
+        </View>
+      )}
     </View>
   );
 
@@ -60,6 +62,13 @@ export default function PreviewList({ flow, plan, onQuestionPress, children }) {
       renderItem={renderItem}
       keyExtractor={(item) => item.key ?? String(item.rowNumber)}
       ListHeaderComponent={header}
+      ListEmptyComponent={
+        <EmptyState
+          icon="file-tray-outline"
+          title={t('preview.emptySection.title')}
+          message={t('preview.emptySection.message')}
+        />
+      }
     />
   );
 }

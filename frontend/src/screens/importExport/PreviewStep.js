@@ -17,20 +17,28 @@ import StepScreen from './StepScreen';
 /**
  * Shows what importing `rows` would do. `onImport` receives the plan and the records that it was made for.
  * @param {object} props.planOptions For planImport. A new object plans all rows again.
+ * @param {{decisions: object, rowTotalAnswers: object}} props.answers The user's answers, for planImport.
  */
-export default function PreviewStep({ flow, rows, planOptions, onBack, onImport, children }) {
+export default function PreviewStep({
+  flow,
+  rows,
+  planOptions,
+  answers,
+  onAnswersChange,
+  onBack,
+  onImport,
+  children,
+}) {
   const { kind } = flow;
   const { t } = useTranslation('importExport');
   const navigation = useNavigation();
   const { generateId } = useServices();
   const records = useRecords();
   const today = useToday();
-  const [decisions, setDecisions] = useState({});
-  const [rowTotalAnswers, setRowTotalAnswers] = useState({});
   const [sheet, setSheet] = useState(null);
   const plan = useMemo(
-    () => planImport(kind, rows, { ...planOptions, records, today, generateId, decisions, rowTotalAnswers }),
-    [kind, rows, planOptions, records, today, generateId, decisions, rowTotalAnswers],
+    () => planImport(kind, rows, { ...planOptions, ...answers, records, today, generateId }),
+    [kind, rows, planOptions, answers, records, today, generateId],
   );
   const rowCount = plan.outcomesByStatus.new.length + plan.outcomesByStatus.updated.length;
   const importLabel = t(kind === 'contacts' ? 'preview.importContacts' : 'preview.importRows', {
@@ -38,9 +46,13 @@ export default function PreviewStep({ flow, rows, planOptions, onBack, onImport,
   });
   const closeSheet = () => setSheet({ ...sheet, isVisible: false });
 
-  function answerQuestion(contactId) {
-    setDecisions({ ...decisions, [sheet.question.key]: contactId });
+  function answerMatchQuestion(contactId) {
+    onAnswersChange({ ...answers, decisions: { ...answers.decisions, [sheet.question.key]: contactId } });
     closeSheet();
+  }
+
+  function answerRowTotalQuestion(fieldName, isRowTotal) {
+    onAnswersChange({ ...answers, rowTotalAnswers: { ...answers.rowTotalAnswers, [fieldName]: isRowTotal } });
   }
 
   return (
@@ -55,9 +67,7 @@ export default function PreviewStep({ flow, rows, planOptions, onBack, onImport,
           <RowTotalQuestion
             key={question.fieldName}
             question={question}
-            onChange={(isRowTotal) =>
-              setRowTotalAnswers({ ...rowTotalAnswers, [question.fieldName]: isRowTotal })
-            }
+            onChange={(isRowTotal) => answerRowTotalQuestion(question.fieldName, isRowTotal)}
           />
         ))}
       </PreviewList>
@@ -71,7 +81,7 @@ export default function PreviewStep({ flow, rows, planOptions, onBack, onImport,
           </>
         )}
       </ScreenFooter>
-      {sheet && <MatchQuestionSheet {...sheet} onAnswer={answerQuestion} onClose={closeSheet} />}
+      {sheet && <MatchQuestionSheet {...sheet} onAnswer={answerMatchQuestion} onClose={closeSheet} />}
     </StepScreen>
   );
 }

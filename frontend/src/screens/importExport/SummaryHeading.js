@@ -4,11 +4,11 @@ import { AppText, EmptyState, IconTile } from '../../components';
 import { spacing } from '../../constants/theme';
 import { useIsTallWindow } from '../shared/useIsTallWindow';
 
-/** The result of an import. In a short window it is one row, which leaves room for the counts below it. */
-export default function SummaryHeading({ icon, tone, title, message }) {
+/** The result of an import. Above counts in a short window it is one row, which leaves room for them. */
+export default function SummaryHeading({ icon, tone, title, message, isAboveCounts }) {
   const isTallWindow = useIsTallWindow();
 
-  if (isTallWindow) {
+  if (isTallWindow || !isAboveCounts) {
     return <EmptyState icon={icon} tone={tone} title={title} message={message} style={styles.centered} />;
   }
   return (

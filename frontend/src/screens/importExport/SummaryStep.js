@@ -67,6 +67,7 @@ export default function SummaryStep({ flow, run, nextAction, onResume, onUndo, o
           {...APPEARANCE_BY_RUN_STATUS[status]}
           title={t(`summary.${status}`)}
           message={messagesByStatus[status]}
+          isAboveCounts={hasImportedRecords}
         />
         {hasImportedRecords && <SummaryCounts plan={plan} savedCount={savedCount} />}
       </FormLayout>

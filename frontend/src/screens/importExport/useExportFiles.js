@@ -9,8 +9,13 @@ import { useToday } from '../../hooks/useToday';
 import { writeXlsx } from '../../services/spreadsheets/writeXlsx';
 import { yieldToEventLoop } from './useBatchProgress';
 
-function buildFiles(tableNames, context) {
-  const workbooks = splitIntoWorkbooks(tableNames.map((name) => buildExportSheet(name, context)));
+async function buildFiles(tableNames, context) {
+  const allSheets = [];
+  for (const tableName of tableNames) {
+    await yieldToEventLoop();
+    allSheets.push(buildExportSheet(tableName, context));
+  }
+  const workbooks = splitIntoWorkbooks(allSheets);
   return workbooks.map((sheets, index) => {
     const suffix = workbooks.length > 1 ? `_${index + 1}` : '';
     return { fileName: `holadia-${context.today}${suffix}.xlsx`, sheets, status: 'unopened' };
@@ -19,7 +24,8 @@ function buildFiles(tableNames, context) {
 
 /**
  * `exportTables(records, tableNames)` opens the share sheet when the data fits one file, and otherwise shows the
- * list of `files`. A file's `status` is 'unopened', 'preparing', or 'opened' once its share sheet was shown.
+ * list of `files`. A file's `status` is 'unopened', 'preparing', 'failed', or 'opened' once its share sheet was
+ * shown.
  */
 export function useExportFiles() {
   const { t } = useTranslation('importExport');
@@ -43,14 +49,13 @@ export function useExportFiles() {
     } catch (error) {
       console.warn(`sharing ${fileName} failed`, error);
       showSnackbar({ message: t('export.failed') });
-      setFileStatus(fileName, 'unopened');
+      setFileStatus(fileName, 'failed');
     }
   }
 
   async function exportTables(records, tableNames) {
     setIsExporting(true);
-    await yieldToEventLoop();
-    const builtFiles = buildFiles(tableNames, { records, today, t });
+    const builtFiles = await buildFiles(tableNames, { records, today, t });
     setFiles(builtFiles);
     if (builtFiles.length === 1) {
       await shareFile(builtFiles[0]);

@@ -16,7 +16,7 @@ export function useFileSettings(kind, tables) {
   const [isFirstRowHeader, setIsFirstRowHeader] = useState(false);
   const [mapping, setMapping] = useState(tables[0].suggestedMapping);
   const [contactType, setContactType] = useState('client');
-  const [chosenMonth, setMonth] = useState(null);
+  const [selectedMonth, setMonth] = useState(null);
 
   const sourceTable = tables[tableIndex];
   const table = useMemo(
@@ -24,7 +24,7 @@ export function useFileSettings(kind, tables) {
     [isFirstRowHeader, sourceTable],
   );
   const { titleMonth } = table;
-  const month = chosenMonth ?? (titleMonth && titleMonth < currentMonth ? titleMonth : currentMonth);
+  const month = selectedMonth ?? (titleMonth && titleMonth < currentMonth ? titleMonth : currentMonth);
   const planOptions = useMemo(
     () => ({
       contactType,

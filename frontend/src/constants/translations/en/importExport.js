@@ -29,7 +29,7 @@ export default {
         'Use your own list, or an export from Google Contacts or Outlook. Only names are required.',
       example: 'Name|Phone|Type\nAna Robles|202 555 0143|Client\nGreg Tanaka|202 555 0111|Prospect',
       unusedFieldsHint: 'Extra phone numbers are kept in the notes.',
-      savedMessage: 'My Day will tell you when to contact each one.',
+      savedMessage: 'My Day will tell you when to reach out.',
     },
     products: {
       name: 'Products and stock',
@@ -150,7 +150,7 @@ export default {
     rowTotalQuestion: '{{field}}: is {{value}} for each unit or for all {{qty}} × {{productName}}?',
     perUnit: 'Each unit',
     inTotal: 'All units',
-    emptySection: 'There are none.',
+    emptySection: { title: 'Nothing here', message: 'Tap another count above to see its list.' },
     rowNumber: 'Row {{rowNumber}}',
     noName: 'No name',
     stock: '{{quantity}} in stock',
@@ -258,7 +258,10 @@ export default {
       message: 'Allow access to Contacts in your phone’s settings, then come back.',
       action: 'Open settings',
     },
-    empty: 'No contacts to show',
+    empty: {
+      title: 'No contacts to show',
+      message: 'People in your phone’s address book will be listed here.',
+    },
   },
   export: {
     title: 'Export my data',

@@ -150,7 +150,7 @@ export default {
     rowTotalQuestion: '{{field}}: ¿{{value}} es por unidad o el total de {{qty}} × {{productName}}?',
     perUnit: 'Por unidad',
     inTotal: 'El total',
-    emptySection: 'No hay nada aquí.',
+    emptySection: { title: 'No hay nada aquí', message: 'Toca otro total de arriba para ver su lista.' },
     rowNumber: 'Fila {{rowNumber}}',
     noName: 'Sin nombre',
     stock: '{{quantity}} en existencia',
@@ -258,7 +258,10 @@ export default {
       message: 'Permite el acceso a Contactos en los ajustes del teléfono y vuelve aquí.',
       action: 'Abrir ajustes',
     },
-    empty: 'No hay contactos que mostrar',
+    empty: {
+      title: 'No hay contactos que mostrar',
+      message: 'Aquí verás a las personas guardadas en tu teléfono.',
+    },
   },
   export: {
     title: 'Exportar mis datos',
