@@ -33,6 +33,8 @@ export default function MonthSelector({ month, onChange, isCompact = false, styl
         variant={isCompact ? 'labelStrong' : 'cardTitle'}
         color="onPrimary"
         align="center"
+        numberOfLines={1}
+        adjustsFontSizeToFit
         style={styles.month}
       >
         {capitalizeText(formatMonth(month))}
