@@ -3,6 +3,7 @@
 package parser
 
 import (
+	"encoding/json"
 	"fmt"
 	"slices"
 	"time"
@@ -18,6 +19,10 @@ import (
 	"holadia/backend/internal/assistant/sale"
 	"holadia/backend/internal/assistant/token"
 )
+
+// maxResponseBytes is about 600 candidate ids. It leaves room for the user's selections in the 32 kB
+// that a chat message can sync.
+const maxResponseBytes = 24 << 10
 
 // Request is a message with everything needed to understand it.
 type Request struct {
@@ -44,6 +49,14 @@ type analysis struct {
 // Parse returns the response to request. Every text has one.
 func Parse(request Request) api.AssistantResponse {
 	message := analyzeRequest(request)
+	response := message.buildResponse()
+	if encoded, err := json.Marshal(response); err == nil && len(encoded) > maxResponseBytes {
+		return api.AssistantResponse{Reply: message.messages.TooManyMatches}
+	}
+	return response
+}
+
+func (message analysis) buildResponse() api.AssistantResponse {
 	facts := message.collectFacts()
 	switch intent.ClassifyAction(message.sentence, facts) {
 	case intent.Sale:

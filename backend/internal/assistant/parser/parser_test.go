@@ -5,10 +5,12 @@ import (
 	"testing"
 	"time"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"golang.org/x/text/language"
 
 	"holadia/backend/internal/api"
+	"holadia/backend/internal/assistant/catalog"
 	"holadia/backend/internal/assistant/parser"
 )
 
@@ -98,6 +100,20 @@ func TestTheReplyMentionsAtMostThreeProducts(t *testing.T) {
 	response := parseText(t, "en-US", "sold ana 2 candles, 2 soaps, 2 scarves and 2 mugs")
 
 	assert.Equal(t, 3, strings.Count(response.Reply, "I couldn’t find"))
+}
+
+func TestACardThatIsTooLargeToSyncBecomesARequestForTheFullName(t *testing.T) {
+	t.Parallel()
+	contacts := make([]catalog.Entry, 1000)
+	for index := range contacts {
+		contacts[index] = catalog.Entry{ID: uuid.New(), Name: "María Soto"}
+	}
+	expected := api.AssistantResponse{Reply: "That matches too many contacts or products. Try again with the full name."}
+
+	for _, text := range []string{"sold 2 shakes to Maria", "remind me to call Maria", "what did Maria buy"} {
+		request := parser.Request{Text: text, SentAt: sentAt, Catalog: catalog.Catalog{Contacts: contacts}}
+		assert.Equal(t, expected, parser.Parse(request), text)
+	}
 }
 
 func TestTheReplyNamesWhatTheUserMustCheck(t *testing.T) {

@@ -44,6 +44,7 @@ var English = &Messages{
 	ContactNotFound: "I couldn’t find %s in your contacts.",
 	WhichProduct:    "I didn’t recognize a product there. Try “How many %s do I have?”",
 	WhichDay:        "I can show one day at a time. Try “What do I have on Friday?”",
+	TooManyMatches:  "That matches too many contacts or products. Try again with the full name.",
 
 	Greeting: "Hi! Tell me what you sold, who you’re meeting or what to remind you of.",
 	Thanks:   "Anytime! I’m here when you need me.",

@@ -51,6 +51,7 @@ type Messages struct {
 	ContactNotFound string // typed name
 	WhichProduct    string // product name
 	WhichDay        string
+	TooManyMatches  string
 
 	Greeting        string
 	Thanks          string

@@ -44,6 +44,7 @@ var Spanish = &Messages{
 	ContactNotFound: "No encontré a %s en tus contactos.",
 	WhichProduct:    "No reconocí el producto. Prueba con “¿Cuánto tengo de %s?”",
 	WhichDay:        "Puedo mostrarte un día a la vez. Prueba con “¿Qué tengo el viernes?”",
+	TooManyMatches:  "Eso coincide con demasiados contactos o productos. Prueba otra vez con el nombre completo.",
 
 	Greeting: "¡Hola! Cuéntame qué vendiste, a quién vas a ver o qué quieres que te recuerde.",
 	Thanks:   "¡Con gusto! Aquí estoy cuando me necesites.",
