@@ -49,7 +49,10 @@ export const freeTextField = buildTextField(MAX_TEXT_LENGTH);
 /** An id, or a time, that the user picks from a list or a picker. */
 export const selectionField = z.string('selectionRequired').min(1, 'selectionRequired');
 
-export const dateField = selectionField.refine((date) => date >= MIN_DATE && date <= MAX_DATE, 'invalidDate');
+export const dateField = z
+  .string('dateRequired')
+  .min(1, 'dateRequired')
+  .refine((date) => date >= MIN_DATE && date <= MAX_DATE, 'invalidDate');
 
 export function buildPastDateField(today) {
   return dateField.refine((date) => date <= today, 'futureDate');

@@ -3,6 +3,7 @@ import {
   buildPastDateField,
   buildPhoneField,
   buildQuantityField,
+  dateField,
   makeOptional,
   nameField,
   parseValidationMessage,
@@ -51,6 +52,10 @@ test.each([
   ['two', 'invalidNumber'],
 ])('rejects the quantity %p with %s', (input, expected) => {
   expect(getFirstMessage(buildQuantityField('en-US'), input)).toBe(expected);
+});
+
+test.each(['', null])('asks for a date when it is %p', (input) => {
+  expect(getFirstMessage(dateField, input)).toBe('dateRequired');
 });
 
 test('rejects a date after today', () => {

@@ -9,6 +9,7 @@ export default {
   positiveRequired: 'Enter more than 0.',
   tooManyDigits: 'That number is too large.',
   tooManyDecimals: 'Use {{limit}} decimals or fewer.',
+  dateRequired: 'Choose a date.',
   invalidDate: 'Choose a valid date.',
   futureDate: 'Choose today or an earlier day.',
   pastDate: 'Choose today or a later day.',

@@ -9,6 +9,7 @@ export default {
   positiveRequired: 'Escribe más de 0.',
   tooManyDigits: 'Ese número es demasiado grande.',
   tooManyDecimals: 'Usa {{limit}} decimales o menos.',
+  dateRequired: 'Elige una fecha.',
   invalidDate: 'Elige una fecha válida.',
   futureDate: 'Elige hoy o un día anterior.',
   pastDate: 'Elige hoy o un día posterior.',
