@@ -291,6 +291,6 @@ test('several files', async ({ emptyAccount, openApp, t: translate, captureScree
   await captureScreen(page, 'export-files-preparing');
   await rejectDownloads(page);
   await page.clock.resume();
-  await expect(page.getByRole('button', { name: t('export.failed') })).toBeVisible();
+  await expect(page.getByText(t('export.failed'))).toBeVisible();
   await captureScreen(page, 'export-files-failed');
 });

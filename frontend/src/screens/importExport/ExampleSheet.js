@@ -49,6 +49,6 @@ const createStyles = ({ colors }) =>
     column: { flexGrow: 1, flexShrink: 1 },
     dividedColumn: { borderLeftWidth: 1, borderColor: colors.divider },
     dividedRow: { borderTopWidth: 1, borderColor: colors.divider },
-    cell: { padding: spacing.md },
+    cell: { paddingVertical: spacing.md, paddingStart: spacing.md },
     header: { backgroundColor: colors.primaryTint },
   });

@@ -8,15 +8,13 @@ const APPEARANCE_BY_FILE_STATUS = {
   unopened: { icon: 'share-outline', tone: 'blue' },
   preparing: { icon: 'hourglass-outline', tone: 'blue' },
   opened: { icon: 'checkmark', tone: 'teal' },
-  failed: { icon: 'alert', tone: 'red' },
 };
 
-/** One file from useExportFiles. It shows its own failure, because the sheet covers the snackbar. */
+/** One file from useExportFiles. */
 export default function ExportFileRow({ title, file: { status, sheets }, isDisabled, onPress }) {
   const { t } = useTranslation('importExport');
   const { colors } = useTheme();
   const tile = <IconTile {...APPEARANCE_BY_FILE_STATUS[status]} />;
-  const hasFailed = status === 'failed';
 
   if (status === 'preparing') {
     // The native indicator keeps spinning while writeXlsx blocks the JavaScript thread.
@@ -27,8 +25,7 @@ export default function ExportFileRow({ title, file: { status, sheets }, isDisab
     <ListRow
       leading={tile}
       title={title}
-      subtitle={hasFailed ? t('export.failed') : sheets.map(({ name }) => name).join(', ')}
-      subtitleColor={hasFailed ? 'error' : 'textSecondary'}
+      subtitle={sheets.map(({ name }) => name).join(', ')}
       chevron="forward"
       isDisabled={isDisabled}
       onPress={onPress}

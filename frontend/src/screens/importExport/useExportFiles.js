@@ -24,8 +24,7 @@ async function buildFiles(tableNames, context) {
 
 /**
  * `exportTables(records, tableNames)` opens the share sheet when the data fits one file, and otherwise shows the
- * list of `files`. A file's `status` is 'unopened', 'preparing', 'failed', or 'opened' once its share sheet was
- * shown.
+ * list of `files`. A file's `status` is 'unopened', 'preparing', or 'opened' once its share sheet was shown.
  */
 export function useExportFiles() {
   const { t } = useTranslation('importExport');
@@ -49,7 +48,7 @@ export function useExportFiles() {
     } catch (error) {
       console.warn(`sharing ${fileName} failed`, error);
       showSnackbar({ message: t('export.failed') });
-      setFileStatus(fileName, 'failed');
+      setFileStatus(fileName, 'unopened');
     }
   }
 

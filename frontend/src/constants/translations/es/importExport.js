@@ -268,7 +268,7 @@ export default {
     description: 'Un archivo de Excel, con una hoja por lista.',
     recordCount_one: '{{count}} registro',
     recordCount_other: '{{count}} registros',
-    share: 'Compartir archivo de Excel',
+    share: 'Compartir archivo',
     preparing: 'Preparando…',
     failed: 'No se pudo crear el archivo. Libera espacio e inténtalo de nuevo.',
     files: {
