@@ -3,15 +3,15 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 const VISIBILITY_MARGIN = 48;
 
 /**
- * Scrolls a FlashList of `rows` to a new last row, and keeps that row in view when it or the viewport is
- * resized. The target is the row's top, so a card that is taller than the viewport shows its start.
+ * Scrolls a FlashList of `rows` to a new last row, and again when that row or the viewport is resized while
+ * the row's top is visible. The target is that top, so a card that is taller than the viewport shows its start.
  *
  * No scroll is animated: an animated `scrollToIndex` first jumps back to its start offset, which can cancel an
  * overlapping scroll and leave a fast reply out of view.
  */
 export function useLastRowScroll(rows) {
   const listRef = useRef(null);
-  const isLastRowVisibleRef = useRef(true);
+  const isRowTopVisibleRef = useRef(true);
   const lastIndex = rows.length - 1;
   const lastKey = rows[lastIndex].key;
 
@@ -31,12 +31,13 @@ export function useLastRowScroll(rows) {
   }
 
   function handleScroll({ nativeEvent: { contentOffset, layoutMeasurement } }) {
-    const viewportEnd = contentOffset.y + layoutMeasurement.height;
-    isLastRowVisibleRef.current = viewportEnd + VISIBILITY_MARGIN >= getLastRowOffset();
+    const rowTop = getLastRowOffset() - contentOffset.y;
+    isRowTopVisibleRef.current =
+      rowTop >= -VISIBILITY_MARGIN && rowTop <= layoutMeasurement.height + VISIBILITY_MARGIN;
   }
 
   function handleResize() {
-    if (isLastRowVisibleRef.current) {
+    if (isRowTopVisibleRef.current) {
       listRef.current.scrollToOffset({ offset: getLastRowOffset(), animated: false });
     }
   }

@@ -13,7 +13,7 @@ export default {
   unsupportedCard: 'No se puede mostrar esta tarjeta. Actualiza HolaDía o pídelo de nuevo.',
   intro: {
     title: 'Hola, soy {{assistantName}}',
-    message: 'Dime qué vendiste o qué tienes por hacer.\nNo guardo nada hasta que confirmes.',
+    message: 'Dime tus ventas y pendientes.\nSolo guardo lo que confirmes.',
     examplesLabel: 'Toca uno para probar',
   },
   examples: {
@@ -33,7 +33,7 @@ export default {
   },
   action: {
     types: { sale: 'Venta', appointment: 'Cita', reminder: 'Recordatorio' },
-    states: { confirmed: 'Listo', discarded: 'Se descartó', deleted: 'Se eliminó' },
+    states: { confirmed: 'Se guardó', discarded: 'Se descartó', deleted: 'Se eliminó' },
     confirm: 'Confirmar',
     discard: 'Descartar',
     discarded: 'No se guardó nada',
