@@ -30,17 +30,20 @@ export default function CalendarScreen({ navigation, route }) {
 
   const selectDate = (date) => navigation.setParams({ date });
   const addAction = { icon: 'add', label: t('add'), onPress: () => setIsAddSheetVisible(true) };
-  const todayAction = { icon: 'today-outline', label: t('goToToday'), onPress: () => selectDate(undefined) };
 
   return (
     <Screen>
       <ScreenHeader
         title={capitalizeText(formatMonth(getMonth(selectedDate)))}
         onBack={navigation.goBack}
-        actions={isToday ? [addAction] : [todayAction, addAction]}
+        actions={[addAction]}
         style={styles.header}
       >
-        <DaySelector selectedDate={selectedDate} onSelect={selectDate} />
+        <DaySelector
+          selectedDate={selectedDate}
+          onSelect={selectDate}
+          onSelectToday={() => selectDate(undefined)}
+        />
       </ScreenHeader>
       <SyncedList
         hasCardGap

@@ -3,21 +3,21 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import { AppText, Icon, IconButton, PressableOpacity } from '../../components';
-import { spacing } from '../../constants/theme';
+import { IconButton } from '../../components';
 import { listMarkedDates } from '../../domain/calendar';
 import { useRecords } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
 import { useToday } from '../../hooks/useToday';
 import { addDays, addMonthsToDate } from '../../utils/dates';
 import { WEEK_DAY_COUNT } from '../../utils/weeks';
+import HeaderTextButton from './HeaderTextButton';
 import MonthGrid from './MonthGrid';
 import WeekStrip from './WeekStrip';
 
 const SWIPE_DISTANCE = 24;
 
 /** A week strip that expands to a month. The arrows and a horizontal swipe move by the visible period. */
-export default function DaySelector({ selectedDate, onSelect }) {
+export default function DaySelector({ selectedDate, onSelect, onSelectToday }) {
   const { t } = useTranslation('calendar');
   const { localization } = useServices();
   const records = useRecords();
@@ -57,16 +57,18 @@ export default function DaySelector({ selectedDate, onSelect }) {
             label={t(`${period}.previous`)}
             onPress={() => movePeriods(-1)}
           />
-          <PressableOpacity
+          <HeaderTextButton
+            icon="today-outline"
+            label={t('common:today')}
+            aria-label={t('goToToday')}
+            onPress={onSelectToday}
+          />
+          <HeaderTextButton
+            icon={isWeek ? 'chevron-down' : 'chevron-up'}
+            label={t(isWeek ? 'month.show' : 'week.show')}
             aria-expanded={!isWeek}
             onPress={() => setPeriod(isWeek ? 'month' : 'week')}
-            style={styles.toggle}
-          >
-            <AppText variant="captionStrong" color="onPrimary">
-              {t(isWeek ? 'month.show' : 'week.show')}
-            </AppText>
-            <Icon name={isWeek ? 'chevron-down' : 'chevron-up'} size={14} color="onPrimary" />
-          </PressableOpacity>
+          />
           <IconButton
             variant="header"
             size={18}
@@ -81,6 +83,5 @@ export default function DaySelector({ selectedDate, onSelect }) {
 }
 
 const styles = StyleSheet.create({
-  controls: { flexDirection: 'row' },
-  toggle: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  controls: { flexDirection: 'row', justifyContent: 'space-between' },
 });
