@@ -1,9 +1,9 @@
+import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ChoiceField } from '../../components';
 import FormInput from '../../components/form/FormInput';
-import { PARTNER_CHECK_IN_DAYS } from '../../domain/lastContact';
 import { CONTACT_TYPES } from '../../domain/validation/contactSchema';
 import ContactField from '../shared/ContactField';
 import FormScreen from '../shared/FormScreen';
@@ -16,9 +16,16 @@ export default function ContactFormScreen({ route }) {
   const { t } = useTranslation('contacts');
   const { params = {} } = route;
   const form = useContactForm(params);
-  const { control, original } = form;
+  const { control, original, resetField } = form;
   const isPartner = useWatch({ control, name: 'type' }) === 'partner';
   const getOptionalLabel = (key) => t('common:optionalLabel', { label: t(key) });
+
+  // A partner's check-in interval is fixed. An invalid `followUpDays` in the hidden input would block the save.
+  useEffect(() => {
+    if (isPartner) {
+      resetField('followUpDays');
+    }
+  }, [isPartner, resetField]);
 
   return (
     <FormScreen
@@ -77,21 +84,19 @@ export default function ContactFormScreen({ route }) {
         placeholder={t('form.sponsorPlaceholder')}
         isOptional
       />
-      <FormInput
-        control={control}
-        name="followUpDays"
-        label={t('form.followUpDays')}
-        icon="repeat-outline"
-        suffix={t('form.followUpUnit')}
-        hint={
-          isPartner
-            ? t('form.partnerFollowUpHint', { dayCount: PARTNER_CHECK_IN_DAYS })
-            : t('form.followUpHint')
-        }
-        inputMode="numeric"
-        enterKeyHint="done"
-        selectTextOnFocus
-      />
+      {!isPartner && (
+        <FormInput
+          control={control}
+          name="followUpDays"
+          label={t('form.followUpDays')}
+          icon="repeat-outline"
+          suffix={t('form.followUpUnit')}
+          hint={t('form.followUpHint')}
+          inputMode="numeric"
+          enterKeyHint="done"
+          selectTextOnFocus
+        />
+      )}
     </FormScreen>
   );
 }

@@ -42,7 +42,7 @@ describe('new contact', () => {
     ['Name', ' ', 'Fill this in.'],
     ['Phone (optional)', '555', 'Enter the full number. For another country, start with + and its code.'],
     ['Follow up every', '0', 'Enter 1 or more.'],
-  ])('refuses %s "%s" and keeps the text', async (label, text, expectedError) => {
+  ])('rejects %s "%s" and keeps the text', async (label, text, expectedError) => {
     await renderApp();
     await openNewContactForm();
     await enterText('Name', 'Nora Vidal');
@@ -52,6 +52,27 @@ describe('new contact', () => {
 
     expect(screen.getByText(expectedError)).toBeOnTheScreen();
     expect(screen.getByLabelText(label)).toHaveDisplayValue(text);
+  });
+
+  test('has no follow-up input for a partner', async () => {
+    await renderApp();
+    await openNewContactForm();
+
+    await selectChip('Partner');
+
+    expect(screen.queryByLabelText('Follow up every')).not.toBeOnTheScreen();
+  });
+
+  test('ignores an invalid follow-up interval after the type changes to partner', async () => {
+    const phone = await renderApp();
+    await openNewContactForm();
+    await enterText('Name', 'Nora Vidal');
+    await enterText('Follow up every', '0');
+    await selectChip('Partner');
+
+    await pressButton('Save contact');
+
+    expect(phone.listServerRecords('contact')).toMatchObject([{ type: 'partner', followUpDays: 30 }]);
   });
 
   test('saves the rank and the current points of a partner', async () => {
@@ -132,7 +153,7 @@ describe('sponsor', () => {
   test.each([
     ['the same contact', 'Carmen Villaseñor', 'Nobody can be their own sponsor. Choose another partner.'],
     ['a descendant', 'José Peña', 'That partner is already on this person’s team. Choose another one.'],
-  ])('refuses %s', async (_, sponsorName, expectedError) => {
+  ])('rejects %s', async (_, sponsorName, expectedError) => {
     await openEditForm('Carmen Villaseñor', records);
     await selectSponsor(sponsorName);
 

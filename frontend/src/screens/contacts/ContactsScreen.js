@@ -1,3 +1,4 @@
+import { useScrollToTop } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -21,6 +22,7 @@ export default function ContactsScreen({ navigation }) {
   const listRef = useRef(null);
   const [query, setQuery] = useState('');
   const [type, setType] = useState(null);
+  useScrollToTop(listRef);
 
   const sections = groupContactsByInitial(searchContacts(records, { query, type }));
   const shouldShowFilter = type !== null || listRecords(records, 'contact').length > 0;

@@ -1,4 +1,5 @@
 import { screen, within } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
 import { buildContact, buildInteraction, buildPartnerPoints, buildSale } from '../../../test/factories';
 import { openContactDetail } from '../../../test/flows/contacts';
@@ -88,6 +89,15 @@ describe('rows', () => {
 
     expect(screen.getAllByText(/^Person/).length).toBeLessThan(50);
   });
+});
+
+test('a press on the active tab scrolls the list to the top', async () => {
+  await openContacts({ contact: [buildContact()] });
+  const scrollTo = jest.spyOn(ScrollView.prototype, 'scrollTo').mockClear();
+
+  await openTab('Contacts');
+
+  expect(scrollTo).toHaveBeenCalledWith(expect.objectContaining({ y: 0 }));
 });
 
 describe('search', () => {

@@ -56,7 +56,7 @@ describe('new interaction', () => {
     expect(screen.getByLabelText('Last contact, Never')).toBeOnTheScreen();
   });
 
-  test('refuses a note without text', async () => {
+  test('rejects a note without text', async () => {
     await openNewForm();
     await selectChip('Note');
 
@@ -90,7 +90,7 @@ describe('saved interaction', () => {
     ]);
   });
 
-  test('leaves the timeline after a confirmed delete', async () => {
+  test('is removed from the timeline after a confirmed delete', async () => {
     await openEditForm();
     await pressButton('Delete interaction');
 
@@ -99,7 +99,7 @@ describe('saved interaction', () => {
     expect(screen.getByText('No history yet')).toBeOnTheScreen();
   });
 
-  test('stays after a cancelled delete', async () => {
+  test('is kept after a cancelled delete', async () => {
     const phone = await openEditForm();
     await pressButton('Delete interaction');
 

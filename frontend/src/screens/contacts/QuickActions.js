@@ -18,7 +18,7 @@ export default function QuickActions({ contact }) {
     <TileRow style={styles.row}>
       <ActionTile icon="bag-add-outline" label={t('actions.newSale')} onPress={() => openForm('SaleForm')} />
       <ActionTile
-        icon="create-outline"
+        icon="reader-outline"
         tone="amber"
         label={t('actions.logInteraction')}
         onPress={() => openForm('InteractionForm')}

@@ -105,7 +105,6 @@ export default {
     followUpDays: 'Follow up every',
     followUpUnit: 'days',
     followUpHint: 'They show up in My Day after this long without contact.',
-    partnerFollowUpHint: 'Partners show up in My Day after {{dayCount}} days without contact.',
     notesPlaceholder: 'Goals, favorite products, how you met',
     save: 'Save contact',
     saved: 'Contact saved',
@@ -127,7 +126,7 @@ export default {
     saved: 'Interaction saved',
     delete: 'Delete interaction',
     deleteTitle: 'Delete this interaction?',
-    deleteMessage: 'It will leave the contact’s history.',
+    deleteMessage: 'It will be removed from their history.',
     deleted: 'Interaction deleted',
   },
 };

@@ -105,7 +105,6 @@ export default {
     followUpDays: 'Dar seguimiento cada',
     followUpUnit: 'días',
     followUpHint: 'Aparecerá en Mi día tras este tiempo sin contacto.',
-    partnerFollowUpHint: 'Los socios aparecen en Mi día tras {{dayCount}} días sin contacto.',
     notesPlaceholder: 'Metas, productos favoritos, cómo se conocieron',
     save: 'Guardar contacto',
     saved: 'Contacto guardado',

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { IconTile, ListRow } from '../../../components';
-import { OPEN_STATUS_BY_ENTITY } from '../../../domain/agendaEdits';
+import { AGENDA_FIELDS_BY_ENTITY, OPEN_STATUS_BY_ENTITY } from '../../../domain/agendaEdits';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { joinDetails } from '../../../utils/text';
 import { AGENDA_ENTITIES } from '../../shared/agendaEntities';
@@ -18,7 +18,7 @@ export default function AgendaItemRow({ entity, record, date, at }) {
   return (
     <ListRow
       leading={<IconTile icon={icon} tone={record.status === 'cancelled' ? 'gray' : tone} />}
-      title={entity === 'appointment' ? record.title : record.text}
+      title={record[AGENDA_FIELDS_BY_ENTITY[entity].textField]}
       subtitle={joinDetails([
         isOpen ? formatDateTime(at) : formatShortDate(date),
         t(`timeline.status.${record.status}`),
