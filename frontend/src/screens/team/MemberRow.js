@@ -54,7 +54,7 @@ function MemberRow({ member, month, indentLevel, isCollapsed, shouldShowReasons 
           </AppText>
         </View>
         {depth > indentLevel && (
-          <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+          <AppText variant="caption" color="textSecondary" numberOfLines={2}>
             {t('member.position', { level: depth + 1, sponsorName: member.sponsor.name })}
           </AppText>
         )}

@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { ListRow } from '../../components';
 import { findPartnerPoints } from '../../domain/partnerPoints';
@@ -14,13 +15,15 @@ import PointsInput from './PointsInput';
 function PointsRow({ draftStore, contact, month, nextContactId }) {
   const { t } = useTranslation('team');
   const { formatNumber, formatShortMonthName } = useFormatters();
+  // With enlarged text, the name needs the avatar's width.
+  const hasAvatar = useWindowDimensions().fontScale <= 1;
   const previousMonth = addMonths(month, -1);
   const savedPoints = useRecords((records) => findPartnerPoints(records, contact.id, month));
   const previousPoints = useRecords((records) => findPartnerPoints(records, contact.id, previousMonth));
 
   return (
     <ListRow
-      leading={<ContactAvatar contact={contact} />}
+      leading={hasAvatar && <ContactAvatar contact={contact} />}
       title={contact.name}
       subtitle={
         previousPoints &&

@@ -10,6 +10,7 @@ import MemberRow from './MemberRow';
 import RowSeparator from './RowSeparator';
 import TeamEmptyState from './TeamEmptyState';
 import TeamFilter from './TeamFilter';
+import TeamSkeleton from './TeamSkeleton';
 import TeamSummary from './TeamSummary';
 import TreeGuides from './TreeGuides';
 import { buildFlatRows, buildTreeRows, getTextOffset } from './treeLayout';
@@ -77,6 +78,7 @@ export default function TeamList({ month, query, ref }) {
       ItemSeparatorComponent={RowSeparator}
       keyboardDismissMode="on-drag"
       header={hasPartners && header}
+      skeleton={<TeamSkeleton />}
       emptyState={<TeamEmptyState isSearching={isSearching} isSupportOnly={hasPartners && isSupportOnly} />}
     />
   );

@@ -58,7 +58,7 @@ describe('tree', () => {
     expect(getRow('Carmen')).toHaveTextContent(/Feb: 500/);
   });
 
-  test('collapsing a partner replaces everyone below with their count', async () => {
+  test('collapsing a partner replaces the descendants with their count', async () => {
     await renderTeam();
 
     await pressButton('Hide the partners under Carmen');
@@ -76,13 +76,13 @@ describe('tree', () => {
     expect(listShownNames()).toEqual(['Carmen', 'Will']);
   });
 
-  test('a sponsor cycle hides nobody', async () => {
+  test('lists every partner of a sponsor cycle', async () => {
     await renderTeam({ contact: [{ ...carmen, sponsorId: hector.id }, will, hector] });
 
     expect(listShownNames()).toEqual(['Carmen', 'Will', 'Héctor']);
   });
 
-  test('deleting a collapsed sponsor hides nobody else', async () => {
+  test('lists the descendants of a collapsed sponsor who is deleted', async () => {
     const phone = await renderTeam();
     await pressButton('Hide the partners under Carmen');
 
@@ -125,7 +125,7 @@ describe('search', () => {
     expect(listShownNames()).toEqual(['Héctor']);
   });
 
-  test('says when nobody matches', async () => {
+  test('shows the no-results state when no partner matches', async () => {
     await renderTeam();
 
     await enterText('Search name or rank', 'Zoe');
@@ -143,7 +143,7 @@ describe('Needs support', () => {
     expect(listShownNames()).toEqual(['Will', 'Héctor']);
   });
 
-  test('gives each reason in words', async () => {
+  test('shows the text of each reason', async () => {
     await renderTeam();
 
     await selectChip('Needs support · 2');
@@ -152,7 +152,7 @@ describe('Needs support', () => {
     expect(getRow('Héctor')).toHaveTextContent(/No contact in the last 14 days.*No points in February/);
   });
 
-  test('says when nobody needs support', async () => {
+  test('shows the empty state when no partner needs support', async () => {
     await renderTeam({ ...TEAM_RECORDS, contact: [carmen] });
 
     await selectChip('Needs support · 0');

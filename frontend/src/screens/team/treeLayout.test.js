@@ -8,7 +8,7 @@ test('continues a guide until the last child of its partner', () => {
   expect(rows.map((row) => row.guideLevels)).toEqual([[0], [0, 1], [0], [1], []]);
 });
 
-test('puts each top-level partner in a card with everyone below them', () => {
+test('puts each top-level partner in a card with their descendants', () => {
   expect(buildRows([0, 1, 0])).toMatchObject([
     { isFirst: true, isLast: false },
     { isFirst: false, isLast: true },

@@ -56,7 +56,7 @@ export default {
   },
   partnerForm: { title: 'Rank and points', saved: 'Rank and points saved' },
   partnerSection: {
-    chartEmpty: 'No points yet. Tap a month to enter them.',
+    chartEmpty: 'No points yet.\nTap a month to enter them.',
     sponsored: 'People they sponsor',
     addHint: 'Someone who joined through them',
     showMore: 'Show more ({{hiddenCount}})',

@@ -13,7 +13,7 @@ export default {
     caption_other: 'Puntos de {{count}} socios',
     enterPoints: 'Anotar puntos',
   },
-  filter: { label: 'Socios que se muestran', needsSupport: 'Necesitan apoyo · {{partnerCount}}' },
+  filter: { label: 'Socios que se muestran', needsSupport: 'Por apoyar · {{partnerCount}}' },
   tree: {
     collapse: 'Ocultar los socios de {{name}}',
     expand: 'Mostrar los socios de {{name}}',
@@ -37,7 +37,7 @@ export default {
   empty: {
     title: 'Tu equipo empieza aquí',
     message: 'Agrega a tus socios para ver quién crece y quién necesita una mano.',
-    import: 'Importar desde un archivo',
+    import: 'Importar un archivo',
   },
   noSupportNeeded: {
     title: 'Todo el equipo va bien',
@@ -56,7 +56,7 @@ export default {
   },
   partnerForm: { title: 'Rango y puntos', saved: 'Rango y puntos guardados' },
   partnerSection: {
-    chartEmpty: 'Aún no tiene puntos. Toca un mes para anotarlos.',
+    chartEmpty: 'Aún no tiene puntos.\nToca un mes para anotarlos.',
     sponsored: 'Personas que patrocina',
     addHint: 'Alguien que se unió a su equipo',
     showMore: 'Ver más ({{hiddenCount}})',
