@@ -1,7 +1,13 @@
-import { getSession } from '../lib/accounts';
+import { randomUUID } from 'node:crypto';
+
+import { buildActionMessage, buildReminderAction } from 'frontend/test/chatFactories';
+import { buildChatMessage } from 'frontend/test/factories';
+
+import { pushRecords } from '../lib/accounts';
 import { routeApiError } from '../playwright/apiErrors';
 import { ASSISTANT_ROUTE, createChatActions } from '../playwright/chatActions';
 import { expect, test } from '../playwright/sceneFixtures';
+import { createScreenActions } from '../playwright/screenActions';
 
 async function openDemoChat(page, t) {
   const chat = createChatActions(page, t);
@@ -33,7 +39,9 @@ test('action cards', async ({ demoPage: page, t, captureScreen }) => {
 
   await chat.askAssistant(t('assistant:examples.appointment', { contactName: 'Greg' }));
   await captureScreen(page, 'appointment');
+
   await chat.pressButton('assistant:action.confirm');
+  await captureScreen(page, 'appointment-saved');
 
   await chat.askAssistant('remind me to call María');
   await chat.pressButton('assistant:action.confirm');
@@ -63,18 +71,53 @@ test('answers', async ({ demoPage: page, t, captureScreen }) => {
   await captureScreen(page, 'session-expired');
 });
 
-test('first message', async ({ openApp, emptyAccount, t, captureScreen }) => {
-  const page = await openApp();
+test('answers without results', async ({ emptyPage: page, t, captureScreen }) => {
   const chat = createChatActions(page, t);
-  const firstPull = new Promise((resolve) => page.route('**/sync/pull*', resolve, { times: 1 }));
-  await page.goto(`/?${new URLSearchParams({ session: JSON.stringify(getSession(emptyAccount)) })}`);
+  await chat.openChat();
+  await chat.askAssistant(t('assistant:suggestions.balances'));
+  await chat.askAssistant(t('assistant:suggestions.myDay'));
+  await captureScreen(page, 'empty-balances-and-my-day');
+
+  await chat.askAssistant(t('assistant:suggestions.expiring'));
+  await chat.askAssistant(t('assistant:suggestions.agenda'));
+  await captureScreen(page, 'empty-expiring-and-agenda');
+});
+
+test('deleted records and an unsupported card', async ({
+  emptyPage: page,
+  emptyAccount,
+  t,
+  captureScreen,
+}) => {
+  const deletedProductQuery = { type: 'stock', productIds: [randomUUID()] };
+  await pushRecords(emptyAccount, {
+    chatMessage: [
+      buildActionMessage(buildReminderAction(), { actionStatus: 'confirmed' }),
+      buildChatMessage({ role: 'assistant', text: 'Here it is.', query: deletedProductQuery }),
+      buildActionMessage({ type: 'invoice' }),
+    ],
+  });
+
+  await createChatActions(page, t).openChat();
+  await expect(page.getByText(t('assistant:unsupportedCard'))).toBeVisible();
+  await captureScreen(page, 'deleted-and-unsupported');
+});
+
+test('first message', async ({ openLoadingApp, emptyAccount, t, captureScreen }) => {
+  const { page, completePull } = await openLoadingApp(emptyAccount);
+  const { setOffline } = createScreenActions(page, t);
+  const chat = createChatActions(page, t);
   await chat.openChat();
   await captureScreen(page, 'loading');
 
-  await (await firstPull).continue();
+  await completePull();
   await expect(page.getByText(t('assistant:intro.message'))).toBeVisible();
   await captureScreen(page, 'empty');
 
+  await setOffline(true);
+  await captureScreen(page, 'empty-offline');
+
+  await setOffline(false);
   await chat.input.fill('sold two shakes to Ana today '.repeat(35));
   await captureScreen(page, 'too-long');
 

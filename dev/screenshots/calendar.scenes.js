@@ -1,8 +1,12 @@
+import { addDays, toInstant, toLocalDate } from 'frontend/src/utils/dates';
+import { buildReminder } from 'frontend/test/factories';
+
+import { deleteRecord, pushRecords } from '../lib/accounts';
 import { expect, test } from '../playwright/sceneFixtures';
 import { createScreenActions } from '../playwright/screenActions';
 
 test('agenda', async ({ demoPage: page, t, captureScreen }) => {
-  const { openMoreTile, pressButton } = createScreenActions(page, t);
+  const { openMoreTile, pressButton, scrollBy } = createScreenActions(page, t);
   await openMoreTile('calendar');
   await expect(page.getByRole('checkbox').first()).toBeVisible();
   await captureScreen(page, 'week');
@@ -23,6 +27,7 @@ test('agenda', async ({ demoPage: page, t, captureScreen }) => {
 
   await pressButton(t('calendar:cancelAppointment'));
   await expect(page.getByText(t('calendar:appointment.editTitle'))).toHaveCount(0);
+  await scrollBy(200);
   await captureScreen(page, 'cancelled');
 
   await pressButton(/^Product demo/);
@@ -48,6 +53,17 @@ test('first reminder', async ({ openLoadingApp, emptyAccount, t, captureScreen }
   await pressButton(t('calendar:emptyAction'));
   await captureScreen(page, 'add-sheet');
 
+  await pressButton(t('calendar:appointment.description'));
+  await expect(page.getByText(t('calendar:appointment.newTitle'))).toBeVisible();
+  await captureScreen(page, 'new-appointment');
+
+  await pressButton(t('optionalLabel', { label: t('calendar:contact') }));
+  await captureScreen(page, 'contact-picker-empty');
+
+  await page.keyboard.press('Escape');
+  await expect(page.getByText(t('contactPicker.emptyTitle'))).toBeHidden();
+  await pressButton(t('components:close'));
+  await pressButton(t('calendar:emptyAction'));
   await pressButton(t('calendar:reminder.description'));
   await pressButton(t('calendar:reminder.save'));
   await captureScreen(page, 'reminder-errors');
@@ -55,4 +71,30 @@ test('first reminder', async ({ openLoadingApp, emptyAccount, t, captureScreen }
   await page.getByLabel(t('calendar:reminder.textLabel')).fill(t('calendar:reminder.textPlaceholder'));
   await pressButton(t('components:close'));
   await captureScreen(page, 'discard-dialog');
+});
+
+test('overdue reminder', async ({ emptyPage: page, emptyAccount, t, captureScreen }) => {
+  const { openMoreTile, pressButton, setOffline } = createScreenActions(page, t);
+  const reminder = buildReminder({ dueAt: toInstant(addDays(toLocalDate(Date.now()), -7), '12:00') });
+  await pushRecords(emptyAccount, { reminder: [reminder] });
+  await openMoreTile('calendar');
+  await expect(page.getByRole('checkbox')).toBeVisible();
+  await setOffline(true);
+  await captureScreen(page, 'overdue-offline');
+
+  await setOffline(false);
+  await pressButton(t('calendar:week.previous'));
+  await page.getByRole('checkbox').click();
+  await captureScreen(page, 'previous-week');
+
+  await pressButton(reminder.text);
+  await expect(page.getByText(t('calendar:doneNotice'))).toBeVisible();
+  await captureScreen(page, 'edit-done');
+
+  await pressButton(t('moreActions'));
+  await captureScreen(page, 'reminder-menu');
+
+  await deleteRecord(emptyAccount, 'reminder', reminder.id);
+  await expect(page.getByText(t('deletedRecord.title'))).toBeVisible();
+  await captureScreen(page, 'deleted');
 });

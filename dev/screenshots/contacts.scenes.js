@@ -1,11 +1,14 @@
 import { buildContact, buildPayment } from 'frontend/test/factories';
 
-import { getSession, pushRecords } from '../lib/accounts';
+import { deleteRecord, pushRecords } from '../lib/accounts';
 import { expect, test } from '../playwright/sceneFixtures';
 import { createScreenActions } from '../playwright/screenActions';
 
+const LONG_NOTES = 'Trains for the spring marathon and prefers deliveries after six. '.repeat(5);
+
 const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 const getInput = (page, label) => page.getByRole('textbox', { name: label });
+const selectChip = (page, name) => page.getByRole('radio', { name }).click();
 
 async function openContacts(page, t) {
   await page.getByRole('tab', { name: t('tabs.contacts') }).click();
@@ -18,82 +21,101 @@ async function openContactDetail(page, t, name) {
 }
 
 test('list', async ({ demoPage: page, t, captureScreen }) => {
+  const { scrollBy, setOffline } = createScreenActions(page, t);
   await openContacts(page, t);
   await expect(page.getByRole('button', { name: 'Ana Robles' })).toBeVisible();
   await captureScreen(page, 'list');
 
-  await page.getByRole('radio', { name: t('contactType.partner') }).click();
+  await selectChip(page, t('contactType.partner'));
   await captureScreen(page, 'list-partners');
 
-  await page.getByRole('radio', { name: t('all') }).click();
+  await scrollBy(5000);
+  await captureScreen(page, 'list-end');
+
+  await selectChip(page, t('all'));
   await page.getByRole('searchbox').fill('Zacarías');
   await captureScreen(page, 'list-no-results');
 
-  await page.context().setOffline(true);
-  // netinfo listens for this event, which Chromium's offline emulation does not send.
-  await page.evaluate(() => navigator.connection.dispatchEvent(new Event('change')));
+  await setOffline(true);
   await page.getByRole('searchbox').fill('maria');
   await captureScreen(page, 'list-search-offline');
 });
 
-test('loading', async ({ openApp, emptyAccount, t, captureScreen }) => {
-  const page = await openApp();
-  // The handler leaves the first pull pending.
-  await page.route('**/sync/pull*', () => {});
-  await page.goto(`/?${new URLSearchParams({ session: JSON.stringify(getSession(emptyAccount)) })}`);
-
+test('new business', async ({ openLoadingApp, emptyAccount, t, captureScreen }) => {
+  const { page, completePull } = await openLoadingApp(emptyAccount);
+  const { scrollBy } = createScreenActions(page, t);
   await openContacts(page, t);
   await captureScreen(page, 'loading');
-});
 
-test('new business', async ({ emptyPage: page, emptyAccount, t, captureScreen }) => {
-  await openContacts(page, t);
+  await completePull();
   await expect(page.getByText(t('contacts:list.emptyTitle'))).toBeVisible();
   await captureScreen(page, 'empty');
 
-  const contact = buildContact({ name: 'Nora Vidal', type: 'prospect' });
+  const contact = buildContact({ name: 'Nora Vidal', type: 'prospect', notes: LONG_NOTES });
   await pushRecords(emptyAccount, { contact: [contact] });
-  await page.getByRole('radio', { name: t('contactType.partner') }).click();
+  await selectChip(page, t('contactType.client'));
+  await captureScreen(page, 'empty-clients');
+
+  await selectChip(page, t('contactType.partner'));
   await captureScreen(page, 'empty-partners');
 
-  await page.getByRole('radio', { name: t('all') }).click();
-  await openContactDetail(page, t, contact.name);
+  await selectChip(page, t('contactType.prospect'));
+  await page.getByRole('button', { name: contact.name }).click();
   await captureScreen(page, 'prospect');
 
+  await getButton(page, t('contacts:details.showMore')).click();
+  await scrollBy(900);
+  await captureScreen(page, 'prospect-expanded-notes');
+
+  await scrollBy(-900);
   await pushRecords(emptyAccount, { payment: [buildPayment({ contactId: contact.id })] });
   await expect(page.getByText(t('contacts:balance.creditHint'))).toBeVisible();
   await getButton(page, t('moreActions')).click();
   await page.getByRole('button', { name: t('contacts:snooze.oneMonth') }).click();
   await expect(page.getByText(t('contacts:snooze.end'))).toBeVisible();
   await captureScreen(page, 'prospect-snoozed-with-credit');
+
+  await getButton(page, t('undo')).click();
+  await deleteRecord(emptyAccount, 'contact', contact.id);
+  await expect(page.getByText(t('deletedRecord.title'))).toBeVisible();
+  await captureScreen(page, 'deleted');
+
+  await page.getByText(t('deletedRecord.action'), { exact: true }).click();
+  await captureScreen(page, 'empty-prospects');
 });
 
 test('client', async ({ demoPage: page, t, captureScreen }) => {
+  const { scrollBy, setOffline } = createScreenActions(page, t);
   await openContacts(page, t);
   await openContactDetail(page, t, 'Ana Robles');
   await captureScreen(page, 'client');
 
-  await createScreenActions(page, t).scrollBy(400);
+  await scrollBy(400);
   await captureScreen(page, 'client-data');
 
-  await createScreenActions(page, t).scrollBy(500);
+  await scrollBy(500);
   await captureScreen(page, 'client-timeline');
 
-  await createScreenActions(page, t).scrollBy(-900);
+  await scrollBy(-900);
   await getButton(page, t('moreActions')).click();
   await captureScreen(page, 'client-menu');
 
   await getButton(page, t('delete')).click();
   await expect(getButton(page, t('cancel'))).toBeVisible();
   await captureScreen(page, 'client-delete');
+
+  await getButton(page, t('cancel')).click();
+  await setOffline(true);
+  await captureScreen(page, 'client-offline');
 });
 
 test('partner', async ({ demoPage: page, t, captureScreen }) => {
+  const { scrollBy } = createScreenActions(page, t);
   await openContacts(page, t);
   await openContactDetail(page, t, 'Carmen Villaseñor');
   await captureScreen(page, 'partner');
 
-  await createScreenActions(page, t).scrollBy(450);
+  await scrollBy(450);
   await captureScreen(page, 'partner-team');
 
   await getButton(page, t('edit')).click();
@@ -105,7 +127,7 @@ test('partner', async ({ demoPage: page, t, captureScreen }) => {
 
   await page.getByRole('button', { name: 'Carmen Villaseñor' }).click();
   await getButton(page, t('contacts:form.save')).click();
-  await createScreenActions(page, t).scrollBy(900);
+  await scrollBy(900);
   await captureScreen(page, 'partner-form-sponsor-error');
 });
 
@@ -122,10 +144,12 @@ test('forms', async ({ emptyPage: page, t, captureScreen }) => {
   await getInput(page, t('contacts:details.phone')).clear();
   await getButton(page, t('contacts:form.save')).click();
   await getButton(page, t('contacts:form.view')).click();
+  await captureScreen(page, 'client-without-history');
+
   await getButton(page, t('contacts:actions.logInteraction')).click();
   await captureScreen(page, 'interaction');
 
-  await page.getByRole('radio', { name: t('contacts:interaction.kinds.note') }).click();
+  await selectChip(page, t('contacts:interaction.kinds.note'));
   await getButton(page, t('contacts:interaction.save')).click();
   await captureScreen(page, 'interaction-error');
 

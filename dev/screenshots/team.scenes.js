@@ -5,10 +5,12 @@ import { pushRecords } from '../lib/accounts';
 import { expect, test } from '../playwright/sceneFixtures';
 import { createScreenActions } from '../playwright/screenActions';
 
+const CHART_BAR_NAME = /\d{4}, /;
+
 const getPointsInput = (page, partnerName) => page.getByRole('textbox', { name: partnerName });
 
 test('demo team', async ({ demoPage: page, t, captureScreen }) => {
-  const { openMoreTile, pressButton, scrollBy } = createScreenActions(page, t);
+  const { openMoreTile, pressButton, scrollBy, setOffline } = createScreenActions(page, t);
   await openMoreTile('team');
   await expect(page.getByText(t('team:summary.enterPoints'))).toBeVisible();
   await captureScreen(page, 'tree');
@@ -34,6 +36,9 @@ test('demo team', async ({ demoPage: page, t, captureScreen }) => {
   await expect(page.getByText(t('validation:invalidNumber'))).toBeVisible();
   await captureScreen(page, 'points-error');
 
+  await page.getByRole('searchbox', { name: t('team:teamPoints.search') }).fill('Zacarías');
+  await captureScreen(page, 'points-no-results');
+
   await pressButton(t('components:close'));
   await pressButton(t('discardDialog.confirm'));
   await page.getByRole('radio').first().click();
@@ -41,14 +46,29 @@ test('demo team', async ({ demoPage: page, t, captureScreen }) => {
   await captureScreen(page, 'no-results');
 
   await page.getByRole('searchbox', { name: t('team:search') }).fill('carmen');
+  await setOffline(true);
+  await captureScreen(page, 'search-offline');
+
+  await setOffline(false);
   await pressButton(/^Carmen/);
   await page.getByText(t('team:partnerSection.sponsored')).scrollIntoViewIfNeeded();
   await captureScreen(page, 'partner-detail');
+
+  await pressButton(CHART_BAR_NAME);
+  await captureScreen(page, 'partner-points');
+
+  await page.getByRole('textbox').last().fill('-5');
+  await pressButton(t('save'));
+  await captureScreen(page, 'partner-points-error');
 });
 
-test('from no partners to 2,000', async ({ emptyPage: page, emptyAccount, t, captureScreen }) => {
+test('from no partners to 2,000', async ({ openLoadingApp, emptyAccount, t, captureScreen }) => {
+  const { page, completePull } = await openLoadingApp(emptyAccount);
   const { openMoreTile, pressButton, scrollBy } = createScreenActions(page, t);
   await openMoreTile('team');
+  await captureScreen(page, 'loading');
+
+  await completePull();
   await expect(page.getByText(t('team:empty.title'))).toBeVisible();
   await captureScreen(page, 'empty');
 
@@ -59,16 +79,21 @@ test('from no partners to 2,000', async ({ emptyPage: page, emptyAccount, t, cap
     interaction: [buildInteraction({ contactId: partner.id, at: now })],
   });
   await page.getByRole('radio').last().click();
-  await captureScreen(page, 'nobody-needs-support');
+  await captureScreen(page, 'needs-support-empty');
 
   await page.getByRole('radio').first().click();
+  await pressButton(partner.name);
+  await page.getByText(t('team:partnerSection.addHint')).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'partner-detail-empty');
+
+  await pressButton(t('components:back'));
   await pushRecords(emptyAccount, { contact: buildDeepTeam({ partnerCount: 2000, levelCount: 30 }) });
   await expect(page.getByText(/ 2.?001 /)).toBeVisible();
   await scrollBy(220);
   await captureScreen(page, 'deep-tree');
 
   await scrollBy(2550);
-  await captureScreen(page, 'deep-tree-level-30');
+  await captureScreen(page, 'deep-tree-scrolled');
 
   await scrollBy(-5000);
   await pressButton(t('team:summary.enterPoints'));
