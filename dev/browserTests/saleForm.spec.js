@@ -13,6 +13,7 @@ test('a sale that stock refuses scrolls back to the shortage', async ({ emptyAcc
   await page.getByRole('radio', { name: 'Part paid' }).click();
   await page.getByRole('textbox', { name: 'Amount paid' }).fill('5');
   await page.getByRole('switch', { name: 'Shipped by my company' }).scrollIntoViewIfNeeded();
+  await expect(page.getByText('Only 0 in stock.')).not.toBeInViewport();
 
   await page.getByRole('button', { name: 'Save sale' }).click();
 

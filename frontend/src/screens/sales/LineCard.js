@@ -6,6 +6,7 @@ import { Button, Card, Divider, Field, ListRow } from '../../components';
 import { spacing } from '../../constants/theme';
 import { computeTotals } from '../../domain/saleTotals';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useScrollOnFocus } from '../../hooks/useScrollOnFocus';
 import ProductTile from '../shared/ProductTile';
 import LineInputs from './LineInputs';
 
@@ -13,16 +14,17 @@ import LineInputs from './LineInputs';
  * The line at `index` of the sale form.
  * @param {object} [props.line] The parsed line; absent while one of its fields is invalid.
  * @param {?{availableCount: number, hasShortage: boolean}} props.stockStatus Null when the sale uses no stock.
+ * @param {Ref} [props.ref] See useScrollOnFocus.
  */
-export default function LineCard({ control, index, product, line, stockStatus, onRemove }) {
+export default function LineCard({ control, index, product, line, stockStatus, onRemove, ref }) {
   const { t } = useTranslation('sales');
-  const { formatCurrency, formatNumber } = useFormatters();
+  const { formatCurrency } = useFormatters();
   const navigation = useNavigation();
+  const cardRef = useScrollOnFocus(ref);
   const hasShortage = Boolean(stockStatus?.hasShortage);
-  const unitCount = stockStatus && formatNumber(stockStatus.availableCount);
 
   return (
-    <Card isPadded={false} hasError={hasShortage}>
+    <Card ref={cardRef} isPadded={false} hasError={hasShortage}>
       <ListRow
         leading={<ProductTile product={product} />}
         title={product.name}
@@ -30,8 +32,8 @@ export default function LineCard({ control, index, product, line, stockStatus, o
       >
         {stockStatus && (
           <Field
-            hint={t('common:inStock', { unitCount })}
-            error={hasShortage && t('validation.onlyInStock', { limit: unitCount })}
+            hint={t('common:inStock', { unitCount: stockStatus.availableCount })}
+            error={hasShortage && t('validation.onlyInStock', { limit: stockStatus.availableCount })}
           />
         )}
       </ListRow>

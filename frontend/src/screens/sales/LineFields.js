@@ -16,6 +16,7 @@ import { useServices } from '../../hooks/useServices';
 import { useValidationText } from '../../hooks/useValidationText';
 import ProductPickerSheet from '../shared/ProductPickerSheet';
 import LineCard from './LineCard';
+import { useScrollToShortage } from './useScrollToShortage';
 
 /**
  * The Items section of the sale form.
@@ -33,9 +34,11 @@ export default function LineFields({ form: { control, original, unmatchedLineCou
   const { fields, append, remove } = useFieldArray({ control, name: 'lines' });
   const { errors } = useFormState({ control });
   const contactId = useWatch({ control, name: 'contactId' });
+  const shortageCardRef = useScrollToShortage(control);
 
   // The resolver nests an error of the whole array under `root` once any line has been registered.
   const errorMessage = errors.lines?.root?.message ?? errors.lines?.message;
+  const shortageIndex = fields.findIndex(({ productId }) => preview.shortageProductIds.includes(productId));
   const lastOrderLines = original ? [] : listLastOrderLines(records, contactId);
   const missingLines = lastOrderLines.filter((line) =>
     fields.every((field) => field.productId !== line.productId),
@@ -69,6 +72,7 @@ export default function LineFields({ form: { control, original, unmatchedLineCou
           return (
             <LineCard
               key={id}
+              ref={index === shortageIndex ? shortageCardRef : null}
               control={control}
               index={index}
               product={product}

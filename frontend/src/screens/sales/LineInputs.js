@@ -11,9 +11,9 @@ import { useFormatters } from '../../hooks/useFormatters';
 
 const CHARACTER_WIDTH = 9;
 // The padding of the price input and the remove button beside it.
-const PRICE_CHROME_WIDTH = 88;
+const PRICE_FIXED_WIDTH = 88;
 // The gutters, the card's padding and the stepper.
-const ROW_CHROME_WIDTH = 206;
+const ROW_FIXED_WIDTH = 206;
 const SUFFIX_WIDTH = 38;
 
 /** The quantity, price and remove button of a line. A long price first drops "each", then takes its own row. */
@@ -24,8 +24,8 @@ export default function LineInputs({ control, index, productName: name, onRemove
   // The first price decides the layout, so that the input does not move while the user types.
   const [initialPrice] = useState(useWatch({ control, name: `lines.${index}.unitPrice` }));
   const textWidth = (currencySymbol.length + initialPrice.length) * CHARACTER_WIDTH * fontScale;
-  const priceWidth = PRICE_CHROME_WIDTH + textWidth;
-  const hasSuffix = ROW_CHROME_WIDTH + priceWidth + SUFFIX_WIDTH * fontScale <= windowWidth;
+  const priceWidth = PRICE_FIXED_WIDTH + textWidth;
+  const hasSuffix = ROW_FIXED_WIDTH + priceWidth + SUFFIX_WIDTH * fontScale <= windowWidth;
 
   return (
     <View style={styles.row}>

@@ -1,14 +1,28 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, GroupLabel, IconTile, ListRow, RowGroup, Screen, ScreenFooter } from '../../components';
+import {
+  Button,
+  GroupLabel,
+  HeaderTile,
+  HeaderTileRow,
+  IconTile,
+  ListRow,
+  RowGroup,
+  Screen,
+  ScreenFooter,
+  StatTile,
+  TileRow,
+} from '../../components';
 import { useRecord } from '../../hooks/useRecord';
 import ContactAvatar from '../shared/ContactAvatar';
 import DeletedRecordScreen from '../shared/DeletedRecordScreen';
 import EditedBy from '../shared/EditedBy';
 import SyncedScrollView from '../shared/SyncedScrollView';
+import { useIsTallWindow } from '../shared/useIsTallWindow';
 import LineRow from './LineRow';
 import PaymentCard from './PaymentCard';
+import SaleFigures from './SaleFigures';
 import SaleHeader from './SaleHeader';
 import { useShareReceipt } from './useShareReceipt';
 
@@ -16,6 +30,7 @@ import { useShareReceipt } from './useShareReceipt';
 export default function SaleDetailScreen({ navigation, route }) {
   const { t } = useTranslation('sales');
   const shareReceipt = useShareReceipt();
+  const isTallWindow = useIsTallWindow();
   const sale = useRecord('sale', route.params.id);
   const contact = useRecord('contact', sale?.contactId);
 
@@ -24,8 +39,19 @@ export default function SaleDetailScreen({ navigation, route }) {
   }
   return (
     <Screen>
-      <SaleHeader sale={sale} />
+      <SaleHeader sale={sale}>
+        {isTallWindow && (
+          <HeaderTileRow>
+            <SaleFigures as={HeaderTile} sale={sale} />
+          </HeaderTileRow>
+        )}
+      </SaleHeader>
       <SyncedScrollView>
+        {!isTallWindow && (
+          <TileRow>
+            <SaleFigures as={StatTile} sale={sale} />
+          </TileRow>
+        )}
         <RowGroup>
           <ListRow
             leading={<ContactAvatar contact={contact} />}

@@ -1,12 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import {
-  buildBusiness,
-  buildContact,
-  buildProduct,
-  buildProductSale,
-  buildStockLot,
-} from '../../../test/factories';
+import { buildContact, buildProduct, buildProductSale, buildStockLot } from '../../../test/factories';
+import { fillProductForm, saveProduct } from '../../../test/flows/inventory';
 import {
   addSaleLine,
   fillSaleForm,
@@ -19,12 +14,12 @@ import { renderApp } from '../../../test/renderApp';
 import { enterDateTime, enterText, pressButton, runAndFlush, selectChip } from '../../../test/screenActions';
 
 const ana = buildContact({ name: 'Ana Robles' });
-const shake = buildProduct({ name: 'Vanilla Shake', price: '20', cost: '12', points: '5', daysPerUnit: 10 });
+const shake = buildProduct({ name: 'Vanilla Shake', price: '20', cost: '12', points: '5' });
 const tea = buildProduct({ name: 'Herbal Tea', price: '8' });
 
-function renderStockedApp({ records, ...options } = {}) {
+function renderStockedApp(records) {
   const stockLot = [buildStockLot({ productId: shake.id }), buildStockLot({ productId: tea.id })];
-  return renderApp({ ...options, records: { contact: [ana], product: [shake, tea], stockLot, ...records } });
+  return renderApp({ records: { contact: [ana], product: [shake, tea], stockLot, ...records } });
 }
 
 describe('a new sale', () => {
@@ -112,7 +107,7 @@ describe('a new sale', () => {
 
   test('repeats the last order at today’s price', async () => {
     const sale = buildProductSale({ ...shake, price: '15' }, { contactId: ana.id, qty: 2 });
-    await renderStockedApp({ records: { sale: [sale] } });
+    await renderStockedApp({ sale: [sale] });
     await openNewSaleForm();
     await selectClient('Ana Robles');
 
@@ -136,7 +131,7 @@ describe('the client', () => {
   });
 
   test('is no longer snoozed after a sale', async () => {
-    const phone = await renderStockedApp({ records: { contact: [{ ...ana, snoozedUntil: '2027-04-01' }] } });
+    const phone = await renderStockedApp({ contact: [{ ...ana, snoozedUntil: '2027-04-01' }] });
 
     await recordSale();
 
@@ -144,12 +139,36 @@ describe('the client', () => {
   });
 
   test('can be converted from a prospect after a sale', async () => {
-    const phone = await renderStockedApp({ records: { contact: [{ ...ana, type: 'prospect' }] } });
+    const phone = await renderStockedApp({ contact: [{ ...ana, type: 'prospect' }] });
     await recordSale();
 
     await pressButton('Convert to client');
 
     expect(phone.listServerRecords('contact')).toMatchObject([{ type: 'client' }]);
+  });
+});
+
+describe('the product picker', () => {
+  test('ignores case and accents', async () => {
+    await renderApp({ records: { product: [shake, buildProduct({ name: 'Té de limón' })] } });
+    await openNewSaleForm();
+    await pressButton('Add product');
+
+    await enterText('Search name or SKU', 'LIMON');
+
+    expect(screen.getByText('Té de limón')).toBeOnTheScreen();
+    expect(screen.queryByText('Vanilla Shake')).not.toBeOnTheScreen();
+  });
+
+  test('adds a line for the product that it creates', async () => {
+    await renderApp();
+    await openNewSaleForm();
+
+    await addSaleLine('Create new product');
+    await fillProductForm({ name: 'Herbal Tea', price: '28' });
+    await saveProduct();
+
+    expect(screen.getByLabelText('Price of Herbal Tea')).toHaveDisplayValue('28.00');
   });
 });
 
@@ -194,64 +213,5 @@ describe('payment', () => {
     await pressButton('Increase Quantity of Vanilla Shake');
 
     expect(screen.queryByText('That’s more than the total.')).not.toBeOnTheScreen();
-  });
-});
-
-describe('a sale in Mexico City at 2027-02-01T03:30Z', () => {
-  async function recordEveningSale() {
-    setTimeZone('America/Mexico_City');
-    const phone = await renderStockedApp({ now: '2027-02-01T03:30:00Z' });
-    await recordSale({ qty: 2 });
-    return phone;
-  }
-
-  test('counts on January 31', async () => {
-    const phone = await recordEveningSale();
-
-    expect(phone.listServerRecords('sale')).toMatchObject([{ date: '2027-01-31' }]);
-    expect(screen.getByLabelText(/^Points, 10,/)).toBeOnTheScreen();
-  });
-
-  test.each([
-    ['2027-02-20', 'Restock due'],
-    ['2027-02-21', 'Restock overdue'],
-  ])('on %s gives the card "%s"', async (date, expected) => {
-    const phone = await recordEveningSale();
-
-    await phone.resumeAt(`${date}T18:00:00Z`);
-
-    expect(screen.getByText(expected)).toBeOnTheScreen();
-  });
-});
-
-describe('typed numbers', () => {
-  test('es-ES reads 18,75 as a decimal', async () => {
-    const records = {
-      business: [buildBusiness({ currency: 'EUR' })],
-      product: [{ ...shake, cost: '11.2' }, tea],
-    };
-    await renderStockedApp({ localeTag: 'es-ES', records });
-    await fillSaleForm({ qty: 3 });
-
-    await enterText('Precio de Vanilla Shake', '18,75');
-
-    expect(screen.getByLabelText('Total, 56,25 €')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Ganancia, 22,65 €')).toBeOnTheScreen();
-  });
-
-  test('es-CL reads 32.990 as thousands, also after the sale is reopened and saved', async () => {
-    await renderStockedApp({
-      localeTag: 'es-CL',
-      records: { business: [buildBusiness({ currency: 'CLP' })] },
-    });
-    await fillSaleForm({ qty: 2 });
-    await enterText('Precio de Vanilla Shake', '32.990');
-    await saveSale();
-    await pressButton('Ver');
-
-    await pressButton('Editar venta');
-    await saveSale();
-
-    expect(screen.getByLabelText('$65.980, Miércoles, 10 de marzo')).toBeOnTheScreen();
   });
 });

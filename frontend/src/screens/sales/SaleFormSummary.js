@@ -10,6 +10,8 @@ import { isNegativeDecimal } from '../../utils/decimal';
 
 // More characters than this do not fit one row in the large variant.
 const MAX_LARGE_CHARACTER_COUNT = 25;
+// The figures shrink, because a second row would cover the focused input above the keyboard of a small phone.
+const TEXT_PROPS = { numberOfLines: 1, adjustsFontSizeToFit: true };
 
 /**
  * The live totals above the submit button.
@@ -19,7 +21,7 @@ export default function SaleFormSummary({ control, preview }) {
   const { t } = useTranslation('sales');
   const { formatCurrency, formatNumber } = useFormatters();
   const { fontScale } = useWindowDimensions();
-  const { isSubmitted, errors } = useFormState({ control });
+  const { isSubmitted } = useFormState({ control });
   const { amount, points, profit } = computeTotals(preview.lines);
 
   const figures = [
@@ -33,19 +35,18 @@ export default function SaleFormSummary({ control, preview }) {
   ];
   const characterCount = figures.map(({ text }) => text).join('').length;
   const variant = characterCount * fontScale > MAX_LARGE_CHARACTER_COUNT ? 'labelStrong' : 'figure';
-  // These errors have no text input to focus, so they can be scrolled out of view.
-  const hasUnfocusedError =
-    preview.hasShortage || Boolean(errors.contactId ?? errors.date ?? errors.paymentStatus);
+  // A line shows its shortage before the submission too, so the refusal needs its own message.
+  const isRefused = isSubmitted && preview.shortageProductIds.length > 0;
 
   return (
-    <Field error={isSubmitted && hasUnfocusedError && t('form.notSaved')} style={styles.summary}>
+    <Field error={isRefused && t('form.notSaved')} style={styles.summary}>
       <View style={styles.figures}>
         {figures.map(({ label, text, color }) => (
-          <View key={label} accessible aria-label={`${label}, ${text}`}>
-            <AppText variant="caption" color="textSecondary">
+          <View key={label} accessible aria-label={`${label}, ${text}`} style={styles.figure}>
+            <AppText variant="caption" color="textSecondary" {...TEXT_PROPS}>
               {label}
             </AppText>
-            <AppText variant={variant} color={color}>
+            <AppText variant={variant} color={color} {...TEXT_PROPS}>
               {text}
             </AppText>
           </View>
@@ -57,5 +58,6 @@ export default function SaleFormSummary({ control, preview }) {
 
 const styles = StyleSheet.create({
   summary: { paddingHorizontal: spacing.xs, paddingBottom: spacing.xs },
-  figures: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.sm },
+  figures: { flexDirection: 'row', justifyContent: 'space-between', columnGap: spacing.sm },
+  figure: { flexShrink: 1 },
 });

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { HeaderTile, HeaderTileRow, ScreenHeader } from '../../components';
+import { ScreenHeader } from '../../components';
 import { hasAppliedPayments } from '../../domain/balances';
 import { getRecord } from '../../domain/records';
 import { computeTotals } from '../../domain/saleTotals';
@@ -18,14 +18,14 @@ function getDeleteMessageKey(records, sale) {
   return hasLaterCount(records, sale) ? 'detail.deleteMessageAfterCount' : 'detail.deleteMessageWithStock';
 }
 
-/** The header of Sale detail: the totals, Edit and Delete. */
-export default function SaleHeader({ sale }) {
+/** The header of Sale detail: the total above `children`, Edit and Delete. */
+export default function SaleHeader({ sale, children }) {
   const { t } = useTranslation('sales');
-  const { formatCurrency, formatFullDate, formatNumber } = useFormatters();
+  const { formatFullDate } = useFormatters();
   const navigation = useNavigation();
   const records = useRecords();
   const deleteRecord = useConfirmedDelete();
-  const { amount, points, profit } = computeTotals(sale.lines);
+  const { amount } = computeTotals(sale.lines);
   // During a long first sync, a sale can arrive on an earlier page than its products.
   const hasProducts = sale.lines.every((line) => getRecord(records, 'product', line.productId));
 
@@ -55,10 +55,7 @@ export default function SaleHeader({ sale }) {
   return (
     <ScreenHeader title={t('detail.title')} onBack={navigation.goBack} actions={actions}>
       <HeaderAmount amount={amount} caption={formatFullDate(sale.date)} />
-      <HeaderTileRow>
-        <HeaderTile label={t('points')} value={formatNumber(points)} />
-        <HeaderTile label={t('profit')} value={formatCurrency(profit)} />
-      </HeaderTileRow>
+      {children}
     </ScreenHeader>
   );
 }

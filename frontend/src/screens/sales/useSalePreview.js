@@ -18,6 +18,7 @@ export function useSalePreview({ control, id }) {
   // Also finds a new sale once it is saved, so that its own units show no shortage while the form closes.
   const savedSale = getRecord(records, 'sale', id);
   const shortages = listStockShortages(records, { lines, deductsStock }, today, savedSale);
+  const shortageProductIds = shortages.map(({ productId }) => productId);
 
   /** Returns null when the sale does not use stock. */
   function getStockStatus(product) {
@@ -26,14 +27,14 @@ export function useSalePreview({ control, id }) {
     }
     return {
       availableCount: countAvailableUnits(records, product, today, savedSale),
-      hasShortage: shortages.some(({ productId }) => productId === product.id),
+      hasShortage: shortageProductIds.includes(product.id),
     };
   }
 
   return {
     lines,
     amountDue: computeAmountDue(lines, getBusiness(records).currency),
-    hasShortage: shortages.length > 0,
+    shortageProductIds,
     getStockStatus,
   };
 }

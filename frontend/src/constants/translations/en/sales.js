@@ -42,7 +42,7 @@ export default {
     unmatchedLines_other: '{{count}} items aren’t among your products. Add them below.',
     paidAmount: 'Amount paid',
     laterPaymentsHint: 'Only what was paid at the sale. Payments you recorded still count.',
-    notSaved: 'Not saved yet. Check what’s marked in red.',
+    notSaved: 'Not saved. Check what’s marked.',
   },
   paymentQuestion: {
     title: 'What was paid?',

@@ -31,7 +31,7 @@ export default {
     editTitle: 'Editar venta',
     save: 'Guardar venta',
     chooseClient: 'Elige un cliente',
-    repeatLastOrder: 'Repetir último pedido',
+    repeatLastOrder: 'Repetir pedido',
     addProduct: 'Agregar producto',
     addStock: 'Agregar existencias',
     quantityLabel: 'Cantidad de {{name}}',
@@ -42,7 +42,7 @@ export default {
     unmatchedLines_other: '{{count}} artículos no están entre tus productos. Agrégalos abajo.',
     paidAmount: 'Monto pagado',
     laterPaymentsHint: 'Solo lo que pagó al comprar. Los pagos que registraste siguen contando.',
-    notSaved: 'Aún no se guarda. Revisa lo marcado en rojo.',
+    notSaved: 'No se guardó. Revisa lo marcado.',
   },
   paymentQuestion: {
     title: '¿Cuánto se pagó?',
