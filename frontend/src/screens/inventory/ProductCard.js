@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks/useFormatters';
 import { joinDetails, preventLineBreaks } from '../../utils/text';
-import ProductCardFrame from './ProductCardFrame';
 import StockBadges from '../shared/StockBadges';
+import ProductCardFrame from './ProductCardFrame';
 import UnitFigure from './UnitFigure';
 
 /** @param {import('../../domain/stock').ProductStock} props.stock */

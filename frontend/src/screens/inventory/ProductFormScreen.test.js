@@ -58,6 +58,12 @@ test('offers to add stock after saving a product without any', async () => {
   expect(screen.getByLabelText('Units, 6')).toBeOnTheScreen();
 });
 
+test('does not ask for an expiry while there are no units', async () => {
+  await renderNewProductForm();
+
+  expect(screen.queryByText('Expiry date')).not.toBeOnTheScreen();
+});
+
 test('asks for the expiry of the first stock', async () => {
   const phone = await renderNewProductForm();
   await fillProductForm();

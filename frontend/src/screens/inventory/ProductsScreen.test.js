@@ -101,9 +101,14 @@ test('switches an open list to Expiring when an expiry notification is tapped', 
   expect(screen.getByRole('radio', { name: 'Expiring' })).toBeChecked();
 });
 
+test('hides an archived product', async () => {
+  await renderProducts(CATALOG);
+
+  expect(queryCard('Spiced Cocoa')).not.toBeOnTheScreen();
+});
+
 test('returns a restored product to the list', async () => {
   await renderProducts(CATALOG);
-  expect(queryCard('Spiced Cocoa')).not.toBeOnTheScreen();
 
   await selectChip('Archived');
   await pressButton('Restore Spiced Cocoa');

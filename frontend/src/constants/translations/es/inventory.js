@@ -24,7 +24,7 @@ export default {
     inStock_other: 'unidades',
     add: 'Agregar producto',
     showAll: 'Ver todos los productos',
-    import: 'Importar lista de precios',
+    import: 'Importar productos',
   },
   empty: {
     all: {
