@@ -6,8 +6,14 @@ import { AppText, Icon, PressableOpacity, ProgressRing } from '../../components'
 import { useBusiness } from '../../hooks/useBusiness';
 
 const MAX_PERCENT = 999;
-// The ring has a fixed size, so its text shrinks to fit at large text sizes.
-const TEXT_PROPS = { color: 'onPrimary', align: 'center', numberOfLines: 1, adjustsFontSizeToFit: true };
+// The ring has a fixed size. At a larger scale its text would overlap the stroke.
+const TEXT_PROPS = {
+  color: 'onPrimary',
+  align: 'center',
+  numberOfLines: 1,
+  adjustsFontSizeToFit: true,
+  maxFontSizeMultiplier: 1.1,
+};
 
 /** The percentage of a GoalProgress, or a link to the business form when the goal is 0. */
 export default function GoalRing({ progress: { percent, ratio } }) {
@@ -35,7 +41,7 @@ export default function GoalRing({ progress: { percent, ratio } }) {
             ? t('goal.overPercent', { percent: MAX_PERCENT })
             : t('goal.percent', { percent })}
         </AppText>
-        <AppText variant="caption" maxFontSizeMultiplier={1.1} {...TEXT_PROPS}>
+        <AppText variant="caption" {...TEXT_PROPS}>
           {t('goal.percentCaption')}
         </AppText>
       </View>

@@ -33,7 +33,9 @@ export default function PartnerRow({ member, month }) {
           onPress={() => navigation.navigate('PartnerPointsForm', { contactId: contact.id, month })}
           style={styles.points}
         >
-          <AppText variant="cardTitle">{formatNumber(points)}</AppText>
+          <AppText variant="cardTitle" numberOfLines={1} adjustsFontSizeToFit style={styles.pointsText}>
+            {formatNumber(points)}
+          </AppText>
           <Icon name="create-outline" size={17} color="primaryText" />
         </PressableOpacity>
       }
@@ -51,4 +53,6 @@ const styles = StyleSheet.create({
     paddingStart: spacing.xs,
     paddingEnd: spacing.sm,
   },
+  // Fits nine digits, and leaves room for the name at large text sizes.
+  pointsText: { maxWidth: 104 },
 });
