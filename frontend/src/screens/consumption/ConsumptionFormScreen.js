@@ -38,7 +38,13 @@ export default function ConsumptionFormScreen({ route }) {
       submitLabel={t('form.save')}
       actions={deleteActions}
     >
-      <FormInput as={ProductField} control={control} name="productId" label={t('inventory:product')} />
+      <FormInput
+        as={ProductField}
+        control={control}
+        name="productId"
+        label={t('inventory:product')}
+        placeholder={t('form.chooseProduct')}
+      />
       <FormInput
         as={StepperCard}
         control={control}

@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { Button, EmptyState, ListSkeleton, Screen, ScreenFooter, ScreenHeader } from '../../components';
-import { spacing } from '../../constants/theme';
 import { listConsumptionHistory, listConsumptionSummaries } from '../../domain/consumption';
 import { groupTimelineByMonth } from '../../domain/timeline';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -56,7 +54,6 @@ export default function ConsumptionScreen({ navigation }) {
             title={t('emptyTitle')}
             message={t('emptyMessage')}
             action={logUseAction}
-            style={styles.emptyState}
           />
         }
       />
@@ -68,7 +65,3 @@ export default function ConsumptionScreen({ navigation }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  emptyState: { marginTop: spacing.xxxl },
-});

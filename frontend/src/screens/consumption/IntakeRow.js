@@ -10,10 +10,10 @@ import ProductTile from '../shared/ProductTile';
 
 /** One record of the consumption history. It opens the form that edits or deletes it. */
 function IntakeRow({ consumption: { id, productId, qty, date } }) {
+  const { t } = useTranslation('inventory');
   const { formatShortDate } = useFormatters();
   const navigation = useNavigation();
   const product = useRecord('product', productId);
-  const { t } = useTranslation('inventory');
 
   return (
     <ListRow

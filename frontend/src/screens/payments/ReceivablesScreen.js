@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, Screen, ScreenHeader } from '../../components';
+import { EmptyState, ListSkeleton, Screen, ScreenHeader } from '../../components';
 import { getReceivables } from '../../domain/balances';
 import { useRecords } from '../../hooks/useRecords';
 import HeaderAmount from '../shared/HeaderAmount';
@@ -31,6 +31,7 @@ export default function ReceivablesScreen({ navigation }) {
         data={debtors}
         keyExtractor={(debtor) => debtor.contact.id}
         renderItem={({ item: debtor }) => <DebtorCard {...debtor} />}
+        skeleton={<ListSkeleton variant="cards" />}
         emptyState={
           <EmptyState
             icon="checkmark-done-outline"

@@ -24,6 +24,7 @@ export default {
   },
   form: {
     editTitle: 'Edit entry',
+    chooseProduct: 'Choose a product',
     quantityHint: 'Units you opened. They come out of your stock.',
     save: 'Save entry',
     saved: 'Entry saved',

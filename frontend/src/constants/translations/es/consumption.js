@@ -24,6 +24,7 @@ export default {
   },
   form: {
     editTitle: 'Editar consumo',
+    chooseProduct: 'Elige un producto',
     quantityHint: 'Unidades que abriste. Salen de tus existencias.',
     save: 'Guardar consumo',
     saved: 'Consumo guardado',
