@@ -1,3 +1,7 @@
+import { addDays, toLocalDate } from 'frontend/src/utils/dates';
+import { buildConsumption, buildProduct } from 'frontend/test/factories';
+
+import { pushRecords } from '../lib/accounts';
 import { createInventoryActions } from '../playwright/inventoryActions';
 import { expect, test } from '../playwright/sceneFixtures';
 
@@ -28,6 +32,22 @@ test('new business', async ({ openLoadingApp, emptyAccount, t, captureScreen }) 
   await captureScreen(page, 'empty');
 
   await actions.pressButton('consumption:logUse');
+  await captureScreen(page, 'log-use');
+
   await actions.pressButton('consumption:form.save');
   await captureScreen(page, 'log-use-error');
+
+  await actions.pressClose();
+  const products = [
+    buildProduct({ daysPerUnit: 10 }),
+    buildProduct({ name: 'Mixer Bottle', daysPerUnit: 0 }),
+  ];
+  const date = addDays(toLocalDate(Date.now()), -12);
+  await pushRecords(emptyAccount, {
+    product: products,
+    consumption: products.map(({ id }) => buildConsumption({ productId: id, date })),
+  });
+  await expect(page.getByText(t('consumption:noRestockDate'))).toBeVisible();
+  await actions.setOffline(true);
+  await captureScreen(page, 'ran-out-offline');
 });

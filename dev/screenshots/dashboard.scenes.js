@@ -12,6 +12,10 @@ function pushSale(account, productFields) {
   return pushRecords(account, { contact: [contact], product: [product], sale: [sale] });
 }
 
+function scrollToHeading(page, name) {
+  return page.getByRole('heading', { name }).evaluate((heading) => heading.parentElement.scrollIntoView());
+}
+
 test('six months', async ({ demoPage: page, t, captureScreen }) => {
   const { openMoreTile, pressButton, scrollBy } = createScreenActions(page, t);
   await openMoreTile('dashboard');
@@ -22,11 +26,14 @@ test('six months', async ({ demoPage: page, t, captureScreen }) => {
   await scrollBy(80);
   await captureScreen(page, 'previous-month');
 
-  await scrollBy(320);
+  await scrollToHeading(page, t('dashboard:partners.title'));
   await captureScreen(page, 'partners');
 
-  await scrollBy(650);
-  await captureScreen(page, 'top-sales');
+  await scrollToHeading(page, t('dashboard:topProducts'));
+  await captureScreen(page, 'top-products');
+
+  await scrollToHeading(page, t('dashboard:topClients'));
+  await captureScreen(page, 'top-clients');
 
   await pressButton(t('dashboard:partners.edit', { name: 'Carmen', pointsText: '' }).split(',')[0]);
   await captureScreen(page, 'partner-form');
@@ -38,13 +45,18 @@ test('six months', async ({ demoPage: page, t, captureScreen }) => {
 
 test('new business', async ({ openLoadingApp, emptyAccount, t, captureScreen }) => {
   const { page, completePull } = await openLoadingApp(emptyAccount);
-  await createScreenActions(page, t).openMoreTile('dashboard');
+  const { openMoreTile, scrollBy } = createScreenActions(page, t);
+  await openMoreTile('dashboard');
   await captureScreen(page, 'loading');
 
   await completePull();
   await expect(page.getByText(t('dashboard:chart.empty'))).toBeVisible();
   await captureScreen(page, 'no-data');
 
+  await scrollBy(2000);
+  await captureScreen(page, 'no-partners-or-sales');
+
+  await scrollBy(-2000);
   await pushSale(emptyAccount, { points: '98765432100' });
   await expect(page.getByText(t('dashboard:goal.reached'))).toBeVisible();
   await captureScreen(page, 'one-very-large-month');
@@ -54,7 +66,11 @@ test('goal of 0 and a loss', async ({ openApp, backend, t, captureScreen }) => {
   const account = await createOwner(backend, { pointsGoal: 0 });
   await pushSale(account, { price: '20', cost: '64.5', points: '23.95' });
   const page = await openApp(account);
-  await createScreenActions(page, t).openMoreTile('dashboard');
+  const { openMoreTile, setOffline } = createScreenActions(page, t);
+  await openMoreTile('dashboard');
   await expect(page.getByText(t('dashboard:chart.title'))).toBeVisible();
   await captureScreen(page, 'no-goal-and-loss');
+
+  await setOffline(true);
+  await captureScreen(page, 'offline');
 });

@@ -1,6 +1,7 @@
+import { toLocalDate } from 'frontend/src/utils/dates';
 import { buildContact, buildProduct, buildProductSale } from 'frontend/test/factories';
 
-import { pushRecords } from '../lib/accounts';
+import { deleteRecord, pushRecords } from '../lib/accounts';
 import { createInventoryActions } from '../playwright/inventoryActions';
 import { expect, test } from '../playwright/sceneFixtures';
 
@@ -23,6 +24,10 @@ test('list', async ({ demoPage: page, t, captureScreen }) => {
   await captureScreen(page, 'detail-archived');
 
   await actions.goBack();
+  await actions.pressRow(t('inventory:archive.restore'));
+  await actions.waitUntilHidden('inventory:archive.restored');
+  await captureScreen(page, 'empty-archived');
+
   await actions.selectFilter('all');
   await actions.openProduct('Spa Gift Set');
   await captureScreen(page, 'detail-expired');
@@ -30,7 +35,7 @@ test('list', async ({ demoPage: page, t, captureScreen }) => {
   await actions.pressRow(t('inventory:removal.writeOff'));
   await captureScreen(page, 'write-off');
 
-  await page.context().setOffline(true);
+  await actions.setOffline(true);
   await actions.pressButton('save');
   await expect(page.getByText(t('inventory:removal.reason'))).toHaveCount(0);
   await actions.goBack();
@@ -85,6 +90,46 @@ test('detail', async ({ demoPage: page, t, captureScreen }) => {
   await captureScreen(page, 'edit-lot');
 });
 
+test('adjustments', async ({ demoPage: page, demoAccount, t, captureScreen }) => {
+  const actions = createInventoryActions(page, t);
+  await actions.openMoreTile('products');
+  await actions.openProduct('Spa Gift Set');
+  await actions.pressButton('inventory:removal.action');
+  await captureScreen(page, 'removal');
+
+  await actions.fillField('quantity', '9');
+  await actions.pressButton('save');
+  await captureScreen(page, 'removal-error');
+
+  await actions.fillField('quantity', '3');
+  await actions.pressButton('save');
+  await expect(page.getByText(t('inventory:removal.reason'))).toHaveCount(0);
+  await actions.scrollBy(360);
+  await actions.waitUntilHidden('inventory:adjustment.saved');
+  await actions.pressRow(t('inventory:lot.showEmpty', { count: 2 }));
+  await captureScreen(page, 'detail-empty-lots');
+
+  await actions.pressRow('−3');
+  await captureScreen(page, 'edit-removal');
+
+  await actions.pressButton('inventory:adjustment.delete');
+  await captureScreen(page, 'delete-removal');
+
+  await actions.pressButton('cancel');
+  await expect(page.getByRole('alertdialog')).toHaveCount(0);
+  await actions.pressClose();
+  await actions.pressRow(`1 ${t('inventory:lot.left', { count: 1 })}`);
+  await captureScreen(page, 'lot-menu-expired');
+
+  await actions.pressRow(t('inventory:lot.edit'));
+  await expect(page.getByText(t('inventory:lotForm.save'))).toBeVisible();
+  const today = toLocalDate(Date.now());
+  const expiredLot = demoAccount.records.stockLot.find(({ expiresOn }) => expiresOn && expiresOn < today);
+  await deleteRecord(demoAccount.coOwner, 'stockLot', expiredLot.id);
+  await expect(page.getByText(t('deletedRecord.title'))).toBeVisible();
+  await captureScreen(page, 'edit-lot-deleted');
+});
+
 test('new business', async ({ openLoadingApp, emptyAccount, t, captureScreen }) => {
   const { page, completePull } = await openLoadingApp(emptyAccount);
   const actions = createInventoryActions(page, t);
@@ -110,6 +155,7 @@ test('new business', async ({ openLoadingApp, emptyAccount, t, captureScreen }) 
 
   await actions.pressButton('inventory:productForm.save');
   await actions.selectFilter('expiring');
+  await actions.waitUntilHidden('inventory:productForm.saved');
   await captureScreen(page, 'empty-expiring');
 
   await actions.selectFilter('toOrder');
@@ -120,8 +166,10 @@ test('new business', async ({ openLoadingApp, emptyAccount, t, captureScreen }) 
   await pushRecords(emptyAccount, { contact: [contact], product: [product] });
   await actions.selectFilter('all');
   await actions.openProduct(product.name);
+  await page.getByText(t('inventory:detail.emptyMessage')).scrollIntoViewIfNeeded();
   await captureScreen(page, 'detail-empty');
 
+  await actions.scrollBy(-2000);
   await actions.pressButton('inventory:productForm.editTitle');
   await expect(page.getByText(t('inventory:productForm.save'))).toBeVisible();
   await captureScreen(page, 'edit-product');
@@ -132,6 +180,10 @@ test('new business', async ({ openLoadingApp, emptyAccount, t, captureScreen }) 
   await expect(page.getByText(t('inventory:detail.oversoldNotice', { count: 2 }))).toBeVisible();
   await captureScreen(page, 'detail-oversold');
 
+  await actions.pressButton('inventory:addStock');
+  await captureScreen(page, 'add-lot-oversold');
+
+  await actions.pressClose();
   await actions.goBack();
   await captureScreen(page, 'list-oversold');
 });
