@@ -11,6 +11,8 @@ function buildPlatformProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testEnvironmentOptions: { customExportConditions: ['require', 'react-native'] },
+    // The preset's mocks store their arguments, which would keep the app of every earlier test in memory.
+    clearMocks: true,
     // fflate keeps the queueMicrotask that it finds on import. A fake one would belong to an earlier test.
     fakeTimers: { doNotFake: ['queueMicrotask'] },
     testMatch: ['<rootDir>/**/*.test.js'],

@@ -9,10 +9,7 @@ function recordRender(id, _phase, durationMs) {
   renders.push({ id, durationMs });
 }
 
-/**
- * Gives React `readTimeMs` as its clock, and lists the height of a phone. The preset's clock is a mock that
- * stores every call and counts whole milliseconds. Call this before the first launch.
- */
+/** Gives React `readTimeMs` as its clock, and lists the height of a phone. Call this before the first launch. */
 export function setUpProfiling(readTimeMs = Date.now) {
   performance.now = readTimeMs;
   const listLayout = jest.requireMock('@shopify/flash-list/dist/recyclerview/utils/measureLayout');

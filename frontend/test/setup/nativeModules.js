@@ -21,3 +21,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 });
 
 setUpTests();
+
+// The preset's clock is a mock that stores every call, and React reads it for each component.
+performance.now = Date.now;
