@@ -15,7 +15,7 @@ export default function HeadingRow({ detail, action, style, children }) {
         </AppText>
       ) : null}
       {action && (
-        <PressableOpacity onPress={action.onPress} style={styles.trailing}>
+        <PressableOpacity onPress={action.onPress} style={[styles.trailing, styles.action]}>
           <AppText variant="labelStrong" color="primaryText" align="right">
             {action.label}
           </AppText>
@@ -37,4 +37,5 @@ const styles = StyleSheet.create({
   rowWithAction: { marginVertical: -spacing.sm },
   heading: { flex: 1 },
   trailing: { maxWidth: '60%' },
+  action: { paddingVertical: spacing.sm },
 });

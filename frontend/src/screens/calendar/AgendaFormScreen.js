@@ -30,13 +30,7 @@ export default function AgendaFormScreen({ entity, form, children }) {
       {record?.status === 'done' && <Banner tone="teal" icon="checkmark-circle" text={t('doneNotice')} />}
       {record?.status === 'cancelled' && <Banner icon="close-circle" text={t('cancelledNotice')} />}
       {children}
-      <FormInput
-        as={ContactField}
-        control={control}
-        name="contactId"
-        label={t('common:optionalLabel', { label: t('contact') })}
-        isOptional
-      />
+      <FormInput as={ContactField} control={control} name="contactId" label={t('contact')} isOptional />
       <FormInput as={DateField} control={control} name="date" label={t('common:date')} />
       <FormInput
         as={TimeField}

@@ -79,7 +79,7 @@ export default function ContactFormScreen({ route }) {
         control={control}
         name="sponsorId"
         type="partner"
-        label={getOptionalLabel('details.sponsor')}
+        label={t('details.sponsor')}
         icon="git-network-outline"
         placeholder={t('form.sponsorPlaceholder')}
         isOptional

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { SelectField } from '../../components';
 import { useRecord } from '../../hooks/useRecord';
@@ -8,7 +9,7 @@ import { useRecord } from '../../hooks/useRecord';
  * @param {ElementType} [props.as] The control, which takes the props of SelectField.
  * @param {(pickerProps: object) => ReactNode} props.renderPicker
  * @param {string} [props.deletedName] Shown when the record was deleted.
- * @param {boolean} [props.isOptional] Shows a button that clears the value.
+ * @param {boolean} [props.isOptional] Says so in the label, and shows a button that clears the value.
  */
 export default function RecordField({
   as: Select = SelectField,
@@ -21,6 +22,7 @@ export default function RecordField({
   isOptional,
   ...selectProps
 }) {
+  const { t } = useTranslation();
   const record = useRecord(entity, value);
   const [isPickerVisible, setIsPickerVisible] = useState(false);
 
@@ -28,7 +30,7 @@ export default function RecordField({
     <>
       <Select
         {...selectProps}
-        label={label}
+        label={isOptional ? t('optionalLabel', { label }) : label}
         value={value && (record?.name ?? deletedName)}
         onPress={() => setIsPickerVisible(true)}
         onClear={isOptional ? () => onChange(null) : undefined}

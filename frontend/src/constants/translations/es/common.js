@@ -33,7 +33,7 @@ export default {
   },
   crashMessage: 'Todo lo que guardaste sigue en este teléfono.',
   contactPicker: {
-    search: 'Busca nombre, teléfono o notas',
+    search: 'Nombre, teléfono o notas',
     emptyTitle: 'Aún no hay contactos',
     emptyMessage: 'Crea uno aquí abajo y quedará elegido.',
     create: 'Crear contacto nuevo',
