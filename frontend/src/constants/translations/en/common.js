@@ -35,13 +35,13 @@ export default {
   contactPicker: {
     search: 'Search name, phone or notes',
     emptyTitle: 'No contacts yet',
-    emptyMessage: 'Create one below, and it’s selected for you.',
+    emptyMessage: 'Create your first one below.',
     create: 'Create new contact',
   },
   productPicker: {
     search: 'Search name or SKU',
     emptyTitle: 'No products yet',
-    emptyMessage: 'Create one below, and it’s selected for you.',
+    emptyMessage: 'Create your first one below.',
     create: 'Create new product',
   },
   inStock: '{{unitCount}} in stock',

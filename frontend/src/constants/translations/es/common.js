@@ -35,13 +35,13 @@ export default {
   contactPicker: {
     search: 'Nombre, teléfono o notas',
     emptyTitle: 'Aún no hay contactos',
-    emptyMessage: 'Crea uno aquí abajo y quedará elegido.',
+    emptyMessage: 'Crea el primero aquí abajo.',
     create: 'Crear contacto nuevo',
   },
   productPicker: {
     search: 'Busca nombre o SKU',
     emptyTitle: 'Aún no hay productos',
-    emptyMessage: 'Crea uno aquí abajo y quedará elegido.',
+    emptyMessage: 'Crea el primero aquí abajo.',
     create: 'Crear producto nuevo',
   },
   inStock: '{{unitCount}} en existencia',
