@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput } from 'react-native';
+import { Platform, StyleSheet, TextInput } from 'react-native';
 
 import { sizes, typography } from '../constants/theme';
 import { useTheme } from '../hooks/useTheme';
@@ -12,6 +12,7 @@ import { useTheme } from '../hooks/useTheme';
 export default function AppTextInput({
   color = 'text',
   placeholderColor = 'placeholder',
+  selectionColor,
   style,
   ...inputProps
 }) {
@@ -21,6 +22,8 @@ export default function AppTextInput({
     <TextInput
       placeholderTextColor={colors[placeholderColor]}
       cursorColor={colors[color]}
+      // Android takes its selection color from the native theme.
+      selectionColor={selectionColor ?? Platform.select({ ios: colors.primaryText })}
       keyboardAppearance={isDark ? 'dark' : 'light'}
       // iOS number pads have no return key. This label adds one in a bar above them.
       inputAccessoryViewButtonLabel={t(inputProps.enterKeyHint === 'next' ? 'next' : 'done')}

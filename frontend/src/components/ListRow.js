@@ -68,7 +68,13 @@ export default function ListRow({
           </View>
         ) : null}
       </View>
-      {chevron && <Icon name={chevron === 'down' ? 'chevron-down' : 'chevron-forward'} size={18} />}
+      {chevron && (
+        <Icon
+          name={chevron === 'down' ? 'chevron-down' : 'chevron-forward'}
+          size={18}
+          style={disabledStyle}
+        />
+      )}
     </>
   );
 
