@@ -12,11 +12,16 @@ import { useFormatters } from '../../hooks/useFormatters';
 const CHARACTER_WIDTH = 9;
 // The padding of the price input and the remove button beside it.
 const PRICE_FIXED_WIDTH = 88;
-// The gutters, the card's padding and the stepper.
-const ROW_FIXED_WIDTH = 206;
+// The gutters and the card's padding.
+const ROW_INSET_WIDTH = 52;
+// Includes the gap before the price.
+const STEPPER_WIDTH = 154;
 const SUFFIX_WIDTH = 38;
 
-/** The quantity, price and remove button of a line. A long price first drops "each", then takes its own row. */
+/**
+ * The quantity, price and remove button of a line. A long price drops its "each" suffix to stay beside the
+ * stepper. A longer one wraps to its own row, where the suffix fits again.
+ */
 export default function LineInputs({ control, index, productName: name, onRemove }) {
   const { t } = useTranslation('sales');
   const { currencySymbol } = useFormatters();
@@ -25,7 +30,10 @@ export default function LineInputs({ control, index, productName: name, onRemove
   const [initialPrice] = useState(useWatch({ control, name: `lines.${index}.unitPrice` }));
   const textWidth = (currencySymbol.length + initialPrice.length) * CHARACTER_WIDTH * fontScale;
   const priceWidth = PRICE_FIXED_WIDTH + textWidth;
-  const hasSuffix = ROW_FIXED_WIDTH + priceWidth + SUFFIX_WIDTH * fontScale <= windowWidth;
+  const rowWidth = windowWidth - ROW_INSET_WIDTH;
+  const isWrapped = STEPPER_WIDTH + priceWidth > rowWidth;
+  const availableWidth = isWrapped ? rowWidth : rowWidth - STEPPER_WIDTH;
+  const hasSuffix = priceWidth + SUFFIX_WIDTH * fontScale <= availableWidth;
 
   return (
     <View style={styles.row}>
