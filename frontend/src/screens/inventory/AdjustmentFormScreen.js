@@ -31,6 +31,8 @@ export default function AdjustmentFormScreen({ route }) {
   if (!lotStatus) {
     return <DeletedRecordScreen title={title} onBack={form.closeScreen} />;
   }
+  // `remainingCount` already excludes the units of a saved removal, so it is the limit of a new one only.
+  const removalHint = !original && t('removal.quantityHint', { count: lotStatus.remainingCount });
   return (
     <FormScreen
       form={form}
@@ -66,7 +68,7 @@ export default function AdjustmentFormScreen({ route }) {
             control={control}
             name="qty"
             label={t('common:quantity')}
-            hint={t('removal.quantityHint', { count: lotStatus.remainingCount })}
+            hint={removalHint}
           />
         </>
       )}

@@ -52,6 +52,14 @@ test('removes damaged units', async () => {
   ]);
 });
 
+test('shows the remaining units of the lot for a new removal', async () => {
+  await renderDetail();
+
+  await pressButton('Gift or damage');
+
+  expect(screen.getByText('This lot has 10 units left.')).toBeOnTheScreen();
+});
+
 test('refuses to remove more than the lot has', async () => {
   await renderDetail();
 
@@ -83,6 +91,15 @@ test('says so when another phone deletes the lot', async () => {
 
 describe('a mistaken gift', () => {
   const stockAdjustment = [buildStockAdjustment({ lotId: lot.id, reason: 'gift', qty: 10 })];
+
+  test('opens without the remaining units, which exclude its own', async () => {
+    await renderDetail({ stockAdjustment });
+
+    await pressButton('Gift');
+
+    expect(screen.getByLabelText('Quantity')).toHaveDisplayValue('10');
+    expect(screen.queryByText(/^This lot has/)).not.toBeOnTheScreen();
+  });
 
   test('is corrected from the history', async () => {
     await renderDetail({ stockAdjustment });
