@@ -23,7 +23,7 @@ export default {
     willBeSettled: 'This pays off everything they owe.',
     unpaidSales: 'Goes toward',
     oldestFirst: 'Oldest first',
-    saleOfDate: 'Sale of {{date}}',
+    saleOfDate: 'Sale on {{date}}',
     covered: 'Paid off',
     remaining: '{{amount}} left',
     moreSales_one: 'And {{count}} more sale',

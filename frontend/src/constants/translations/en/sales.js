@@ -67,7 +67,7 @@ export default {
     deleteMessageWithStock: 'Its points and profit come off your totals, and its items go back into stock.',
     deleteMessageAfterCount:
       'Its points and profit come off your totals. You counted stock after this sale, so count again if its items came back.',
-    deletePaymentsNote: 'The payments you recorded stay in the client’s favor.',
+    deletePaymentsNote: 'The payments you recorded stay as the client’s credit.',
     deleted: 'Sale deleted',
   },
   receipt: {

@@ -4,7 +4,7 @@ export default {
   logUseHint: 'Unidades que abriste para ti',
   logUseOf: 'Registrar consumo de {{name}}',
   usedThisMonth: 'Usado este mes',
-  nextRestock: 'Toca reponer',
+  nextRestock: 'Cuándo reponer',
   restockNow: 'Ahora',
   products: 'Tus productos',
   usedCount_one: '{{count}} unidad usada',

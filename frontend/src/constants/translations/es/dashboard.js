@@ -36,7 +36,7 @@ export default {
     title: 'Socios',
     seeTeam: 'Ver equipo',
     edit: 'Editar rango y puntos de {{name}}, {{pointsText}}',
-    emptyTitle: 'Agrega tu primer socio',
+    emptyTitle: 'Agrega a tu primer socio',
     emptyMessage: 'Sigue aquí su rango y sus puntos',
   },
   topProducts: 'Productos más vendidos',

@@ -7,7 +7,7 @@ export default {
   profit: 'Ganancia',
   shippedByCompany: 'Lo envía mi empresa',
   shippedByCompanyHint: 'No usa tus existencias',
-  paymentStatus: { paid: 'Pagada', partial: 'Pago parcial', unpaid: 'Sin pagar' },
+  paymentStatus: { paid: 'Pagado', partial: 'Pago parcial', unpaid: 'Sin pagar' },
   unpaidAmount: '{{amount}} sin pagar',
   leftToPay: 'Falta pagar {{amount}}',
   unknownProduct: 'Producto',
