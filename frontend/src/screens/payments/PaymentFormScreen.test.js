@@ -81,6 +81,18 @@ describe('a new payment', () => {
     expect(screen.getByText('$15 left')).toBeOnTheScreen();
   });
 
+  test('lists ten unpaid sales and counts the rest', async () => {
+    const unpaidSales = Array.from({ length: 12 }, () =>
+      buildProductSale(shake, { contactId: ana.id, unpaidAmount: '20' }),
+    );
+    await renderApp({ records: { contact: [ana], product: [shake], sale: unpaidSales } });
+
+    await openPaymentForm();
+
+    expect(screen.getAllByText(/^Sale on /)).toHaveLength(10);
+    expect(screen.getByText('And 2 more sales')).toBeOnTheScreen();
+  });
+
   test('says that an overpayment becomes credit', async () => {
     await renderAppWithDebt();
     await openPaymentForm();

@@ -42,6 +42,7 @@ export default function UnpaidSales({ before, after }) {
         ))}
         {saleCount > MAX_ROW_COUNT && (
           <ListRow
+            leading={<IconTile icon="ellipsis-horizontal" tone="gray" />}
             title={t('form.moreSales', { count: saleCount - MAX_ROW_COUNT })}
             titleColor="textSecondary"
           />
