@@ -130,6 +130,22 @@ test('adjustments', async ({ demoPage: page, demoAccount, t, captureScreen }) =>
   await captureScreen(page, 'edit-lot-deleted');
 });
 
+test('product during the first sync', async ({ openLoadingApp, emptyAccount, t, captureScreen }) => {
+  const { page } = await openLoadingApp(emptyAccount);
+  const actions = createInventoryActions(page, t);
+  await actions.openMoreTile('products');
+  await actions.pressButton('inventory:productForm.newTitle');
+  await actions.fillField('inventory:fields.name', 'Mixer Bottle');
+  await actions.fillField('inventory:fields.price', '9');
+  await actions.fillField('inventory:fields.cost', '4');
+  await actions.pressButton('inventory:productForm.save');
+
+  await actions.openProduct('Mixer Bottle');
+  await actions.waitUntilHidden('inventory:productForm.saved');
+  await actions.scrollBy(2000);
+  await captureScreen(page, 'detail-loading');
+});
+
 test('new business', async ({ openLoadingApp, emptyAccount, t, captureScreen }) => {
   const { page, completePull } = await openLoadingApp(emptyAccount);
   const actions = createInventoryActions(page, t);

@@ -1,4 +1,4 @@
-import { toLocalDate } from 'frontend/src/utils/dates';
+import { addDays, toLocalDate } from 'frontend/src/utils/dates';
 import {
   buildContact,
   buildPayment,
@@ -176,6 +176,40 @@ test('new business', async ({ openLoadingApp, emptyAccount, t, captureScreen }) 
   await getButton(page, t('sales:form.newTitle')).click();
   await getButton(page, t('sales:form.addProduct')).click();
   await captureScreen(page, 'form-product-picker-empty');
+});
+
+test('receivables during the first sync', async ({ openLoadingApp, emptyAccount, t, captureScreen }) => {
+  const { page } = await openLoadingApp(emptyAccount);
+  // Sales and the Dashboard have no link to this screen until their records have arrived.
+  const chat = createChatActions(page, t);
+  await chat.openChat();
+  await chat.askAssistant(t('assistant:suggestions.balances'));
+  await getRow(page, t('payments:receivables.emptyTitle')).click();
+  await expect(getButton(page, t('payments:receivables.add'))).toBeVisible();
+  await captureScreen(page, 'receivables-loading');
+});
+
+test('many unpaid sales', async ({ demoPage: page, demoAccount, t, captureScreen }) => {
+  const contact = buildContact({ name: 'Zoe Marín' });
+  const [product] = demoAccount.records.product;
+  const today = toLocalDate(Date.now());
+  const sales = Array.from({ length: 12 }, (_, index) =>
+    buildProductSale(product, {
+      contactId: contact.id,
+      date: addDays(today, -index),
+      unpaidAmount: product.price,
+    }),
+  );
+  await pushRecords(demoAccount, { contact: [contact], sale: sales });
+  await openSales(page, t);
+  await getRow(page, contact.name).click();
+  await getButton(page, t('payments:recordPayment')).click();
+  await expect(page.getByText(t('payments:form.oldestFirst'))).toBeVisible();
+  await captureScreen(page, 'payment-many-sales');
+
+  await createScreenActions(page, t).scrollBy(2000);
+  await expect(page.getByText(t('payments:form.moreSales', { count: 2 }))).toBeInViewport();
+  await captureScreen(page, 'payment-more-sales');
 });
 
 test('settled debt', async ({ emptyPage: page, emptyAccount, t, captureScreen }) => {
