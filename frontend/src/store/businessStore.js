@@ -128,6 +128,7 @@ export async function openBusinessStore(services, { user, business }) {
     const isNewContact = change?.entity === 'contact' && change.op === 'create';
     if (isNewContact && queue.hasDependents(change.payload.id)) {
       await saveEdits([buildDelete('contact', change.payload.id)]);
+      await queue.requeueCorrected();
     } else {
       await queue.discardChange(changeId);
     }
