@@ -74,11 +74,12 @@ test('marking one card contacted re-renders no other card', async () => {
 });
 
 test('typing in a form re-renders no list', async () => {
-  await openTab('Contacts');
+  const shownIds = await listRenderedIds('list', () => openTab('Contacts'));
   await openRoute('ContactForm');
 
   const renderedIds = await listRenderedIds('list', () => enterText('Name', 'Diana'));
 
+  expect(shownIds).toEqual(['list']);
   expect(renderedIds).toEqual([]);
 });
 

@@ -81,6 +81,15 @@ test('schedules notifications after the banner obtains the permission', async ()
   expect(findReminderNotification(phone)).toBeDefined();
 });
 
+test('offers the system settings after the user denies the prompt', async () => {
+  const phone = await renderWithPermission('undetermined');
+  phone.services.push.setPromptResponse('denied');
+
+  await pressButton('Turn on');
+
+  expect(screen.getByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
+});
+
 test('opens the system settings from the banner when the permission is denied', async () => {
   const phone = await renderWithPermission('denied');
 

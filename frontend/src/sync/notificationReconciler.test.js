@@ -31,7 +31,7 @@ function createTestReconciler({ now = '2027-03-10T15:00:00.000Z', permissionStat
     return { reconcile: (records) => reconcile(records, formatters), cancelAll };
   }
 
-  return { push, reconciler: restartReconciler(), restartReconciler };
+  return { push, keyValueStorage, reconciler: restartReconciler(), restartReconciler };
 }
 
 const listDeliveredBodies = (push) => push.getDelivered().map((notification) => notification.body);
@@ -202,6 +202,16 @@ describe('an expiry alert is shown exactly once', () => {
     setTimeZone('America/Mexico_City');
     await reconciler.reconcile(lotRecords);
     push.advanceTimeTo('2027-03-11T20:00:00.000Z');
+
+    expect(listDeliveredBodies(push)).toEqual(EXPECTED_BODIES);
+  });
+
+  test('when the stored alerts are unreadable', async () => {
+    const { push, keyValueStorage, reconciler, restartReconciler } = createTestReconciler();
+    await keyValueStorage.setItem('holadia:expiryAlerts', '[{');
+
+    await reconciler.reconcile(lotRecords);
+    await restartReconciler().reconcile(lotRecords);
 
     expect(listDeliveredBodies(push)).toEqual(EXPECTED_BODIES);
   });

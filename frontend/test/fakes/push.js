@@ -13,15 +13,15 @@ const PERMISSIONS_BY_STATUS = {
  * @param {object} options
  * @param {object} options.clock A fake clock.
  * @param {'undetermined' | 'granted' | 'denied'} [options.permissionStatus]
- * @param {'granted' | 'denied'} [options.promptResponse] What the user answers to the system prompt.
  */
-export function createFakePush({ clock, permissionStatus = 'granted', promptResponse = 'granted' }) {
+export function createFakePush({ clock, permissionStatus = 'granted' }) {
   const calls = [];
   const pendingById = new Map();
   const delivered = [];
   const dropped = new Set();
   const tapListeners = new Set();
   let currentStatus = permissionStatus;
+  let promptResponse = 'granted';
   let launchTarget = null;
 
   const hasPassed = (at) => Date.parse(at) <= clock.getTime();
@@ -114,6 +114,10 @@ export function createFakePush({ clock, permissionStatus = 'granted', promptResp
     /** Changes the permission as the system settings do. */
     setPermissionStatus(status) {
       currentStatus = status;
+    },
+    /** Sets the user's answer to the system prompt: 'granted' or 'denied'. */
+    setPromptResponse(status) {
+      promptResponse = status;
     },
     /** With no subscriber, the tap is a cold start and goes to the first one. */
     tapNotification({ target }) {
