@@ -4,13 +4,9 @@ import os from 'node:os';
 import path from 'node:path';
 import { after, before, describe, test } from 'node:test';
 
+import { pullRecords } from '../lib/accounts';
 import { startTestBackend } from '../lib/testBackend';
 import { openDemoAccount } from './demoAccount';
-
-async function pullRecords(account, entity) {
-  const { changes } = await account.api.pullChanges();
-  return changes.filter((change) => change.entity === entity).map(({ payload }) => payload);
-}
 
 describe('openDemoAccount', () => {
   let backend;

@@ -4,11 +4,11 @@ import { describe, test } from 'node:test';
 import { getReceivables } from 'frontend/src/domain/balances';
 import { listChartPoints } from 'frontend/src/domain/dashboard';
 import { listInventory } from 'frontend/src/domain/inventory';
-import { listMyDayCards } from 'frontend/test/myDayCards';
 import { createRecords } from 'frontend/src/domain/records';
 import { listTeam } from 'frontend/src/domain/team';
 import { getMonth } from 'frontend/src/utils/dates';
 import { buildBusiness } from 'frontend/test/factories';
+import { listMyDayCards } from 'frontend/test/myDayCards';
 
 import { buildDemoDataset } from './demoDataset';
 

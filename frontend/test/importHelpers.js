@@ -3,18 +3,14 @@ import { detectColumnFormats } from '../src/domain/import/columnFormats';
 import { planImport } from '../src/domain/import/importPlan';
 import { createRowReader } from '../src/domain/import/rowReader';
 import { listPossibleTotalFields } from '../src/domain/import/rowTotalColumns';
-import { createRecords, getRecord, updateRecords } from '../src/domain/records';
+import { getRecord, updateRecords } from '../src/domain/records';
 import { readTables } from '../src/services/spreadsheets/readTables';
 import { applyChange } from '../src/store/changes';
-import { buildBusiness, generateTestId } from './factories';
+import { generateTestId } from './factories';
 import { buildPickedFile } from './fakes/filePicker';
 
 export const TODAY = '2027-03-10';
 export const NOW = '2027-03-10T12:00:00.000Z';
-
-export function createBusinessRecords(recordLists) {
-  return createRecords({ business: [buildBusiness()], ...recordLists });
-}
 
 export function applyEdits(records, edits) {
   return edits.reduce((current, edit) => {

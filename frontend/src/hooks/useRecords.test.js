@@ -11,7 +11,7 @@ import { useRecords } from './useRecords';
 import { useSaveEdits } from './useSaveEdits';
 
 /** Renders a screen that counts contacts, and then saves one. */
-async function renderAndSave({ isFocused }) {
+async function saveContactOnScreen({ isFocused }) {
   const { device } = await startSyncScenario();
   await device.stop();
   const navigation = { isFocused: () => isFocused, addListener: jest.fn(() => jest.fn()) };
@@ -36,19 +36,19 @@ async function renderAndSave({ isFocused }) {
 beforeEach(() => jest.useFakeTimers());
 
 test('updates a focused screen after a save', async () => {
-  const { result } = await renderAndSave({ isFocused: true });
+  const { result } = await saveContactOnScreen({ isFocused: true });
 
   expect(result.current.contactCount).toBe(1);
 });
 
 test('does not update a hidden screen after a save', async () => {
-  const { result } = await renderAndSave({ isFocused: false });
+  const { result } = await saveContactOnScreen({ isFocused: false });
 
   expect(result.current.contactCount).toBe(0);
 });
 
 test('updates a hidden screen when it gains focus', async () => {
-  const { result, emitFocus } = await renderAndSave({ isFocused: false });
+  const { result, emitFocus } = await saveContactOnScreen({ isFocused: false });
 
   act(emitFocus);
 

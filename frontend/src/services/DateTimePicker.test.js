@@ -82,7 +82,7 @@ describe('on Android', () => {
 describe('on iOS', () => {
   setUpPlatform('ios');
 
-  async function selectThenPress(name, props) {
+  async function pressButtonAfterSelection(name, props) {
     await renderComponent(buildPicker(props));
     await fireEventAsync(
       screen.getByLabelText('Date'),
@@ -94,19 +94,19 @@ describe('on iOS', () => {
   }
 
   test('Done confirms the selected local date', async () => {
-    await selectThenPress('Done');
+    await pressButtonAfterSelection('Done');
 
     expect(onConfirm).toHaveBeenCalledWith('2027-03-12');
   });
 
   test('Done confirms the selected local time', async () => {
-    await selectThenPress('Done', { mode: 'time', value: '08:00' });
+    await pressButtonAfterSelection('Done', { mode: 'time', value: '08:00' });
 
     expect(onConfirm).toHaveBeenCalledWith('21:30');
   });
 
   test('Close discards the selection', async () => {
-    await selectThenPress('Close');
+    await pressButtonAfterSelection('Close');
 
     expect(onDismiss).toHaveBeenCalledTimes(1);
     expect(onConfirm).not.toHaveBeenCalled();

@@ -70,7 +70,7 @@ describe('sign-in', () => {
     expect(restartedDevice.getSession().isOnboardingPending).toBe(false);
   });
 
-  test('deletes a token that survived a reinstall', async () => {
+  test('deletes the token of a previous installation', async () => {
     const { device } = await startSyncScenario();
     await device.stop();
 

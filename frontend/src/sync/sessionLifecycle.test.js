@@ -22,7 +22,7 @@ async function reconnectDevice(device) {
 beforeEach(() => jest.useFakeTimers());
 
 describe('expired session', () => {
-  async function startExpired() {
+  async function startWithExpiredSession() {
     const scenario = await startWithUnsentChange();
     scenario.server.expireSessions(CO_OWNER_EMAIL);
     await reconnectDevice(scenario.device);
@@ -30,7 +30,7 @@ describe('expired session', () => {
   }
 
   test('allows offline work after a restart', async () => {
-    const device = await restartDevice((await startExpired()).device);
+    const device = await restartDevice((await startWithExpiredSession()).device);
 
     await device.saveEdits([buildCreate('contact', buildContact())]);
 
@@ -39,7 +39,7 @@ describe('expired session', () => {
   });
 
   test('sends the queue after the same user signs in again', async () => {
-    const { device, signInWithCode, listServerRecords } = await startExpired();
+    const { device, signInWithCode, listServerRecords } = await startWithExpiredSession();
 
     await signInWithCode(device, CO_OWNER_EMAIL);
 
@@ -48,7 +48,7 @@ describe('expired session', () => {
   });
 
   test('neither sends nor shows the queue when another user signs in', async () => {
-    const { device, signInWithCode, listServerRecords } = await startExpired();
+    const { device, signInWithCode, listServerRecords } = await startWithExpiredSession();
 
     await signInWithCode(device, OWNER_EMAIL);
 
@@ -57,7 +57,7 @@ describe('expired session', () => {
   });
 
   test('keeps the queue while another user signs in and out', async () => {
-    const { device, signInWithCode, listServerRecords } = await startExpired();
+    const { device, signInWithCode, listServerRecords } = await startWithExpiredSession();
     await signInWithCode(device, OWNER_EMAIL);
     await device.signOut();
 
@@ -67,7 +67,7 @@ describe('expired session', () => {
   });
 
   test('does not send the queue when another user’s sign-in is interrupted', async () => {
-    const { device, signInWithCode, listServerRecords } = await startExpired();
+    const { device, signInWithCode, listServerRecords } = await startWithExpiredSession();
     device.services.keyValueStorage.failWrites();
     await expect(signInWithCode(device, OWNER_EMAIL)).rejects.toThrow('failed');
 
@@ -101,14 +101,14 @@ describe('expired session', () => {
 });
 
 describe('removed member', () => {
-  async function startRemoved() {
+  async function startWithRemovedMember() {
     const scenario = await startWithUnsentChange();
     scenario.server.removeMember(scenario.ownerSession, CO_OWNER_EMAIL);
     return scenario;
   }
 
   test('can still list the unsent changes', async () => {
-    const { device } = await startRemoved();
+    const { device } = await startWithRemovedMember();
 
     await reconnectDevice(device);
 
@@ -117,14 +117,14 @@ describe('removed member', () => {
   });
 
   test('sends no further authenticated request', async () => {
-    const { device } = await startRemoved();
+    const { device } = await startWithRemovedMember();
     await reconnectDevice(device);
 
     await expect(device.callApi(async () => 'sent')).rejects.toMatchObject({ code: 'not_a_member' });
   });
 
   test('loses the local copy and the queue on sign-out', async () => {
-    const { device } = await startRemoved();
+    const { device } = await startWithRemovedMember();
     await reconnectDevice(device);
 
     await device.signOut();
@@ -133,7 +133,7 @@ describe('removed member', () => {
   });
 
   test('does not send the queue to a business joined on another device', async () => {
-    const { device, server } = await startRemoved();
+    const { device, server } = await startWithRemovedMember();
     const otherOwnerSession = server.seedBusiness({ email: OTHER_OWNER_EMAIL });
     server.inviteMember(otherOwnerSession, CO_OWNER_EMAIL);
     server.signIn(CO_OWNER_EMAIL);
@@ -144,8 +144,8 @@ describe('removed member', () => {
     expect(device.getSession().isRemoved).toBe(true);
   });
 
-  test('learns of the removal when signing in after an expiry', async () => {
-    const { device, server, signInWithCode } = await startRemoved();
+  test('detects the removal when signing in after an expiry', async () => {
+    const { device, server, signInWithCode } = await startWithRemovedMember();
     server.expireSessions(CO_OWNER_EMAIL);
     await reconnectDevice(device);
 

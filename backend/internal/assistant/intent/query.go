@@ -16,8 +16,9 @@ var subjectTags = []vocabulary.Tag{
 // ClassifyQuery returns the question that sentence asks, or false when it is not one that the app
 // can answer. The subjects are tried from the most specific to the least.
 func ClassifyQuery(sentence *token.Sentence, facts Facts) (api.AssistantQueryType, bool) {
-	isSearch := isSearchPhrase(sentence) && (!facts.HasPerson || !facts.HasQuantity) // "Ana sold 10 shakes" is a statement.
-	if !isQuestion(sentence) && !isSearch || sentence.Contains(vocabulary.Cancellation) {
+	isStatement := facts.HasPerson && facts.HasQuantity // Ana sold 10 shakes
+	isQuery := isQuestion(sentence) || isSearchPhrase(sentence) && !isStatement
+	if !isQuery || sentence.Contains(vocabulary.Cancellation) {
 		return "", false
 	}
 	switch {

@@ -7,10 +7,11 @@ import {
   buildPayment,
   buildProduct,
   buildProductSale,
+  buildRecords,
   buildReminder,
   buildStockLot,
 } from '../../../test/factories';
-import { createBusinessRecords, importFile, NOW, readImportFile, TODAY } from '../../../test/importHelpers';
+import { importFile, NOW, readImportFile, TODAY } from '../../../test/importHelpers';
 import { writeXlsx } from '../../services/spreadsheets/writeXlsx';
 import { createI18n } from '../../utils/i18n';
 import { sortByName } from '../ordering';
@@ -32,7 +33,7 @@ const shake = buildProduct({ name: 'Shake', sku: '0105', price: '1.125', cost: '
 const otherShake = buildProduct({ name: 'Shake', sku: '0106' });
 const cocoa = buildProduct({ name: 'Cocoa', archivedAt: NOW });
 
-const records = createBusinessRecords({
+const records = buildRecords({
   contact: [carmen, ana, otherAna, luis, buildContact({ name: 'Luz' }), buildContact({ name: 'Luz' })],
   product: [shake, otherShake, cocoa],
   stockLot: [
@@ -97,7 +98,7 @@ beforeEach(() => setTimeZone('America/Mexico_City'));
 test.each(['en', 'es'])(
   'an export in %s gives an empty business the same contacts, stock and totals',
   async (language) => {
-    const importedRecords = await importWorkbook(createBusinessRecords(), language);
+    const importedRecords = await importWorkbook(buildRecords(), language);
 
     expect(describeBusiness(importedRecords)).toEqual(describeBusiness(records));
   },
@@ -110,7 +111,7 @@ test('an export adds nothing to the business that it came from', async () => {
 test.each(['=1+1', '+34 tea', '-tea', '@Ana'])(
   'an import reads the exported name %s unchanged',
   async (name) => {
-    const source = createBusinessRecords({ contact: [buildContact({ name })] });
+    const source = buildRecords({ contact: [buildContact({ name })] });
 
     const workbook = await writeXlsx([buildSheet('contacts', { source })]);
 

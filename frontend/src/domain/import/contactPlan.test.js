@@ -1,14 +1,14 @@
 import fc from 'fast-check';
 
-import { buildContact } from '../../../test/factories';
-import { createBusinessRecords, importFile } from '../../../test/importHelpers';
+import { buildContact, buildRecords } from '../../../test/factories';
+import { importFile } from '../../../test/importHelpers';
 import { listRecords } from '../records';
 
 const ana = buildContact({ name: 'Ana Robles', phone: '+12025550143' });
 
 function importContacts(storedContacts, lines, options) {
   return importFile(
-    createBusinessRecords({ contact: storedContacts }),
+    buildRecords({ contact: storedContacts }),
     'contacts',
     `Name,Phone,Notes\n${lines}`,
     options,

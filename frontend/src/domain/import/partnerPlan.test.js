@@ -1,12 +1,12 @@
-import { buildContact, buildPartnerPoints } from '../../../test/factories';
-import { createBusinessRecords, importFile } from '../../../test/importHelpers';
+import { buildContact, buildPartnerPoints, buildRecords } from '../../../test/factories';
+import { importFile } from '../../../test/importHelpers';
 import { findPartnerPoints } from '../partnerPoints';
 import { getRecord, listRecords } from '../records';
 
 const REPORT = 'Name,Sponsor,Rank,Points\nWill,Carmen,Bronze,215.5\nCarmen,,Silver,640';
 
 const importReport = (content, recordLists, options) =>
-  importFile(createBusinessRecords(recordLists), 'partners', content, options);
+  importFile(buildRecords(recordLists), 'partners', content, options);
 
 test('creates a sponsor before the partner listed above them', async () => {
   const { edits } = await importReport(REPORT);

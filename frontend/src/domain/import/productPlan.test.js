@@ -1,5 +1,5 @@
-import { buildProduct, buildProductSale, buildStockLot } from '../../../test/factories';
-import { createBusinessRecords, importFile, NOW, TODAY } from '../../../test/importHelpers';
+import { buildProduct, buildProductSale, buildRecords, buildStockLot } from '../../../test/factories';
+import { importFile, NOW, TODAY } from '../../../test/importHelpers';
 import { listRecords } from '../records';
 
 const HEADER = 'SKU,Product,Price,Stock,Expiry\n';
@@ -7,7 +7,7 @@ const tea = buildProduct({ name: 'Herbal Tea', sku: '0105' });
 const teaLot = buildStockLot({ productId: tea.id, expiresOn: '2028-12-31' });
 
 const importProducts = (recordLists, lines) =>
-  importFile(createBusinessRecords(recordLists), 'products', HEADER + lines);
+  importFile(buildRecords(recordLists), 'products', HEADER + lines);
 
 test('adds a product with its opening stock', async () => {
   const { records } = await importProducts({}, '7,Aloe,36,4,2028-01-31');

@@ -1,8 +1,8 @@
-import { buildProduct } from '../../../test/factories';
-import { createBusinessRecords, importFile } from '../../../test/importHelpers';
+import { buildProduct, buildRecords } from '../../../test/factories';
+import { importFile } from '../../../test/importHelpers';
 import { getMonthTotals } from '../saleTotals';
 
-const storedRecords = createBusinessRecords({
+const storedRecords = buildRecords({
   product: [buildProduct({ name: 'Tea', price: '20', cost: '12', points: '5' })],
 });
 

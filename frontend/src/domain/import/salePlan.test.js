@@ -1,5 +1,11 @@
-import { buildContact, buildProduct, buildProductSale, buildStockLot } from '../../../test/factories';
-import { applyEdits, createBusinessRecords, importFile, TODAY } from '../../../test/importHelpers';
+import {
+  buildContact,
+  buildProduct,
+  buildProductSale,
+  buildRecords,
+  buildStockLot,
+} from '../../../test/factories';
+import { applyEdits, importFile, TODAY } from '../../../test/importHelpers';
 import { buildUpdate } from '../edits';
 import { listRecords } from '../records';
 import { getMonthTotals } from '../saleTotals';
@@ -8,8 +14,7 @@ import { getProductStock } from '../stock';
 const ana = buildContact({ name: 'Ana' });
 const tea = buildProduct({ name: 'Tea', price: '20.00', cost: '12', points: '5' });
 
-const createStoredRecords = (recordLists) =>
-  createBusinessRecords({ contact: [ana], product: [tea], ...recordLists });
+const createStoredRecords = (recordLists) => buildRecords({ contact: [ana], product: [tea], ...recordLists });
 
 function importSales(lines, records = createStoredRecords(), options = {}) {
   return importFile(records, 'sales', `Date,Client,Product,Qty,Price\n${lines}`, options);

@@ -1,5 +1,11 @@
-import { buildContact, buildInteraction, buildProduct, buildProductSale } from '../../../test/factories';
-import { applyEdits, createBusinessRecords, importFile, NOW } from '../../../test/importHelpers';
+import {
+  buildContact,
+  buildInteraction,
+  buildProduct,
+  buildProductSale,
+  buildRecords,
+} from '../../../test/factories';
+import { applyEdits, importFile, NOW } from '../../../test/importHelpers';
 import { buildCreate, buildUpdate } from '../edits';
 import { listRecords } from '../records';
 import { planUndo } from './undoPlan';
@@ -8,7 +14,7 @@ const PRICE_LIST = 'Product,Price,Stock\nAloe,36,4';
 
 /** `buildLaterEdits` receives the imported payloads and returns what users do before the undo. */
 async function importAndUndo(kind, content, { recordLists, buildLaterEdits = () => [] } = {}) {
-  const recordsBefore = createBusinessRecords(recordLists);
+  const recordsBefore = buildRecords(recordLists);
   const imported = await importFile(recordsBefore, kind, content);
   const records = applyEdits(imported.records, buildLaterEdits(imported.edits.map(({ payload }) => payload)));
   const { edits, keptCount } = planUndo(imported.edits, { recordsBefore, records, now: NOW });

@@ -2,13 +2,11 @@ import { screen, within } from '@testing-library/react-native';
 import { Image } from 'react-native';
 
 import { buildContact } from '../../../test/factories';
-import { openSetting } from '../../../test/flows/auth';
+import { createCoOwnerPhone, openSetting } from '../../../test/flows/auth';
 import { openContactDetail } from '../../../test/flows/contacts';
 import { fillProductForm, openNewProductForm, saveProduct } from '../../../test/flows/inventory';
-import { closeApp, createPhone, launchApp, renderApp } from '../../../test/renderApp';
+import { closeApp, launchApp, renderApp } from '../../../test/renderApp';
 import { openTab, pressButton } from '../../../test/screenActions';
-import { CO_OWNER_EMAIL } from '../../../test/syncScenario';
-import { signInDevice } from '../../../test/testDevice';
 import { ApiError } from '../../services/api/ApiError';
 
 async function openContactForm() {
@@ -97,19 +95,17 @@ describe('a photo whose upload fails', () => {
 });
 
 test('the co-owner’s phone downloads a photo and then shows it offline', async () => {
-  const owner = await openContactForm();
-  await savePhoto(owner, 'portrait');
+  const ownerPhone = await openContactForm();
+  await savePhoto(ownerPhone, 'portrait');
   await closeApp();
-  const coOwner = createPhone(owner);
-  owner.server.inviteMember(owner.session, CO_OWNER_EMAIL);
-  await signInDevice(coOwner.services, owner.server.signIn(CO_OWNER_EMAIL));
-  await launchApp(coOwner.services);
+  const coOwnerPhone = await createCoOwnerPhone(ownerPhone);
+  await launchApp(coOwnerPhone.services);
 
-  await coOwner.setConnected(false);
-  await coOwner.restartApp();
+  await coOwnerPhone.setConnected(false);
+  await coOwnerPhone.restartApp();
   await openTab('Contacts');
 
-  expect(listShownPhotos(coOwner, 'Ana Robles')).toEqual(['portrait']);
+  expect(listShownPhotos(coOwnerPhone, 'Ana Robles')).toEqual(['portrait']);
 });
 
 test('a new product shows its photo in the list', async () => {

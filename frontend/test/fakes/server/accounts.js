@@ -49,7 +49,7 @@ export function createAccounts({ getServerTime }) {
     }
   }
 
-  function authenticate(token) {
+  function authenticateToken(token) {
     if (!usersByToken.has(token)) {
       throw new ApiError({ code: 'unauthorized' });
     }
@@ -57,7 +57,7 @@ export function createAccounts({ getServerTime }) {
   }
 
   return {
-    authenticate,
+    authenticateToken,
     loadAccount,
     revokeTokens,
     revokeToken: (token) => usersByToken.delete(token),
@@ -68,8 +68,8 @@ export function createAccounts({ getServerTime }) {
     removeMember: ({ data, user }, memberId) => writeMember(data, 'delete', { id: memberId }, user),
 
     /** Returns `{user, businessId, data, member}` when the token's user has the given `role` and `businessId`. */
-    authorize(token, { role, businessId } = {}) {
-      const user = authenticate(token);
+    authorizeMember(token, { role, businessId } = {}) {
+      const user = authenticateToken(token);
       const membership = findMembership(user);
       if (!membership || (businessId && businessId !== membership.businessId)) {
         throw new ApiError({ code: 'not_a_member' });

@@ -8,7 +8,7 @@ export function createEndpoints({ accounts, clock, getServerTime, signInCodesByE
   let nextCode = 482_913;
 
   function leaveBusiness(token) {
-    const membership = accounts.authorize(token, { role: 'coowner' });
+    const membership = accounts.authorizeMember(token, { role: 'coowner' });
     accounts.removeMember(membership, membership.member.id);
   }
 
@@ -34,10 +34,10 @@ export function createEndpoints({ accounts, clock, getServerTime, signInCodesByE
       return accounts.signIn(email);
     },
 
-    getSession: (token) => accounts.loadAccount(accounts.authenticate(token)),
+    getSession: (token) => accounts.loadAccount(accounts.authenticateToken(token)),
 
     signOut(token) {
-      accounts.authenticate(token);
+      accounts.authenticateToken(token);
       accounts.revokeToken(token);
     },
 
@@ -45,25 +45,25 @@ export function createEndpoints({ accounts, clock, getServerTime, signInCodesByE
       if (accounts.findMembershipByToken(token)) {
         leaveBusiness(token);
       }
-      accounts.deleteUser(accounts.authenticate(token));
+      accounts.deleteUser(accounts.authenticateToken(token));
     },
 
-    createBusiness: (token, fields) => accounts.createBusiness(accounts.authenticate(token), fields),
+    createBusiness: (token, fields) => accounts.createBusiness(accounts.authenticateToken(token), fields),
 
     deleteBusiness(token) {
-      const { businessId, user } = accounts.authorize(token, { role: 'owner' });
+      const { businessId, user } = accounts.authorizeMember(token, { role: 'owner' });
       accounts.deleteBusiness(businessId);
       accounts.deleteUser(user);
     },
 
     inviteMember: (token, { email }) =>
-      accounts.inviteMember(accounts.authorize(token, { role: 'owner' }), normalizeEmail(email)),
+      accounts.inviteMember(accounts.authorizeMember(token, { role: 'owner' }), normalizeEmail(email)),
 
     removeMember: (token, memberId) =>
-      accounts.removeMember(accounts.authorize(token, { role: 'owner' }), memberId),
+      accounts.removeMember(accounts.authorizeMember(token, { role: 'owner' }), memberId),
 
     pushChanges(token, { businessId, changes }) {
-      const { data, user } = accounts.authorize(token, { businessId });
+      const { data, user } = accounts.authorizeMember(token, { businessId });
       if (changes.length > 500 || Buffer.byteLength(JSON.stringify({ changes })) > 4_000_000) {
         throw new ApiError({ code: 'payload_too_large' });
       }
@@ -72,16 +72,16 @@ export function createEndpoints({ accounts, clock, getServerTime, signInCodesByE
     },
 
     pullChanges(token, { businessId, since }) {
-      const { data, user } = accounts.authorize(token, { businessId });
+      const { data, user } = accounts.authorizeMember(token, { businessId });
       return { ...data.pullPage({ since, user, pageSize: behavior.pageSize }), serverTime: getServerTime() };
     },
 
     uploadPhoto(token, { businessId, photoId, file }) {
-      accounts.authorize(token, { businessId }).data.photoBytesById.set(photoId, file);
+      accounts.authorizeMember(token, { businessId }).data.photoBytesById.set(photoId, file);
     },
 
     downloadPhoto(token, photoId) {
-      const { photoBytesById } = accounts.authorize(token).data;
+      const { photoBytesById } = accounts.authorizeMember(token).data;
       if (!photoBytesById.has(photoId)) {
         throw new ApiError({ code: 'not_found' });
       }
@@ -89,7 +89,7 @@ export function createEndpoints({ accounts, clock, getServerTime, signInCodesByE
     },
 
     sendAssistantMessage(token, request) {
-      accounts.authorize(token);
+      accounts.authorizeMember(token);
       return behavior.getAssistantReply(request);
     },
   };
