@@ -2,7 +2,7 @@ import { weakMapMemoize } from 'reselect';
 
 import { compareValues } from '../utils/collections';
 import { toIsoString, toLocalDate } from '../utils/dates';
-import { getRecord, listRecords } from './records';
+import { listRecords } from './records';
 
 const ROLE_ORDER = { user: 0, assistant: 1 };
 const UUID_VERSION_INDEX = 14;
@@ -50,8 +50,9 @@ function getReplyId(userMessageId) {
   return `${userMessageId.slice(0, UUID_VERSION_INDEX)}8${userMessageId.slice(UUID_VERSION_INDEX + 1)}`;
 }
 
+/** Compares `at`, as the order of the conversation does, because a stored reply can have any id. */
 export function hasReply(records, userMessage) {
-  return Boolean(getRecord(records, 'chatMessage', getReplyId(userMessage.id)));
+  return listChatMessages(records).some(({ role, at }) => role === 'assistant' && at === userMessage.at);
 }
 
 /** The message sorts last even when the previous one came from a device whose clock is ahead of `nowMs`. */

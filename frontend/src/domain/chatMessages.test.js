@@ -3,6 +3,7 @@ import {
   buildReplyMessage,
   buildUserMessage,
   getSentAt,
+  hasReply,
   isFirstOfDay,
   isUnanswered,
   listChatMessages,
@@ -26,6 +27,14 @@ test('the id of a reply is the id of its message with UUID version 8', () => {
   const reply = buildReplyMessage(message, { reply: 'reply' });
 
   expect(reply.id).toBe('3f2b8c1e-7d44-8a09-9b6e-5c0d1e2f3a4b');
+});
+
+test('a stored reply whose id is not derived counts as the reply to its message', () => {
+  const message = buildChatMessage();
+  const reply = buildChatMessage({ role: 'assistant', at: message.at });
+  const records = buildRecords({ chatMessage: [message, reply] });
+
+  expect(hasReply(records, message)).toBe(true);
 });
 
 test('a new message sorts after one from a device whose clock is ahead', () => {
