@@ -3,6 +3,7 @@
  * picked on its card, by field name. The names are 'contactId', 'date', 'time' and those of getLineFieldName.
  * A null `selections.contactId` means that the user chose to link no contact.
  */
+import { sortByName } from './ordering';
 import { getRecord } from './records';
 
 const UNSPECIFIED_LINE = { productIds: [], qty: 1 };
@@ -11,9 +12,9 @@ export function getLineFieldName(lineIndex) {
   return `lines.${lineIndex}`;
 }
 
-/** Returns the records of `ids`, without those that were deleted since the assistant matched them. */
+/** Returns the records of `ids` sorted by name, without those deleted since the assistant matched them. */
 export function listMatches(records, entity, ids) {
-  return ids.flatMap((id) => getRecord(records, entity, id) ?? []);
+  return sortByName(ids.flatMap((id) => getRecord(records, entity, id) ?? []));
 }
 
 /** Returns the selected id, else the id of the only match, else null. */
