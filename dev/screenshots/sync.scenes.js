@@ -1,9 +1,10 @@
 import { buildNamespace } from 'frontend/src/services/sessionStorage';
-import { buildContact } from 'frontend/test/factories';
+import { buildContact, buildProduct } from 'frontend/test/factories';
 
 import { pushRecords } from '../lib/accounts';
 import { createAccountActions } from '../playwright/accountActions';
 import { routeApiError } from '../playwright/apiErrors';
+import { createImportActions } from '../playwright/importActions';
 import { test } from '../playwright/sceneFixtures';
 
 const PUSH_URL_PATTERN = '**/sync/push*';
@@ -24,9 +25,9 @@ function overrideFields(changes, entity, fields) {
   );
 }
 
-function corruptPushedInteractions(page) {
+function overridePushes(page, entity, fields) {
   return page.route(PUSH_URL_PATTERN, (route, request) => {
-    const changes = overrideFields(request.postDataJSON().changes, 'interaction', { text: 0 });
+    const changes = overrideFields(request.postDataJSON().changes, entity, fields);
     return route.continue({ postData: { changes } });
   });
 }
@@ -72,7 +73,7 @@ test('pending changes', async ({ demoPage: page, t, captureScreen }) => {
 test('failed change', async ({ demoPage: page, t, captureScreen }) => {
   const { pressButton } = createAccountActions(page, t);
 
-  await corruptPushedInteractions(page);
+  await overridePushes(page, 'interaction', { text: 0 });
   await queueChange(page, t, 'failed');
   await captureScreen(page, 'banner-failed');
 
@@ -83,6 +84,28 @@ test('failed change', async ({ demoPage: page, t, captureScreen }) => {
 
   await pressButton('sync:discard.label');
   await captureScreen(page, 'discard-dialog');
+});
+
+test('failed contact with a sale', async ({ emptyAccount, openApp, t, captureScreen }) => {
+  await pushRecords(emptyAccount, { product: [buildProduct({ name: 'Green Juice' })] });
+  const page = await openApp(emptyAccount);
+  const { openHub, openKind, pickFile, startImport } = createImportActions(page, t);
+  const { pressButton } = createAccountActions(page, t);
+  await overridePushes(page, 'contact', { name: '' });
+  await openHub();
+  await openKind('sales');
+  await pickFile('sales.csv', 'Date,Client,Product\n2025-11-05,Lorena Vidal,Green Juice');
+  await pressButton('importExport:continue');
+  await startImport();
+
+  await pressButton('sync:states.failed.title', { count: 2 });
+  await captureScreen(page, 'failed-contact');
+
+  await page
+    .getByRole('button', { name: t('sync:discard.label') })
+    .first()
+    .click();
+  await captureScreen(page, 'discard-contact-dialog');
 });
 
 test('expired session', async ({ demoPage: page, t, captureScreen }) => {

@@ -10,6 +10,7 @@ import { useSnackbar } from '../../hooks/useSnackbar';
 import { useSyncActions } from '../../hooks/useSyncActions';
 import { useRequestWithSnackbar } from '../shared/useRequestWithSnackbar';
 import { CHANGE_ENTITIES, getEditParams } from './changeEntities';
+import { useDiscardMessage } from './useDiscardMessage';
 
 function getReasonText({ code, field }, t) {
   const detail = t([`fields.${field}`, 'fields.unknown']);
@@ -23,8 +24,9 @@ export default function ChangeFailure({ change }) {
   const confirm = useConfirm();
   const showSnackbar = useSnackbar();
   const { retryChange, discardChange } = useSyncActions();
-  const { id, entity, op, payload, error } = change;
+  const { id, entity, payload, error } = change;
   const record = useRecord(entity, payload.id);
+  const discardMessage = useDiscardMessage(change);
   const { routeName } = CHANGE_ENTITIES[entity];
 
   const retryRequest = useRequestWithSnackbar(async () => {
@@ -35,7 +37,7 @@ export default function ChangeFailure({ change }) {
   const discardRequest = useRequestWithSnackbar(async () => {
     const isConfirmed = await confirm({
       title: t('discard.title'),
-      message: t(`discard.messages.${op}`),
+      message: discardMessage,
       confirmLabel: t('discard.label'),
       isDestructive: true,
     });

@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildContact } from '../../../test/factories';
+import { buildContact, buildProduct, buildStockLot } from '../../../test/factories';
 import { addContact } from '../../../test/flows/contacts';
 import { fillProductForm, saveProduct } from '../../../test/flows/inventory';
 import { fillSaleForm, saveSale } from '../../../test/flows/sales';
 import { renderApp } from '../../../test/renderApp';
-import { enterText, pressButton, pressElement } from '../../../test/screenActions';
+import { enterText, pressButton, pressElement, selectChip } from '../../../test/screenActions';
 
 describe('failed contact', () => {
   async function openWithFailedContact() {
@@ -43,6 +43,14 @@ describe('failed contact', () => {
     expect(phone.listServerRecords('contact')).toMatchObject([{ name: 'Nora' }]);
   });
 
+  test('says that Discard removes it', async () => {
+    await openWithFailedContact();
+
+    await pressButton('Discard');
+
+    expect(screen.getByText(/^What you added will be removed from this phone/)).toBeOnTheScreen();
+  });
+
   test('leaves the queue on Discard', async () => {
     await openWithFailedContact();
 
@@ -50,6 +58,38 @@ describe('failed contact', () => {
     await pressButton('Discard');
 
     expect(screen.getByText('Nothing waiting')).toBeOnTheScreen();
+  });
+});
+
+describe('Discard of a failed contact with a sale', () => {
+  async function openDiscardDialog(paymentStatus) {
+    const product = buildProduct({ price: '40' });
+    const phone = await renderApp({
+      records: { product: [product], stockLot: [buildStockLot({ productId: product.id })] },
+    });
+    phone.server.rejectChanges(({ entity }) => (entity === 'contact' ? { code: 'invalid_field' } : null));
+    await addContact({ name: 'Nora' });
+    await fillSaleForm({ contactName: 'Nora' });
+    await selectChip(paymentStatus);
+    await saveSale();
+    await pressButton('2 changes failed');
+    await pressElement(screen.getAllByRole('button', { name: 'Discard' })[0]);
+  }
+
+  test('says that the sale is kept', async () => {
+    await openDiscardDialog('Paid in full');
+
+    expect(
+      screen.getByText(
+        'This contact will be deleted. Their sales stay in your totals, under “Deleted contact”.',
+      ),
+    ).toBeOnTheScreen();
+  });
+
+  test('warns that an unpaid amount is no longer tracked', async () => {
+    await openDiscardDialog('Unpaid');
+
+    expect(screen.getByText(/the \$40\.00 they owe you will no longer be tracked/)).toBeOnTheScreen();
   });
 });
 

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useSession } from '../../hooks/useSession';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
-import { joinDetails } from '../../utils/text';
+import { joinDetails, preventLineBreaks } from '../../utils/text';
 import { useDelayedFlag } from './useDelayedFlag';
 
 // A save that syncs within this time stays `upToDate`, so that no banner shifts the list under it.
@@ -67,7 +67,7 @@ export function useSyncSummary({ isImmediate = false } = {}) {
     detail: joinDetails([
       !hasCompletedFirstSync &&
         firstSyncRecordCount > 0 &&
-        t('downloadedCount', { count: firstSyncRecordCount }),
+        preventLineBreaks(t('downloadedCount', { count: firstSyncRecordCount })),
       state !== 'upToDate' && pendingCount > 0 && t('pendingCount', { count: pendingCount }),
     ]),
   };

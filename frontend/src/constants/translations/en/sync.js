@@ -21,7 +21,7 @@ export default {
     failed: {
       title_one: '{{count}} change failed',
       title_other: '{{count}} changes failed',
-      message: 'A failed change is only on this phone. It doesn’t hold up the others.',
+      message: 'A failed change is only on this phone. Everything else keeps syncing.',
     },
     offline: {
       title: 'Offline',
@@ -51,9 +51,13 @@ export default {
     label: 'Discard',
     title: 'Discard this change?',
     messages: {
-      create: 'What you added is removed from this phone, with any later edits to it.',
+      create: 'What you added will be removed from this phone, with any later edits to it.',
       update: 'It goes back to how it was before your edit.',
       delete: 'What you deleted comes back.',
+      contactWithSales:
+        'This contact will be deleted. Their sales stay in your totals, under “Deleted contact”.',
+      contactWithBalance:
+        'This contact will be deleted, and the {{amount}} they owe you will no longer be tracked. Their sales stay in your totals, under “Deleted contact”.',
     },
     done: 'Change discarded',
   },

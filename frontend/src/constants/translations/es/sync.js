@@ -1,6 +1,6 @@
 export default {
   title: 'Sincronización',
-  lastSync: 'Sincronizado el {{dateTime}}',
+  lastSync: 'Última sincronización: {{dateTime}}',
   neverSynced: 'Aún sin sincronizar',
   syncNow: 'Sincronizar ahora',
   syncFailed: 'No funcionó. Seguiremos intentando.',
@@ -21,11 +21,11 @@ export default {
     failed: {
       title_one: '{{count}} cambio falló',
       title_other: '{{count}} cambios fallaron',
-      message: 'Un cambio que falla solo está en este teléfono. No detiene a los demás.',
+      message: 'Un cambio que falla solo está en este teléfono. Lo demás sí se sincroniza.',
     },
     offline: {
       title: 'Sin conexión',
-      message: 'Puedes seguir trabajando. Todo se sincroniza solo cuando vuelva la conexión.',
+      message: 'Puedes seguir trabajando. Todo se sincronizará cuando vuelva la conexión.',
     },
     retrying: {
       title: 'No se pudo sincronizar',
@@ -52,9 +52,13 @@ export default {
     label: 'Descartar',
     title: '¿Descartar este cambio?',
     messages: {
-      create: 'Lo que agregaste se quita de este teléfono, junto con sus ediciones posteriores.',
+      create: 'Lo que agregaste se quitará de este teléfono, junto con sus ediciones posteriores.',
       update: 'Volverá a quedar como antes de tu edición.',
       delete: 'Lo que eliminaste volverá a aparecer.',
+      contactWithSales:
+        'Se eliminará este contacto. Sus compras seguirán en tus totales, como “Contacto eliminado”.',
+      contactWithBalance:
+        'Se eliminará este contacto y dejarás de ver su deuda de {{amount}}. Sus compras seguirán en tus totales, como “Contacto eliminado”.',
     },
     done: 'Cambio descartado',
   },
