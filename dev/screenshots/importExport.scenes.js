@@ -1,7 +1,7 @@
 import { writeXlsx } from 'frontend/src/services/spreadsheets/writeXlsx';
-import { buildContact, buildProduct } from 'frontend/test/factories';
+import { buildContact, buildProduct, buildReminder } from 'frontend/test/factories';
 
-import { pushRecords } from '../lib/accounts';
+import { pullRecords, pushRecords } from '../lib/accounts';
 import { createImportActions } from '../playwright/importActions';
 import { expect, test } from '../playwright/sceneFixtures';
 
@@ -32,7 +32,15 @@ Irene,Soto,202 555 0183,Likes vanilla
 Omar,Haddad,555-0184,
 ${LONG_NAME},,202 555 0181,`;
 
-const LARGE_CSV = ['Name', ...Array.from({ length: 6000 }, (_, index) => `Contact ${index}`)].join('\n');
+function buildNamesCsv(rowCount) {
+  return ['Name', ...Array.from({ length: rowCount }, (_, index) => `Contact ${index}`)].join('\n');
+}
+
+function waitForPulledRecord(page, recordId) {
+  return page.waitForResponse(
+    async (response) => response.url().includes('/sync/pull') && (await response.text()).includes(recordId),
+  );
+}
 
 async function pauseClock(page) {
   // pauseAt refuses a time that the page has already passed.
@@ -176,7 +184,7 @@ test('progress and full storage', async ({ emptyPage: page, t: translate, captur
   const { t, ...actions } = createImportActions(page, translate);
   await actions.openHub();
   await actions.openKind('contacts');
-  await actions.pickFile('contacts.csv', LARGE_CSV);
+  await actions.pickFile('contacts.csv', buildNamesCsv(6000));
   await actions.setOffline(true);
 
   await pauseDuringBatches(page, () => actions.pressButton(t('continue')));
@@ -195,6 +203,42 @@ test('progress and full storage', async ({ emptyPage: page, t: translate, captur
   await page.clock.resume();
   await expect(page.getByText(t('summary.stopped'))).toBeVisible();
   await captureScreen(page, 'stopped');
+});
+
+test('undo in progress', async ({ emptyPage: page, t: translate, captureScreen }) => {
+  const { t, ...actions } = createImportActions(page, translate);
+  await actions.openHub();
+  await actions.openKind('contacts');
+  await actions.pickFile('contacts.csv', buildNamesCsv(3000));
+  await actions.setOffline(true);
+  await actions.pressButton(t('continue'));
+  await actions.startImport();
+  await actions.pressButton(t('summary.undo'));
+
+  await pauseDuringBatches(page, actions.confirmUndo);
+  await expect(page.getByText(t('progress.undoing'))).toBeVisible();
+  await captureScreen(page, 'progress-undoing');
+});
+
+test('undo that keeps records', async ({ emptyAccount, emptyPage: page, t: translate, captureScreen }) => {
+  const { t, ...actions } = createImportActions(page, translate);
+  await actions.openHub();
+  await actions.openKind('contacts');
+  await actions.pickFile('contacts.csv', buildNamesCsv(3));
+  await actions.pressButton(t('continue'));
+  await actions.startImport();
+  await expect.poll(() => pullRecords(emptyAccount, 'contact')).toHaveLength(3);
+
+  const contacts = await pullRecords(emptyAccount, 'contact');
+  const reminders = contacts.slice(0, 2).map(({ id }) => buildReminder({ contactId: id }));
+  await Promise.all([
+    waitForPulledRecord(page, reminders[0].id),
+    pushRecords(emptyAccount, { reminder: reminders }),
+  ]);
+  await actions.pressButton(t('summary.undo'));
+  await actions.confirmUndo();
+  await expect(page.getByText(t('summary.keptRecords', { count: 2 }))).toBeVisible();
+  await captureScreen(page, 'undone-with-kept-records');
 });
 
 test('address book', async ({ emptyPage: page, t: translate, captureScreen }) => {

@@ -47,7 +47,7 @@ test('skips a person who is already a contact', async () => {
   await pressButton('Select all');
   await pressButton('Continue with 2 contacts');
 
-  expect(screen.getByRole('radio', { name: 'Duplicates, 1' })).toBeOnTheScreen();
+  expect(screen.getByRole('radio', { name: 'Duplicate, 1' })).toBeOnTheScreen();
 });
 
 test('searches without regard to case and accents', async () => {

@@ -61,7 +61,9 @@ export default function ExportScreen({ navigation }) {
         </AppText>
       </ScreenHeader>
       {tableNames.length === 0 ? (
-        <SyncedScrollView>{hasCompletedFirstSync ? emptyState : <ListSkeleton />}</SyncedScrollView>
+        <SyncedScrollView>
+          {hasCompletedFirstSync ? emptyState : <ListSkeleton leading="tile" />}
+        </SyncedScrollView>
       ) : (
         <FormLayout footer={footer}>
           <SyncBanner />

@@ -65,7 +65,7 @@ test('counts new, duplicate and invalid rows', async () => {
   await previewFile(CONTACTS, 'Name,Phone\nAna,\nLuz,\nGreg,\nOmar,555', { records });
 
   expect(screen.getByRole('radio', { name: 'New, 2' })).toBeOnTheScreen();
-  expect(screen.getByRole('radio', { name: 'Duplicates, 1' })).toBeOnTheScreen();
+  expect(screen.getByRole('radio', { name: 'Duplicate, 1' })).toBeOnTheScreen();
   expect(screen.getByRole('radio', { name: 'Invalid, 1' })).toBeChecked();
 });
 
@@ -86,9 +86,14 @@ test('returns to the start when there is nothing new to import', async () => {
   expect(screen.getByRole('heading', { name: 'Import and export' })).toBeOnTheScreen();
 });
 
+test('reads an ambiguous date in the order of the locale', async () => {
+  await previewFile(SALES, 'Date,Client,Product\n01/02/2027,Ana,Tea', { records: TEA_RECORDS });
+
+  expect(screen.getByRole('radio', { name: 'Jan 2' })).toBeChecked();
+});
+
 test('lets the user switch the reading of an ambiguous date', async () => {
   const phone = await previewFile(SALES, 'Date,Client,Product\n01/02/2027,Ana,Tea', { records: TEA_RECORDS });
-  expect(screen.getByRole('radio', { name: 'Jan 2' })).toBeChecked();
 
   await selectChip('Feb 1');
   await pressButton('Import 1 row');

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { AppText, GroupLabel, IconTile, ListRow, RowGroup, Screen, ScreenHeader } from '../../components';
 import { IMPORT_KINDS } from '../../domain/import/importFields';
@@ -16,39 +17,45 @@ export default function ImportExportScreen({ navigation }) {
         </AppText>
       </ScreenHeader>
       <SyncedScrollView>
-        <GroupLabel label={t('hub.fromPhone')} />
-        <RowGroup>
-          <ListRow
-            leading={<IconTile icon="phone-portrait-outline" tone="orange" />}
-            title={t('addressBook.title')}
-            subtitle={t('hub.addressBookHint')}
-            chevron="forward"
-            onPress={() => navigation.navigate('AddressBookImport')}
-          />
-        </RowGroup>
-        <GroupLabel label={t('hub.fromFile')} />
-        <RowGroup>
-          {IMPORT_KINDS.map((kind) => (
+        <View>
+          <GroupLabel label={t('hub.fromPhone')} />
+          <RowGroup>
             <ListRow
-              key={kind}
-              leading={<IconTile {...APPEARANCE_BY_KIND[kind]} />}
-              title={t(`kinds.${kind}.name`)}
-              subtitle={t(`kinds.${kind}.hint`)}
+              leading={<IconTile icon="phone-portrait-outline" tone="orange" />}
+              title={t('addressBook.title')}
+              subtitle={t('hub.addressBookHint')}
               chevron="forward"
-              onPress={() => navigation.navigate('FileImport', { kind })}
+              onPress={() => navigation.navigate('AddressBookImport')}
             />
-          ))}
-        </RowGroup>
-        <GroupLabel label={t('hub.yourData')} />
-        <RowGroup>
-          <ListRow
-            leading={<IconTile icon="share-outline" tone="gray" />}
-            title={t('export.title')}
-            subtitle={t('hub.exportHint')}
-            chevron="forward"
-            onPress={() => navigation.navigate('Export')}
-          />
-        </RowGroup>
+          </RowGroup>
+        </View>
+        <View>
+          <GroupLabel label={t('hub.fromFile')} />
+          <RowGroup>
+            {IMPORT_KINDS.map((kind) => (
+              <ListRow
+                key={kind}
+                leading={<IconTile {...APPEARANCE_BY_KIND[kind]} />}
+                title={t(`kinds.${kind}.name`)}
+                subtitle={t(`kinds.${kind}.hint`)}
+                chevron="forward"
+                onPress={() => navigation.navigate('FileImport', { kind })}
+              />
+            ))}
+          </RowGroup>
+        </View>
+        <View>
+          <GroupLabel label={t('hub.yourData')} />
+          <RowGroup>
+            <ListRow
+              leading={<IconTile icon="share-outline" tone="gray" />}
+              title={t('export.title')}
+              subtitle={t('hub.exportHint')}
+              chevron="forward"
+              onPress={() => navigation.navigate('Export')}
+            />
+          </RowGroup>
+        </View>
       </SyncedScrollView>
     </Screen>
   );

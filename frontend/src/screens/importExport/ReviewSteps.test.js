@@ -36,7 +36,7 @@ describe('undo of a synced import', () => {
 
     await undoImport();
 
-    expect(screen.getByText('We kept 1 record that was edited or used since.')).toBeOnTheScreen();
+    expect(screen.getByText('We kept 1 record that was edited or used after the import.')).toBeOnTheScreen();
     expect(phone.listServerRecords('contact')).toMatchObject([{ name: 'Ana' }]);
   });
 

@@ -20,7 +20,7 @@ export default function StatusTiles({ outcomesByStatus, selectedStatus, onSelect
   function renderTile(status) {
     const { tone } = APPEARANCE_BY_STATUS[status];
     const rowCount = outcomesByStatus[status].length;
-    const label = t(`statuses.${status}`);
+    const label = t(`statuses.${status}`, { count: rowCount });
     const isSelected = status === selectedStatus;
     return (
       <Card

@@ -131,10 +131,19 @@ export default {
     chooseSeveral: 'Choose one or more columns, in order.',
     skipField: 'Don’t import this',
   },
-  statuses: { new: 'New', updated: 'Updates', duplicate: 'Duplicates', invalid: 'Invalid' },
+  statuses: {
+    new_one: 'New',
+    new_other: 'New',
+    updated_one: 'Update',
+    updated_other: 'Updates',
+    duplicate_one: 'Duplicate',
+    duplicate_other: 'Duplicates',
+    invalid_one: 'Invalid',
+    invalid_other: 'Invalid',
+  },
   sections: {
     new: { title: 'New', hint: 'These will be added.' },
-    updated: { title: 'Updates', hint: 'You already have these people. They’ll get the new details.' },
+    updated: { title: 'Updates', hint: 'You already have these people. We’ll update their details.' },
     duplicate: { title: 'Duplicates', hint: 'Already saved or repeated, so they’ll be skipped.' },
     invalid: {
       title: 'Invalid rows',
@@ -209,8 +218,8 @@ export default {
     nothingKept: 'Everything is back as it was.',
     productsArchived: 'Its stock was removed and its products were archived.',
     restart: 'Make changes and try again',
-    keptRecords_one: 'We kept {{count}} record that was edited or used since.',
-    keptRecords_other: 'We kept {{count}} records that were edited or used since.',
+    keptRecords_one: 'We kept {{count}} record that was edited or used after the import.',
+    keptRecords_other: 'We kept {{count}} records that were edited or used after the import.',
     nextSheet: 'Import the next sheet, “{{name}}”',
     undo: 'Undo import',
     undoDialog: {

@@ -131,10 +131,19 @@ export default {
     chooseSeveral: 'Elige una o varias columnas, en orden.',
     skipField: 'No importar este dato',
   },
-  statuses: { new: 'Nuevos', updated: 'Cambios', duplicate: 'Repetidos', invalid: 'Errores' },
+  statuses: {
+    new_one: 'Nuevo',
+    new_other: 'Nuevos',
+    updated_one: 'Cambio',
+    updated_other: 'Cambios',
+    duplicate_one: 'Repetido',
+    duplicate_other: 'Repetidos',
+    invalid_one: 'Error',
+    invalid_other: 'Errores',
+  },
   sections: {
     new: { title: 'Nuevos', hint: 'Esto es lo que se agregará.' },
-    updated: { title: 'Cambios', hint: 'Ya tienes a estas personas. Recibirán los datos nuevos.' },
+    updated: { title: 'Cambios', hint: 'Ya tienes a estas personas. Actualizaremos sus datos.' },
     duplicate: { title: 'Repetidos', hint: 'Ya están guardados o se repiten, así que se omitirán.' },
     invalid: {
       title: 'Filas con errores',
@@ -215,7 +224,7 @@ export default {
     undo: 'Deshacer importación',
     undoDialog: {
       title: '¿Deshacer la importación?',
-      message: 'Se quitará lo que agregó. Lo que se editó o se usó después se conserva.',
+      message: 'Se quitará lo que importaste. Lo que se editó o se usó después se conserva.',
       productsMessage:
         'Se quitarán sus existencias y se archivarán sus productos. Lo que se editó o se usó después se conserva.',
     },
