@@ -93,5 +93,5 @@ test('refuses a placeholder that a draft cannot fill', async () => {
 
   await pressButton('Save message');
 
-  expect(screen.getByText('Between { and }, use only the words offered below.')).toBeOnTheScreen();
+  expect(screen.getByText('Inside braces, use only the words offered below.')).toBeOnTheScreen();
 });

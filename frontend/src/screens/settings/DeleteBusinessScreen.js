@@ -54,7 +54,7 @@ export default function DeleteBusinessScreen({ navigation }) {
         </Card>
         <RowGroup>
           <SettingsRow
-            icon="download-outline"
+            icon="share-outline"
             tone="blue"
             title={t('deleteBusiness.export')}
             subtitle={t('deleteBusiness.exportHint')}

@@ -94,7 +94,7 @@ export default {
     label: 'Delete account',
     hint: 'The business stays with its owner',
     title: 'Delete your account?',
-    message_zero: 'You leave this business, and what you added stays in it. This can’t be undone.',
+    message_zero: 'You’ll leave this business, and what you added stays in it. This can’t be undone.',
     message_one: '{{count}} change hasn’t been sent and will be lost. This can’t be undone.',
     message_other: '{{count}} changes haven’t been sent and will be lost. This can’t be undone.',
     done: 'Your account was deleted',
@@ -102,7 +102,8 @@ export default {
   deleteBusiness: {
     hint: 'Erases the business for everyone',
     warningTitle: 'This can’t be undone',
-    warning: 'Your account and every contact, sale, product and photo are erased, also for your co-owners.',
+    warning:
+      'Your account and every contact, sale, product and photo will be erased, for your co-owners too.',
     export: 'Export your data first',
     exportHint: 'Keep a copy as an Excel file',
     nameInstruction: 'To confirm, type “{{name}}”.',

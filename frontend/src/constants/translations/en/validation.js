@@ -14,6 +14,6 @@ export default {
   futureDate: 'Choose today or an earlier day.',
   pastDate: 'Choose today or a later day.',
   invalidPhone: 'Enter the full number. For another country, start with + and its code.',
-  unknownPlaceholder: 'Between { and }, use only the words offered below.',
+  unknownPlaceholder: 'Inside braces, use only the words offered below.',
   invalidEmail: 'Enter an email like rosa@example.com.',
 };

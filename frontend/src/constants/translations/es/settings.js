@@ -92,7 +92,7 @@ export default {
     label: 'Eliminar cuenta',
     hint: 'El negocio sigue con su titular',
     title: '¿Eliminar tu cuenta?',
-    message_zero: 'Sales de este negocio y lo que agregaste se queda en él. No se puede deshacer.',
+    message_zero: 'Saldrás de este negocio y lo que agregaste se quedará en él. No se puede deshacer.',
     message_one: 'Hay {{count}} cambio sin enviar que se perderá. No se puede deshacer.',
     message_other: 'Hay {{count}} cambios sin enviar que se perderán. No se puede deshacer.',
     done: 'Tu cuenta se eliminó',
@@ -101,7 +101,7 @@ export default {
     hint: 'Borra el negocio para todos',
     warningTitle: 'No se puede deshacer',
     warning:
-      'Se borran tu cuenta y todos los contactos, ventas, productos y fotos, también para tus cotitulares.',
+      'Se borrarán tu cuenta y todos los contactos, ventas, productos y fotos, también para tus cotitulares.',
     export: 'Exporta tus datos antes',
     exportHint: 'Guarda una copia en Excel',
     nameInstruction: 'Para confirmar, escribe “{{name}}”.',

@@ -14,6 +14,6 @@ export default {
   futureDate: 'Elige hoy o un día anterior.',
   pastDate: 'Elige hoy o un día posterior.',
   invalidPhone: 'Escribe el número completo. Si es de otro país, empieza con + y su código.',
-  unknownPlaceholder: 'Entre { y }, usa solo las palabras que aparecen abajo.',
+  unknownPlaceholder: 'Entre llaves, usa solo las palabras de abajo.',
   invalidEmail: 'Escribe un correo como rosa@example.com.',
 };
