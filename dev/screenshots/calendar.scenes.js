@@ -32,6 +32,7 @@ test('agenda', async ({ demoPage: page, t, captureScreen }) => {
 
   await pressButton(/^Product demo/);
   await expect(page.getByText(t('calendar:cancelledNotice'))).toBeVisible();
+  await expect(page.getByText(t('undo'))).toBeHidden();
   await captureScreen(page, 'edit-cancelled');
 
   await pressButton(t('moreActions'));
@@ -88,7 +89,8 @@ test('overdue reminder', async ({ emptyPage: page, emptyAccount, t, captureScree
   await captureScreen(page, 'previous-week');
 
   await pressButton(reminder.text);
-  await expect(page.getByText(t('calendar:doneNotice'))).toBeVisible();
+  await expect(page.getByText(t('calendar:reminder.doneNotice'))).toBeVisible();
+  await expect(page.getByText(t('undo'))).toBeHidden();
   await captureScreen(page, 'edit-done');
 
   await pressButton(t('moreActions'));

@@ -27,7 +27,9 @@ export default function AgendaFormScreen({ entity, form, children }) {
       submitLabel={t(`${entity}.save`)}
       actions={record ? [menuAction] : []}
     >
-      {record?.status === 'done' && <Banner tone="teal" icon="checkmark-circle" text={t('doneNotice')} />}
+      {record?.status === 'done' && (
+        <Banner tone="teal" icon="checkmark-circle" text={t(`${entity}.doneNotice`)} />
+      )}
       {record?.status === 'cancelled' && <Banner icon="close-circle" text={t('cancelledNotice')} />}
       {children}
       <FormInput as={ContactField} control={control} name="contactId" label={t('contact')} isOptional />

@@ -31,7 +31,7 @@ export default function AgendaItemMenu({ isVisible, entity, form, onClose }) {
   }
 
   const actions = [
-    isOpen && buildStatusAction('done', 'checkmark-circle-outline', t('markDone')),
+    isOpen && buildStatusAction('done', 'checkmark-circle-outline', t(`${entity}.markDone`)),
     !isOpen && buildStatusAction(openStatus, 'refresh-outline', t('reopen')),
     contact && {
       icon: 'person-outline',

@@ -84,7 +84,7 @@ export default {
     emptyTitle: 'Aún no hay historial',
     emptyMessage: 'Aquí aparecerán las ventas, llamadas, citas y recordatorios.',
     payment: 'Pago',
-    status: { scheduled: 'Agendada', open: 'Pendiente', done: 'Listo', cancelled: 'Cancelada' },
+    status: { scheduled: 'Agendada', open: 'Pendiente', done: 'Se completó', cancelled: 'Cancelada' },
   },
   deletion: {
     title: '¿Eliminar a {{name}}?',
