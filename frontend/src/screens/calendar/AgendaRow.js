@@ -10,6 +10,8 @@ import { toLocalDate, toLocalTime } from '../../utils/dates';
 import { AGENDA_ENTITIES } from '../shared/agendaEntities';
 import { useChangeStatus } from './useChangeStatus';
 
+export const TIME_COLUMN_WIDTH = 68;
+
 /**
  * An item of the agenda of `selectedDate`. One carried over from an earlier day shows its date, not its time.
  * @param {import('../../domain/calendar').AgendaItem} props.item
@@ -77,7 +79,7 @@ export default function AgendaRow({ item, selectedDate }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  time: { width: 68 },
+  time: { width: TIME_COLUMN_WIDTH },
   card: { flex: 1 },
   content: { gap: spacing.cardGap, paddingStart: spacing.md, paddingVertical: spacing.md },
   closedTitle: { textDecorationLine: 'line-through' },

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { EmptyState, ListSkeleton, Screen, ScreenHeader, SectionHeader } from '../../components';
+import { EmptyState, Screen, ScreenHeader, SectionHeader } from '../../components';
 import { spacing } from '../../constants/theme';
 import { getAgenda } from '../../domain/calendar';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -13,6 +13,7 @@ import { capitalizeText } from '../../utils/text';
 import SyncedList from '../shared/SyncedList';
 import AddAgendaItemSheet from './AddAgendaItemSheet';
 import AgendaRow from './AgendaRow';
+import AgendaSkeleton from './AgendaSkeleton';
 import DaySelector from './DaySelector';
 
 /** Route params: `date`, which defaults to today. */
@@ -57,7 +58,7 @@ export default function CalendarScreen({ navigation, route }) {
             style={styles.sectionHeader}
           />
         }
-        skeleton={<ListSkeleton variant="cards" leading="tile" rowCount={4} />}
+        skeleton={<AgendaSkeleton />}
         emptyState={
           <EmptyState
             icon="calendar-clear-outline"
