@@ -30,6 +30,7 @@ export default function TeamFilter({ isSupportOnly, supportCount, onChange, chil
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', marginVertical: spacing.xs },
+  // A chip's touch target is taller than its pill.
+  row: { flexDirection: 'row', alignItems: 'center', marginTop: -spacing.xs, marginBottom: spacing.xs },
   chips: { flex: 1 },
 });

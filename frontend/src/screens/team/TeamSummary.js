@@ -36,6 +36,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     gap: spacing.sm,
+    marginBottom: spacing.sm,
     paddingVertical: spacing.md,
   },
   // The figures take the free width of a shared line. A button that wraps fills its own line.

@@ -41,7 +41,7 @@ export default {
   },
   noSupportNeeded: {
     title: 'Todo el equipo va bien',
-    message: 'Aquí aparece quien lleva {{dayCount}} días sin contacto o baja sus puntos.',
+    message: 'Aquí verás a quienes lleven {{dayCount}} días sin contacto o bajen de puntos.',
   },
   teamPoints: {
     title: 'Puntos del equipo',
