@@ -156,6 +156,7 @@ test('forms', async ({ emptyPage: page, t, captureScreen }) => {
   await getInput(page, t('contacts:details.notes')).fill('Prefers vanilla');
   await getButton(page, t('contacts:interaction.save')).click();
   await page.getByRole('button', { name: 'Prefers vanilla' }).click();
+  await expect(page.getByText(t('contacts:interaction.saved'))).toBeHidden();
   await captureScreen(page, 'interaction-edit');
 
   await getButton(page, t('contacts:interaction.delete')).click();

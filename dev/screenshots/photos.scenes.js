@@ -33,7 +33,7 @@ test('contact', async ({ emptyPage: page, t, captureScreen }) => {
 
   await page.route('**/photos/*', (route) => route.abort());
   await pressButton('contacts:form.save');
-  await pressRow('Ana Robles');
+  await pressButton('contacts:form.view');
   await captureScreen(page, 'contact-detail');
 
   await goBack();
