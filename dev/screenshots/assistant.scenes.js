@@ -71,10 +71,15 @@ test('answers', async ({ demoPage: page, t, captureScreen }) => {
   await captureScreen(page, 'session-expired');
 });
 
-test('answers without results', async ({ emptyPage: page, t, captureScreen }) => {
+test('answers without results', async ({ openLoadingApp, emptyAccount, t, captureScreen }) => {
+  const { page, completePull } = await openLoadingApp(emptyAccount);
   const chat = createChatActions(page, t);
   await chat.openChat();
   await chat.askAssistant(t('assistant:suggestions.balances'));
+  await captureScreen(page, 'answer-loading');
+
+  await completePull();
+  await expect(page.getByText(t('payments:receivables.emptyTitle'))).toBeVisible();
   await chat.askAssistant(t('assistant:suggestions.myDay'));
   await captureScreen(page, 'empty-balances-and-my-day');
 

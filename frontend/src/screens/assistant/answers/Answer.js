@@ -1,3 +1,5 @@
+import { ListSkeleton } from '../../../components';
+import { useSyncStatus } from '../../../hooks/useSyncStatus';
 import AgendaAnswer from './AgendaAnswer';
 import BalancesAnswer from './BalancesAnswer';
 import ExpiringAnswer from './ExpiringAnswer';
@@ -16,9 +18,10 @@ const COMPONENTS_BY_QUERY_TYPE = {
   stock: StockAnswer,
 };
 
-/** Answers `query` from the current records. */
+/** Answers `query` from the current records, which are incomplete until the first sync ends. */
 export default function Answer({ query }) {
+  const hasCompletedFirstSync = useSyncStatus((status) => status.hasCompletedFirstSync);
   const QueryAnswer = COMPONENTS_BY_QUERY_TYPE[query.type];
 
-  return <QueryAnswer query={query} />;
+  return hasCompletedFirstSync ? <QueryAnswer query={query} /> : <ListSkeleton leading="tile" rowCount={1} />;
 }

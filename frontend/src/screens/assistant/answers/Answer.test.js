@@ -9,6 +9,7 @@ import {
   generateTestId,
 } from '../../../../test/factories';
 import { askAssistant } from '../../../../test/flows/assistant';
+import { renderSignedOutApp, signIn } from '../../../../test/flows/auth';
 import { renderApp } from '../../../../test/renderApp';
 import { pressButton } from '../../../../test/screenActions';
 
@@ -94,6 +95,18 @@ test.each([
   await askQuery(query, { contact: [ana] });
 
   expect(screen.getByText(expected)).toBeOnTheScreen();
+});
+
+test('an answer is a skeleton during the first sync', async () => {
+  const phone = await renderSignedOutApp();
+  phone.server.seedBusiness({ records: RECORDS });
+  jest.spyOn(phone.services.api, 'pullChanges').mockReturnValue(new Promise(() => {}));
+  await signIn(phone);
+
+  await askAssistant(phone, { query: { type: 'balances' } });
+
+  expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+  expect(screen.queryByText('Nobody owes you')).not.toBeOnTheScreen();
 });
 
 test('balances lists each named contact', async () => {
