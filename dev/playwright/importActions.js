@@ -2,6 +2,12 @@ import { createScreenActions } from './screenActions';
 
 const IMPORT_BUTTON_NAME = /^Import(ar)? \d/;
 
+/** Stops the page's timers, and with them an import or export at its next batch. */
+export async function pauseClock(page) {
+  // pauseAt refuses a time that the page has already passed.
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000);
+}
+
 /** Steps of the import screens, shared by browser tests and screenshots. */
 export function createImportActions(page, translate) {
   const t = (key, values) => translate(`importExport:${key}`, values);

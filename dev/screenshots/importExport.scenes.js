@@ -1,8 +1,8 @@
 import { writeXlsx } from 'frontend/src/services/spreadsheets/writeXlsx';
-import { buildContact, buildProduct, buildReminder } from 'frontend/test/factories';
+import { buildProduct, buildReminder } from 'frontend/test/factories';
 
 import { pullRecords, pushRecords } from '../lib/accounts';
-import { createImportActions } from '../playwright/importActions';
+import { createImportActions, pauseClock } from '../playwright/importActions';
 import { expect, test } from '../playwright/sceneFixtures';
 
 const LONG_NAME = 'María de los Ángeles Fernández de Córdoba y Villanueva de la Santísima Trinidad';
@@ -42,24 +42,11 @@ function waitForPulledRecord(page, recordId) {
   );
 }
 
-async function pauseClock(page) {
-  // pauseAt refuses a time that the page has already passed.
-  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000);
-}
-
 /** Runs `startWork` and stops the page's timers after its first batches. */
 async function pauseDuringBatches(page, startWork) {
   await pauseClock(page);
   await startWork();
   await page.clock.runFor(2);
-}
-
-async function rejectDownloads(page) {
-  await page.evaluate(() => {
-    URL.createObjectURL = () => {
-      throw new Error('storage is full');
-    };
-  });
 }
 
 test('products and sales', async ({ emptyPage: page, t: translate, captureScreen }) => {
@@ -272,23 +259,6 @@ test('address book', async ({ emptyPage: page, t: translate, captureScreen }) =>
   }
 });
 
-test('export', async ({ demoPage: page, t: translate, captureScreen }) => {
-  const { t, ...actions } = createImportActions(page, translate);
-  await actions.openHub();
-  await actions.pressButton(t('export.title'));
-
-  await expect(page.getByRole('button', { name: t('export.share') })).toBeEnabled();
-  await captureScreen(page, 'export');
-
-  await pauseClock(page);
-  await actions.pressButton(t('export.share'));
-  await captureScreen(page, 'export-preparing');
-  await rejectDownloads(page);
-  await page.clock.resume();
-  await expect(page.getByText(t('export.failed'))).toBeVisible();
-  await captureScreen(page, 'export-failed');
-});
-
 test('before the first sync', async ({ demoAccount, openLoadingApp, t: translate, captureScreen }) => {
   const { page, completePull } = await openLoadingApp(demoAccount);
   const { t, ...actions } = createImportActions(page, translate);
@@ -311,30 +281,4 @@ test('before the first sync', async ({ demoAccount, openLoadingApp, t: translate
   await actions.goBack();
   await actions.scrollBy(-2000);
   await captureScreen(page, 'hub-offline');
-});
-
-test('several files', async ({ emptyAccount, openApp, t: translate, captureScreen }) => {
-  const contact = Array.from({ length: 650 }, (_, index) =>
-    buildContact({ name: `Contact ${index}`, notes: String(index).padEnd(5000, '.') }),
-  );
-  await pushRecords(emptyAccount, { contact, product: [buildProduct()] });
-  const page = await openApp(emptyAccount);
-  const { t, ...actions } = createImportActions(page, translate);
-  await actions.openHub();
-  await actions.pressButton(t('export.title'));
-
-  await actions.pressButton(t('export.share'));
-  await Promise.all([
-    page.waitForEvent('download'),
-    actions.pressButton(t('export.files.name', { number: 1 })),
-  ]);
-  await captureScreen(page, 'export-files');
-
-  await pauseClock(page);
-  await actions.pressButton(t('export.files.name', { number: 2 }));
-  await captureScreen(page, 'export-files-preparing');
-  await rejectDownloads(page);
-  await page.clock.resume();
-  await expect(page.getByText(t('export.failed'))).toBeVisible();
-  await captureScreen(page, 'export-files-failed');
 });
