@@ -103,7 +103,7 @@ export default {
     hint: 'Erases the business for everyone',
     warningTitle: 'This can’t be undone',
     warning:
-      'Your account and every contact, sale, product and photo will be erased, for your co-owners too.',
+      'Your account and every contact, sale, product and photo will be erased. Your co-owners will lose this data too.',
     export: 'Export your data first',
     exportHint: 'Keep a copy as an Excel file',
     nameInstruction: 'To confirm, type “{{name}}”.',
