@@ -68,7 +68,9 @@ export function useSyncSummary({ isImmediate = false } = {}) {
       !hasCompletedFirstSync &&
         firstSyncRecordCount > 0 &&
         preventLineBreaks(t('downloadedCount', { count: firstSyncRecordCount })),
-      state !== 'upToDate' && pendingCount > 0 && t('pendingCount', { count: pendingCount }),
+      state !== 'upToDate' &&
+        pendingCount > 0 &&
+        preventLineBreaks(t('pendingCount', { count: pendingCount })),
     ]),
   };
 }
