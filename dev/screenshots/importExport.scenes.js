@@ -224,7 +224,7 @@ test('undo that keeps records', async ({ emptyAccount, emptyPage: page, t: trans
   ]);
   await actions.pressButton(t('summary.undo'));
   await actions.confirmUndo();
-  await expect(page.getByText(t('summary.keptRecords', { count: 2 }))).toBeVisible();
+  await expect(page.getByText(t('summary.retainedRecords', { count: 2 }))).toBeVisible();
   await captureScreen(page, 'undone-with-kept-records');
 });
 

@@ -9,6 +9,7 @@ import {
 
 import { deleteRecord, pushRecords } from '../lib/accounts';
 import { createChatActions } from '../playwright/chatActions';
+import { reloadWithFirstPageOnly } from '../playwright/pullOverrides';
 import { expect, test } from '../playwright/sceneFixtures';
 import { createScreenActions } from '../playwright/screenActions';
 
@@ -33,16 +34,6 @@ async function pushUnpaidSale(account) {
   const sale = buildProductSale(product, { contactId: contact.id, unpaidAmount: '20' });
   await pushRecords(account, { contact: [contact], product: [product], sale: [sale] });
   return sale;
-}
-
-/** The first pull returns every record with `hasMore`, and the next one stays pending. */
-async function reloadWithFirstPageOnly(page) {
-  await page.route('**/sync/pull*', async (route) => {
-    const response = await route.fetch();
-    await route.fulfill({ response, json: { ...(await response.json()), hasMore: true } });
-  });
-  await page.route(/since=/, () => {});
-  await page.reload();
 }
 
 test('new sale', async ({ demoPage: page, t, captureScreen }) => {

@@ -5,6 +5,7 @@ import { pushRecords } from '../lib/accounts';
 import { createAccountActions } from '../playwright/accountActions';
 import { routeApiError } from '../playwright/apiErrors';
 import { createImportActions } from '../playwright/importActions';
+import { overridePulls, reloadWithFirstPageOnly } from '../playwright/pullOverrides';
 import { test } from '../playwright/sceneFixtures';
 
 const PUSH_URL_PATTERN = '**/sync/push*';
@@ -29,15 +30,6 @@ function overridePushes(page, entity, fields) {
   return page.route(PUSH_URL_PATTERN, (route, request) => {
     const changes = overrideFields(request.postDataJSON().changes, entity, fields);
     return route.continue({ postData: { changes } });
-  });
-}
-
-/** Merges `getOverrides(body)` into the body of each pull response. */
-function overridePulls(page, getOverrides) {
-  return page.route(PULL_URL_PATTERN, async (route) => {
-    const response = await route.fetch();
-    const body = await response.json();
-    await route.fulfill({ response, json: { ...body, ...getOverrides(body) } });
   });
 }
 
@@ -134,10 +126,7 @@ test('first sync', async ({ demoAccount, openLoadingApp, t, captureScreen }) => 
   const { pressButton, waitForText } = createAccountActions(page, t);
   await waitForText('sync:states.firstSync.title');
 
-  // The first page arrives, and the request for the next one stays pending.
-  await overridePulls(page, () => ({ hasMore: true }));
-  await page.route(/since=/, () => {});
-  await page.reload();
+  await reloadWithFirstPageOnly(page);
   await page.getByText(`${t('sync:states.firstSync.title')} · `).waitFor();
   await captureScreen(page, 'banner-first-sync');
 

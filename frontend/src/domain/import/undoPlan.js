@@ -72,7 +72,7 @@ function buildInverseEdit({ entity, op, payload: { id, ...fields } }, recordsBef
  * @param {object[]} savedEdits The edits of the import that were saved.
  * @param {{recordsBefore: object, records: object, now: number}} state `recordsBefore` is the snapshot that
  *   the import was planned against.
- * @returns {{edits: object[], keptCount: number}}
+ * @returns {{edits: object[], retainedCount: number}}
  */
 export function planUndo(savedEdits, { recordsBefore, records, now }) {
   const today = toLocalDate(now);
@@ -94,5 +94,5 @@ export function planUndo(savedEdits, { recordsBefore, records, now }) {
     remainingRecords = updateRecords(remainingRecords, removals);
     edits = edits.concat(inverseEdits);
   }
-  return { edits, keptCount: liveEdits.length - edits.length };
+  return { edits, retainedCount: liveEdits.length - edits.length };
 }

@@ -17,8 +17,8 @@ async function importAndUndo(kind, content, { recordLists, buildLaterEdits = () 
   const recordsBefore = buildRecords(recordLists);
   const imported = await importFile(recordsBefore, kind, content);
   const records = applyEdits(imported.records, buildLaterEdits(imported.edits.map(({ payload }) => payload)));
-  const { edits, keptCount } = planUndo(imported.edits, { recordsBefore, records, now: NOW });
-  return { records: applyEdits(records, edits), keptCount };
+  const { edits, retainedCount } = planUndo(imported.edits, { recordsBefore, records, now: NOW });
+  return { records: applyEdits(records, edits), retainedCount };
 }
 
 const listNames = (records) =>
@@ -42,10 +42,10 @@ test('removes imported sales and the contacts created for them', async () => {
 test('keeps a contact that was edited since', async () => {
   const buildLaterEdits = ([ana]) => [buildUpdate('contact', ana.id, { notes: 'Met today' })];
 
-  const { records, keptCount } = await importAndUndo('contacts', 'Name\nAna\nLuz', { buildLaterEdits });
+  const { records, retainedCount } = await importAndUndo('contacts', 'Name\nAna\nLuz', { buildLaterEdits });
 
   expect(listNames(records)).toEqual(['Ana']);
-  expect(keptCount).toBe(1);
+  expect(retainedCount).toBe(1);
 });
 
 test('keeps a referenced partner and their chain of sponsors', async () => {

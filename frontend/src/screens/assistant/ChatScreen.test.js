@@ -184,12 +184,12 @@ describe('failure', () => {
     const [message] = phone.listServerRecords('chatMessage');
     const response = { reply: REPLY, proposedAction: buildReminderAction() };
     const remoteReply = { ...buildReplyMessage(message, response), actionStatus: 'discarded' };
-    let resolveRequest;
-    phone.handleRequest.mockReturnValue(new Promise((resolve) => (resolveRequest = resolve)));
+    let resolveResponse;
+    phone.handleRequest.mockReturnValue(new Promise((resolve) => (resolveResponse = resolve)));
     await pressButton('Retry');
     await phone.saveRemoteEdits([buildCreate('chatMessage', remoteReply)]);
 
-    await runAndFlush(() => resolveRequest(response));
+    await runAndFlush(() => resolveResponse(response));
 
     expect(screen.getByText('Discarded')).toBeOnTheScreen();
     expect(screen.getAllByText(REPLY)).toHaveLength(1);

@@ -19,17 +19,17 @@ const APPEARANCE_BY_RUN_STATUS = {
  * @param {{label: string, onPress: Function}} [props.nextAction] Offered after a complete import.
  */
 export default function SummaryStep({ flow, run, nextAction, onResume, onUndo, onRestart }) {
-  const { status, plan, savedCount, keptCount = 0 } = run;
+  const { status, plan, savedCount, retainedCount = 0 } = run;
   const { t } = useTranslation('importExport');
   const navigation = useNavigation();
   const confirm = useConfirm();
   const hasImportedRecords = status !== 'undone' && savedCount > 0;
   const isArchivedByUndo = flow.kind === 'products';
-  const undoneMessage = t(isArchivedByUndo ? 'summary.productsArchived' : 'summary.nothingKept');
+  const undoneMessage = t(isArchivedByUndo ? 'summary.productsArchived' : 'summary.fullyUndone');
   const messagesByStatus = {
     saved: t(`kinds.${flow.kind}.savedMessage`),
     stopped: t('common:saveFailed'),
-    undone: keptCount > 0 ? t('summary.keptRecords', { count: keptCount }) : undoneMessage,
+    undone: retainedCount > 0 ? t('summary.retainedRecords', { count: retainedCount }) : undoneMessage,
   };
 
   async function confirmUndo() {

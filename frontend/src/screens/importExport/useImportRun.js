@@ -10,7 +10,7 @@ import { useBatchProgress, yieldToEventLoop } from './useBatchProgress';
 
 /**
  * Saves an import plan in batches, and can undo it. `run` is null before the import starts, and then
- * `{status, plan, recordsBefore, savedCount, keptCount?}`, where `savedCount` counts the plan's stored edits
+ * `{status, plan, recordsBefore, savedCount, retainedCount?}`, where `savedCount` counts the plan's stored edits
  * and `status` is 'saving', 'saved', 'stopped', 'undoing' or 'undone'.
  */
 export function useImportRun() {
@@ -44,13 +44,13 @@ export function useImportRun() {
     await yieldToEventLoop();
     try {
       const { records } = businessStore.getState();
-      const { edits, keptCount } = planUndo(plan.edits.slice(0, savedCount), {
+      const { edits, retainedCount } = planUndo(plan.edits.slice(0, savedCount), {
         recordsBefore,
         records,
         now: clock.getTime(),
       });
       await processInBatches(edits, saveEdits);
-      setRun({ ...run, keptCount, status: 'undone' });
+      setRun({ ...run, retainedCount, status: 'undone' });
     } catch (error) {
       console.warn('undo of import failed', error);
       showSnackbar({ message: t('saveFailed') });
