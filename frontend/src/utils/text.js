@@ -10,5 +10,5 @@ export function capitalizeText(text) {
 
 /** Joins the parts of a detail line with middle dots, and skips the empty ones. */
 export function joinDetails(parts) {
-  return parts.filter(Boolean).join(' · ');
+  return parts.filter(Boolean).join(`${NO_BREAK_SPACE}· `);
 }
